@@ -1,0 +1,1 @@
+export const Appearance = Object.freeze({ AUTOMATIC: 'automatic', LIGHT: 'light', DARK: 'dark' });

@@ -1,0 +1,68 @@
+import { number } from 'yup';
+import { parseDecimal, parseWholeNumber } from './numbers';
+import { formatCount } from './text';
+
+export const DistanceUnit = Object.freeze({ METERS: 'm', YARDS: 'yd', WRAPS: 'wraps' });
+
+const MIN_DISTANCE_CM = 100;
+const MAX_DISTANCE_CM = 30_000;
+
+/** `step` is the smallest amount that is entered or displayed. A wrap is 12 ft. */
+const UNIT_DEFINITIONS = {
+  [DistanceUnit.METERS]: { cmPerUnit: 100, step: 1, formatError: 'Use whole meters, like 85' },
+  [DistanceUnit.YARDS]: { cmPerUnit: 91.44, step: 1, formatError: 'Use whole yards, like 90' },
+  [DistanceUnit.WRAPS]: {
+    cmPerUnit: 365.76,
+    step: 0.25,
+    formatError: 'Use quarter wraps, like 16 or 16.25',
+  },
+};
+
+/** Converts `distanceCm` to the nearest step of `unit`. */
+export const convertDistance = (distanceCm, unit) => {
+  const { cmPerUnit, step } = UNIT_DEFINITIONS[unit];
+  return Math.round(distanceCm / cmPerUnit / step) * step;
+};
+
+/** Formats as "85 m", "93 yd" or "23.25 wraps". */
+export const formatDistance = (distanceCm, unit) => {
+  const amount = convertDistance(distanceCm, unit);
+  return unit === DistanceUnit.WRAPS ? formatCount(amount, 'wrap') : `${amount} ${unit}`;
+};
+
+/** Returns the text of a distance field for `distanceCm`, which may be null. */
+export const formatDistanceInput = (distanceCm, unit) =>
+  distanceCm === null ? '' : String(convertDistance(distanceCm, unit));
+
+/** Returns centimeters, null when `text` is blank, or NaN when it is malformed. */
+const parseDistanceInput = (text, unit) => {
+  const { cmPerUnit, step } = UNIT_DEFINITIONS[unit];
+  const amount = unit === DistanceUnit.WRAPS ? parseDecimal(text) : parseWholeNumber(text);
+  if (amount === null) {
+    return null;
+  }
+  return amount % step === 0 ? Math.round(amount * cmPerUnit) : NaN;
+};
+
+const formatRangeError = (unit) => {
+  const { cmPerUnit, step } = UNIT_DEFINITIONS[unit];
+  const minimum = Math.ceil(MIN_DISTANCE_CM / cmPerUnit / step) * step;
+  const maximum = Math.floor(MAX_DISTANCE_CM / cmPerUnit / step) * step;
+  return `Enter ${minimum} to ${maximum} ${unit}`;
+};
+
+/**
+ * Returns the schema that casts a distance field to centimeters. Unedited text casts to
+ * `storedDistanceCm`, so that rounding for display never changes a stored value.
+ */
+export const createDistanceSchema = (unit, storedDistanceCm) =>
+  number()
+    .transform((_, text) =>
+      text === formatDistanceInput(storedDistanceCm, unit)
+        ? storedDistanceCm
+        : parseDistanceInput(text, unit),
+    )
+    .typeError(UNIT_DEFINITIONS[unit].formatError)
+    .required('Distance required')
+    .min(MIN_DISTANCE_CM, formatRangeError(unit))
+    .max(MAX_DISTANCE_CM, formatRangeError(unit));

@@ -1,0 +1,18 @@
+/** A file operation failed because the device has no free space. */
+export class StorageFullError extends Error {}
+
+/** The user denied access to a photo source. */
+export class PhotoPermissionError extends Error {
+  /** @param {string} source - A PhotoSource value. */
+  constructor(source) {
+    super(`Permission denied for photo source "${source}"`);
+    this.source = source;
+  }
+}
+
+// expo-sqlite exposes no SQLite result code, so the message is the only signal.
+const SQLITE_FULL_MESSAGE = 'database or disk is full';
+
+/** Returns whether `error` reports a full disk, from either SQLite or the file system. */
+export const isStorageFullError = (error) =>
+  error instanceof StorageFullError || error.message.includes(SQLITE_FULL_MESSAGE);

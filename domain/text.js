@@ -1,0 +1,51 @@
+import { formatInteger } from './numbers';
+
+// Unicode defines no decomposition for these characters.
+const ASCII_EQUIVALENTS = {
+  ł: 'l',
+  ø: 'o',
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  đ: 'd',
+  ð: 'd',
+  þ: 'th',
+  ı: 'i',
+  '‘': "'",
+  '’': "'",
+};
+const COMBINING_MARKS = /[\u0300-\u036f]/g;
+const NON_ASCII_CHARACTERS = /[^ -~]/g;
+const SORT_KEY_DIGIT_COUNT = 12;
+
+/** Trims `text` and replaces each run of whitespace with one space. */
+export const collapseWhitespace = (text) => text.trim().replace(/\s+/g, ' ');
+
+export const countCodePoints = (text) => [...text].length;
+
+/** Returns a key that is equal for texts that differ only in case, accents or spacing. */
+export const getTextKey = (text) =>
+  collapseWhitespace(text)
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(COMBINING_MARKS, '')
+    .replace(NON_ASCII_CHARACTERS, (character) => ASCII_EQUIVALENTS[character] ?? character);
+
+/** Returns a key whose binary order is the natural order: "Lake 2" precedes "Lake 10". */
+export const getSortKey = (text) =>
+  getTextKey(text).replace(/\d+/g, (digits) => digits.padStart(SORT_KEY_DIGIT_COUNT, '0'));
+
+export const isSameText = (firstText, secondText) =>
+  getTextKey(firstText) === getTextKey(secondText);
+
+/** Returns whether `text` contains `searchText`, ignoring case, accents and spacing. */
+export const containsText = (text, searchText) => getTextKey(text).includes(getTextKey(searchText));
+
+/** Returns "bite" for a `count` of 1 and "bites" for any other. */
+export const pluralizeNoun = (count, noun) => (count === 1 ? noun : `${noun}s`);
+
+/** Formats a count with its noun, such as "1 bite" or "1,200 bites". */
+export const formatCount = (count, noun) => `${formatInteger(count)} ${pluralizeNoun(count, noun)}`;
+
+/** Joins the non-empty `details` with a middle dot. */
+export const joinDetails = (details) => details.filter(Boolean).join(' · ');

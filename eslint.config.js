@@ -1,0 +1,83 @@
+const expoConfig = require('eslint-config-expo/flat');
+const { defineConfig, globalIgnores } = require('eslint/config');
+const globals = require('globals');
+
+/** For each product directory, the other directories that it may import. */
+const ALLOWED_IMPORTS = {
+  config: [],
+  domain: [],
+  database: ['domain'],
+  services: ['database', 'domain'],
+  adapters: ['domain', 'config'],
+  context: ['domain', 'config'],
+  hooks: ['context', 'domain', 'config'],
+  components: ['hooks', 'context', 'domain', 'config'],
+  app: ['components', 'hooks', 'domain', 'config'],
+};
+const PRODUCT_DIRECTORIES = Object.keys(ALLOWED_IMPORTS);
+const TOOLING_DIRECTORIES = ['dev', 'test', 'e2e', 'benchmarks'];
+
+const layerZones = Object.entries(ALLOWED_IMPORTS).map(([target, allowedDirectories]) => ({
+  target,
+  from: [...PRODUCT_DIRECTORIES, ...TOOLING_DIRECTORIES].filter(
+    (directory) => directory !== target && !allowedDirectories.includes(directory),
+  ),
+}));
+const entryZones = [
+  { target: 'index.js', from: TOOLING_DIRECTORIES },
+  { target: 'App.jsx', from: ['adapters', ...TOOLING_DIRECTORIES] },
+];
+
+const NETWORK_GLOBALS = ['fetch', 'XMLHttpRequest', 'WebSocket'].map((name) => ({
+  name,
+  message: 'Rodwatch makes no network calls.',
+}));
+
+const UNSUPPORTED_PROPERTIES = [
+  { object: 'crypto', property: 'randomUUID' },
+  { property: 'toSorted' },
+  { object: 'Intl', property: 'PluralRules' },
+  { object: 'Intl', property: 'RelativeTimeFormat' },
+  { object: 'Intl', property: 'ListFormat' },
+  { object: 'Intl', property: 'Segmenter' },
+  { object: 'StyleSheet', property: 'absoluteFillObject' },
+].map((restriction) => ({ ...restriction, message: 'It is undefined on a phone.' }));
+
+module.exports = defineConfig([
+  globalIgnores(['**/dist', '**/.expo', 'android', 'ios', 'coverage', 'playwright-report']),
+  expoConfig,
+  {
+    rules: {
+      curly: 'error',
+      eqeqeq: 'error',
+      'no-nested-ternary': 'error',
+      'no-shadow': 'error',
+      'prefer-const': 'error',
+      'import/named': 'error',
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/order': ['error', { alphabetize: { order: 'asc', caseInsensitive: true } }],
+    },
+  },
+  {
+    files: ['index.js', 'App.jsx', `{${PRODUCT_DIRECTORIES.join(',')}}/**`],
+    rules: {
+      'import/no-restricted-paths': ['error', { zones: [...layerZones, ...entryZones] }],
+      'no-restricted-globals': ['error', ...NETWORK_GLOBALS],
+      'no-restricted-properties': ['error', ...UNSUPPORTED_PROPERTIES],
+    },
+  },
+  {
+    files: ['{domain,database,services}/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { patterns: ['react', 'react-*', '@react-*', 'expo', 'expo-*', '@expo'] },
+      ],
+    },
+  },
+  {
+    files: ['**/*.config.js', '{plugins,scripts,test,e2e,benchmarks}/**'],
+    languageOptions: { globals: globals.node },
+  },
+  { files: ['test/**'], languageOptions: { globals: globals.jest } },
+]);

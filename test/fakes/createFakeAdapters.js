@@ -1,0 +1,27 @@
+import { randomUUID } from 'node:crypto';
+import { ClockFormat } from '../../domain/time';
+import { createFakePhotos } from './createFakePhotos';
+import { createFakePreferenceStorage } from './createFakePreferenceStorage';
+import { createFakeReminders } from './createFakeReminders';
+import { openSqlJsDatabase } from './openSqlJsDatabase';
+
+/**
+ * Returns the adapters of a phone with a fresh install. They keep their state, so passing them to
+ * `createServices` again simulates a relaunch.
+ */
+export const createFakeAdapters = async (overrides) => {
+  const database = await openSqlJsDatabase();
+  return {
+    openDatabase: async () => database,
+    createId: randomUUID,
+    reminders: createFakeReminders(),
+    ...createFakePhotos(),
+    preferenceStorage: createFakePreferenceStorage(),
+    system: {
+      getClockFormat: () => ClockFormat.HOURS_24,
+      setAppearance: () => {},
+      openSettings: async () => {},
+    },
+    ...overrides,
+  };
+};

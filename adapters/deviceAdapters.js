@@ -1,0 +1,22 @@
+import { randomUUID } from 'expo-crypto';
+import { Platform } from 'react-native';
+import AndroidDateTimePicker from './AndroidDateTimePicker';
+import { createDatabaseOpener } from './createDatabaseOpener';
+import IosDateTimePicker from './IosDateTimePicker';
+import { photoPicker } from './photoPicker';
+import { photoStorage } from './photoStorage';
+import { preferenceStorage } from './preferenceStorage';
+import { reminders } from './reminders';
+import { system } from './system';
+
+/** Everything that the app needs from the phone. The entry point passes it to `<App>`. */
+export const deviceAdapters = {
+  openDatabase: createDatabaseOpener('rodwatch.db'),
+  createId: randomUUID,
+  reminders,
+  photoPicker,
+  photoStorage,
+  preferenceStorage,
+  system,
+  DateTimePicker: Platform.select({ android: AndroidDateTimePicker, ios: IosDateTimePicker }),
+};

@@ -1,0 +1,104 @@
+import * as Notifications from 'expo-notifications';
+import { getNotificationId, ReminderPermission } from '../domain/reminders';
+import { MS_PER_SECOND } from '../domain/time';
+import {
+  createReminderChannel,
+  isReminderChannelBlocked,
+  REMINDER_CHANNEL_ID,
+} from './reminderChannel';
+import {
+  RECAST_CATEGORY_ID,
+  registerRecastCategory,
+  subscribeToResponses,
+} from './reminderResponses';
+
+const MIN_TRIGGER_DELAY_MS = 2000;
+
+// Without a handler, a reminder that fires while the app is in the foreground is not shown.
+Notifications.setNotificationHandler({
+  handleNotification: async () => ({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    shouldPlaySound: true,
+    shouldSetBadge: false,
+  }),
+});
+
+// iOS truncates the trigger date to whole seconds and rejects a past date; Android drops one.
+const getTriggerTime = (fireAt) => {
+  const earliestTime = Math.max(fireAt, Date.now() + MIN_TRIGGER_DELAY_MS);
+  return Math.ceil(earliestTime / MS_PER_SECOND) * MS_PER_SECOND;
+};
+
+const buildResponseFields = (rodId, fireAt) =>
+  rodId === null
+    ? { data: { fireAt } }
+    : { data: { rodId, fireAt }, categoryIdentifier: RECAST_CATEGORY_ID };
+
+/**
+ * Schedules or replaces the reminder of `rodId`, and returns its notification id. A null `rodId`
+ * schedules the test reminder, which has no Recast button.
+ */
+const schedule = async (rodId, fireAt, title, body) => {
+  await createReminderChannel();
+  await registerRecastCategory();
+  return Notifications.scheduleNotificationAsync({
+    identifier: getNotificationId(rodId),
+    content: {
+      title,
+      body,
+      sound: true,
+      // iOS delivers this level during a Focus.
+      interruptionLevel: 'timeSensitive',
+      // Android 7 has no channels and reads the priority instead.
+      priority: Notifications.AndroidNotificationPriority.HIGH,
+      ...buildResponseFields(rodId, fireAt),
+    },
+    trigger: {
+      type: Notifications.SchedulableTriggerInputTypes.DATE,
+      date: getTriggerTime(fireAt),
+      channelId: REMINDER_CHANNEL_ID,
+    },
+  });
+};
+
+/** Cancels the pending reminder with `notificationId`, and dismisses the delivered one. */
+const cancel = async (notificationId) => {
+  await Notifications.cancelScheduledNotificationAsync(notificationId);
+  await Notifications.dismissNotificationAsync(notificationId);
+};
+
+/** Cancels and dismisses every reminder. Only one session is active, so it needs no session id. */
+const cancelAll = async () => {
+  await Notifications.cancelAllScheduledNotificationsAsync();
+  await Notifications.dismissAllNotificationsAsync();
+};
+
+/** Returns the ReminderPermission without prompting. */
+const getPermission = async () => {
+  // On Android 13+, only `status` reflects the app's notification switch; `granted` does not.
+  const { status } = await Notifications.getPermissionsAsync();
+  const isAllowed = status === 'granted' && !(await isReminderChannelBlocked());
+  return isAllowed ? ReminderPermission.GRANTED : ReminderPermission.DENIED;
+};
+
+/** Prompts when the system still allows it, and returns the resulting ReminderPermission. */
+const requestPermission = async () => {
+  await createReminderChannel();
+  // A fresh Android 13+ install reports the status "denied", so only `canAskAgain` is reliable.
+  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  if (!granted && canAskAgain) {
+    await Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } });
+  }
+  return getPermission();
+};
+
+/** Implements the Reminders interface with local notifications. */
+export const reminders = {
+  schedule,
+  cancel,
+  cancelAll,
+  getPermission,
+  requestPermission,
+  subscribeToResponses,
+};

@@ -1,0 +1,24 @@
+import { getCalendars } from 'expo-localization';
+import { Linking, Appearance as NativeAppearance } from 'react-native';
+import { Appearance } from '../domain/appearance';
+import { ClockFormat } from '../domain/time';
+
+const COLOR_SCHEMES = {
+  [Appearance.AUTOMATIC]: 'unspecified',
+  [Appearance.LIGHT]: 'light',
+  [Appearance.DARK]: 'dark',
+};
+
+export const system = {
+  getClockFormat() {
+    const [{ uses24hourClock }] = getCalendars();
+    return uses24hourClock ? ClockFormat.HOURS_24 : ClockFormat.HOURS_12;
+  },
+
+  /** Applies `appearance` to the app, including its keyboard and system dialogs. */
+  setAppearance(appearance) {
+    NativeAppearance.setColorScheme(COLOR_SCHEMES[appearance]);
+  },
+
+  openSettings: () => Linking.openSettings(),
+};

@@ -1,0 +1,26 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+import { createDatabaseOpener } from '../../adapters/createDatabaseOpener';
+import BrowserDateTimePicker from './BrowserDateTimePicker';
+import { browserPhotoPicker } from './browserPhotoPicker';
+import { browserSystem } from './browserSystem';
+import { createBrowserPhotoStorage } from './createBrowserPhotoStorage';
+import { createBrowserReminders } from './createBrowserReminders';
+
+/**
+ * Returns the adapters for a browser: the real SQLite, and stand-ins for what a browser lacks.
+ * @param {string} [namespace] - Selects a separate database, photo store and set of preferences.
+ */
+export const createBrowserAdapters = async (namespace = 'default') => ({
+  openDatabase: createDatabaseOpener(`rodwatch-${namespace}.db`),
+  createId: randomUUID,
+  reminders: createBrowserReminders(),
+  photoPicker: browserPhotoPicker,
+  photoStorage: await createBrowserPhotoStorage(`rodwatch-${namespace}-photos`),
+  preferenceStorage: {
+    getItem: (key) => AsyncStorage.getItem(`${namespace}:${key}`),
+    setItem: (key, value) => AsyncStorage.setItem(`${namespace}:${key}`, value),
+  },
+  system: browserSystem,
+  DateTimePicker: BrowserDateTimePicker,
+});

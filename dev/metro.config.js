@@ -1,0 +1,12 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+
+// In a browser, expo-sqlite loads SQLite as WebAssembly.
+config.resolver.assetExts.push('wasm');
+
+// The app's source is outside this directory.
+config.watchFolders = [path.dirname(__dirname)];
+
+module.exports = config;

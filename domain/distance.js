@@ -7,13 +7,27 @@ export const DistanceUnit = Object.freeze({ METERS: 'm', YARDS: 'yd', WRAPS: 'wr
 const MIN_DISTANCE_CM = 100;
 const MAX_DISTANCE_CM = 30_000;
 
-/** `step` is the smallest amount that is entered or displayed. A wrap is 12 ft. */
+/**
+ * `step` is the smallest amount that is entered or displayed, and `bandWidth` is the amount that
+ * one distance band in Stats spans. A wrap is 12 ft.
+ */
 const UNIT_DEFINITIONS = {
-  [DistanceUnit.METERS]: { cmPerUnit: 100, step: 1, formatError: 'Use whole meters, like 85' },
-  [DistanceUnit.YARDS]: { cmPerUnit: 91.44, step: 1, formatError: 'Use whole yards, like 90' },
+  [DistanceUnit.METERS]: {
+    cmPerUnit: 100,
+    step: 1,
+    bandWidth: 20,
+    formatError: 'Use whole meters, like 85',
+  },
+  [DistanceUnit.YARDS]: {
+    cmPerUnit: 91.44,
+    step: 1,
+    bandWidth: 20,
+    formatError: 'Use whole yards, like 90',
+  },
   [DistanceUnit.WRAPS]: {
     cmPerUnit: 365.76,
     step: 0.25,
+    bandWidth: 5,
     formatError: 'Use quarter wraps, like 16 or 16.25',
   },
 };
@@ -28,6 +42,24 @@ export const convertDistance = (distanceCm, unit) => {
 export const formatDistance = (distanceCm, unit) => {
   const amount = convertDistance(distanceCm, unit);
   return unit === DistanceUnit.WRAPS ? formatCount(amount, 'wrap') : `${amount} ${unit}`;
+};
+
+/**
+ * Returns the constants of `bandIndex = floor((distanceCm + roundingCm) / bandWidthCm)`. The
+ * rounding term puts a distance in the band of its displayed value.
+ */
+export const getDistanceBandScale = (unit) => {
+  const { cmPerUnit, step, bandWidth } = UNIT_DEFINITIONS[unit];
+  return { roundingCm: (step * cmPerUnit) / 2, bandWidthCm: bandWidth * cmPerUnit };
+};
+
+/** Formats as "Under 20 m" or "80–99 m". */
+export const formatDistanceBand = (bandIndex, unit) => {
+  const { step, bandWidth } = UNIT_DEFINITIONS[unit];
+  const minimum = bandIndex * bandWidth;
+  return bandIndex === 0
+    ? `Under ${bandWidth} ${unit}`
+    : `${minimum}–${minimum + bandWidth - step} ${unit}`;
 };
 
 /** Returns the text of a distance field for `distanceCm`, which may be null. */

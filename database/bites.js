@@ -1,0 +1,72 @@
+import { getTextKey } from '../domain/text';
+import { BITE_COLUMNS, buildBiteRow, parseBiteRow } from './biteRows';
+import { insertRow, updateRow } from './statements';
+
+/** Aggregates over a group of bites. A lost fish counts as a bite and in no weight. */
+export const TOTAL_COLUMNS = `
+  count(*) AS biteCount,
+  count(*) FILTER (WHERE lost = 0) AS landedCount,
+  coalesce(sum(weight_grams) FILTER (WHERE lost = 0), 0) AS totalWeightGrams,
+  max(weight_grams) FILTER (WHERE lost = 0) AS biggestWeightGrams`;
+
+const buildKeyedBiteRow = (bite) => ({
+  ...buildBiteRow(bite),
+  species_key: getTextKey(bite.species),
+  bait_key: getTextKey(bite.bait),
+  hook_key: getTextKey(bite.hook),
+});
+
+/** Returns the bite with the `location` of its session, or null. */
+export const findBite = async (database, biteId) => {
+  const row = await database.getFirstAsync(
+    `SELECT ${BITE_COLUMNS}, (SELECT location FROM sessions WHERE id = session_id) AS location
+     FROM bites WHERE id = ?`,
+    [biteId],
+  );
+  return row && parseBiteRow(row);
+};
+
+/** Returns the bites of a session in chronological order. */
+export const listBites = async (database, sessionId) => {
+  const rows = await database.getAllAsync(
+    `SELECT ${BITE_COLUMNS} FROM bites WHERE session_id = ? ORDER BY caught_at, rowid`,
+    [sessionId],
+  );
+  return rows.map(parseBiteRow);
+};
+
+export const insertBite = (database, bite) => insertRow(database, 'bites', buildKeyedBiteRow(bite));
+
+export const updateBite = (database, bite) => updateRow(database, 'bites', buildKeyedBiteRow(bite));
+
+export const deleteBite = (database, biteId) =>
+  database.runAsync('DELETE FROM bites WHERE id = ?', [biteId]);
+
+export const getSessionTotals = (database, sessionId) =>
+  database.getFirstAsync(`SELECT ${TOTAL_COLUMNS} FROM bites WHERE session_id = ?`, [sessionId]);
+
+/** Returns the first and last time among the bites and drafts of a session, or null without any. */
+export const findBiteTimeRange = async (database, sessionId) => {
+  const range = await database.getFirstAsync(
+    `SELECT min(caught_at) AS firstCaughtAt, max(caught_at) AS lastCaughtAt FROM (
+       SELECT caught_at FROM bites WHERE session_id = ?1
+       UNION ALL
+       SELECT caught_at FROM bite_drafts WHERE session_id = ?1
+     )`,
+    [sessionId],
+  );
+  return range.firstCaughtAt === null ? null : range;
+};
+
+/** Returns whether the bite is landed and outweighs one or more, and all, others of its species. */
+export const beatsPersonalBest = async (database, biteId) => {
+  const row = await database.getFirstAsync(
+    `SELECT 1 FROM bites AS bite
+     WHERE id = ? AND lost = 0 AND weight_grams > (
+       SELECT max(weight_grams) FROM bites
+       WHERE species_key = bite.species_key AND lost = 0 AND id <> bite.id
+     )`,
+    [biteId],
+  );
+  return row !== null;
+};

@@ -1,0 +1,90 @@
+import { SortDirection, SortField } from '../domain/history';
+import { createPlaceholders } from './statements';
+
+// Correlated subqueries read only the bites_by_session index, and only for the sessions that the
+// outer query visits. JOIN with GROUP BY would aggregate every session for each page.
+const SESSION_BITES = 'bites WHERE session_id = sessions.id';
+const BITE_COUNT = `(SELECT count(*) FROM ${SESSION_BITES})`;
+const TOTAL_WEIGHT = `(SELECT coalesce(sum(weight_grams), 0) FROM ${SESSION_BITES} AND lost = 0)`;
+const BIGGEST_WEIGHT = `(SELECT max(weight_grams) FROM ${SESSION_BITES} AND lost = 0)`;
+const COVER_PHOTO = `(
+  SELECT photo_file_name FROM ${SESSION_BITES} AND photo_file_name IS NOT NULL
+  ORDER BY weight_grams DESC, photo_file_name DESC LIMIT 1)`;
+
+const SORT_EXPRESSIONS = {
+  [SortField.DATE]: 'start_at',
+  [SortField.NAME]: 'name_sort_key',
+  [SortField.TOTAL_WEIGHT]: TOTAL_WEIGHT,
+  [SortField.BITE_COUNT]: BITE_COUNT,
+  [SortField.BIGGEST_FISH]: BIGGEST_WEIGHT,
+};
+
+/** Returns the WHERE condition, as `{ sql, parameters }`, for `buildSessionCriteria` output. */
+const buildCondition = (criteria) => {
+  const conditions = ["status = 'completed'"];
+  const parameters = [];
+  const addBound = (condition, bound) => {
+    if (bound !== null) {
+      conditions.push(condition);
+      parameters.push(bound);
+    }
+  };
+
+  if (criteria.locationKeys.length > 0) {
+    conditions.push(`location_key IN (${createPlaceholders(criteria.locationKeys)})`);
+    parameters.push(...criteria.locationKeys);
+  }
+  if (criteria.hasBites) {
+    conditions.push(`${BITE_COUNT} > 0`);
+  }
+  if (criteria.hasPhotos) {
+    conditions.push(`${COVER_PHOTO} IS NOT NULL`);
+  }
+  addBound('end_at >= ?', criteria.rangeStartAt);
+  addBound('start_at < ?', criteria.rangeEndAt);
+  addBound(`${TOTAL_WEIGHT} >= ?`, criteria.minWeightGrams);
+  addBound(`${TOTAL_WEIGHT} <= ?`, criteria.maxWeightGrams);
+  addBound(`${BITE_COUNT} >= ?`, criteria.minBiteCount);
+  addBound(`${BITE_COUNT} <= ?`, criteria.maxBiteCount);
+
+  return { sql: conditions.join(' AND '), parameters };
+};
+
+export const countCompletedSessions = async (database, criteria) => {
+  const condition = buildCondition(criteria);
+  const row = await database.getFirstAsync(
+    `SELECT count(*) AS sessionCount FROM sessions WHERE ${condition.sql}`,
+    condition.parameters,
+  );
+  return row.sessionCount;
+};
+
+/** Returns one page of the completed sessions that match `criteria`, with their totals. */
+export const listCompletedSessions = (database, { criteria, sort, limit, offset }) => {
+  const condition = buildCondition(criteria);
+  const direction = sort.direction === SortDirection.ASCENDING ? 'ASC' : 'DESC';
+  const nullOrder = sort.field === SortField.BIGGEST_FISH ? 'NULLS LAST' : '';
+  const order = `sort_value ${direction} ${nullOrder}, start_at ${direction}, id ${direction}`;
+  // The inner query selects the page, so the outer one computes totals for that page only.
+  return database.getAllAsync(
+    `SELECT id, name, location, start_at AS startAt, end_at AS endAt,
+            ${BITE_COUNT} AS biteCount, ${TOTAL_WEIGHT} AS totalWeightGrams,
+            ${COVER_PHOTO} AS coverPhotoFileName
+     FROM (
+       SELECT id, name, location, start_at, end_at, ${SORT_EXPRESSIONS[sort.field]} AS sort_value
+       FROM sessions WHERE ${condition.sql} ORDER BY ${order} LIMIT ? OFFSET ?
+     ) AS sessions
+     ORDER BY ${order}`,
+    [...condition.parameters, limit, offset],
+  );
+};
+
+/** Returns `{ key, name }` for each location of a completed session, in its latest spelling. */
+export const listCompletedLocations = async (database) => {
+  // With max(), SQLite takes the other columns from the row that holds the maximum.
+  const rows = await database.getAllAsync(
+    `SELECT location_key AS key, location AS name, max(start_at) FROM sessions
+     WHERE status = 'completed' GROUP BY location_key`,
+  );
+  return rows.map(({ key, name }) => ({ key, name }));
+};

@@ -1,0 +1,27 @@
+import { number, string } from 'yup';
+import { collapseWhitespace, countCodePoints } from './text';
+import { getEpochMinute } from './time';
+
+const MAX_LINE_LENGTH = 80;
+
+/** Returns the schema of trimmed text with at most `maxLength` code points. */
+export const createTextSchema = (maxLength) =>
+  string()
+    .transform((text) => text.trim().normalize('NFC'))
+    .test(
+      'max-length',
+      `Use ${maxLength} characters or fewer`,
+      (text) => countCodePoints(text) <= maxLength,
+    );
+
+/** Returns the schema of one line of text, such as a location, bait, hook or species. */
+export const createLineSchema = (maxLength = MAX_LINE_LENGTH) =>
+  createTextSchema(maxLength).transform(collapseWhitespace);
+
+/** Returns the schema of a time that is not in the future. `label` starts its error message. */
+export const createPastTimeSchema = (label) =>
+  number().test(
+    'not-future',
+    `${label} can’t be in the future`,
+    (time) => getEpochMinute(time) <= getEpochMinute(Date.now()),
+  );

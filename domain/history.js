@@ -1,0 +1,63 @@
+import { addDays } from 'date-fns/addDays';
+import { startOfDay } from 'date-fns/startOfDay';
+import { getRoundingRange } from './weight';
+
+export const HISTORY_PAGE_SIZE = 20;
+
+export const HistoryView = Object.freeze({ LIST: 'list', DETAILED: 'detailed' });
+
+export const SortField = Object.freeze({
+  DATE: 'date',
+  NAME: 'name',
+  TOTAL_WEIGHT: 'totalWeight',
+  BITE_COUNT: 'biteCount',
+  BIGGEST_FISH: 'biggestFish',
+});
+
+export const SortDirection = Object.freeze({ ASCENDING: 'ascending', DESCENDING: 'descending' });
+
+export const DEFAULT_SORT = Object.freeze({
+  field: SortField.DATE,
+  direction: SortDirection.DESCENDING,
+});
+
+/** A null bound is unbounded. `fromDate` and `toDate` are any time on the first and last day. */
+export const EMPTY_FILTERS = Object.freeze({
+  locationKeys: [],
+  hasBites: false,
+  hasPhotos: false,
+  fromDate: null,
+  toDate: null,
+  minWeightGrams: null,
+  maxWeightGrams: null,
+  minBiteCount: null,
+  maxBiteCount: null,
+});
+
+/** Returns how many of the six filters are set. */
+export const countActiveFilters = (filters) =>
+  [
+    filters.locationKeys.length > 0,
+    filters.hasBites,
+    filters.hasPhotos,
+    filters.fromDate !== null || filters.toDate !== null,
+    filters.minWeightGrams !== null || filters.maxWeightGrams !== null,
+    filters.minBiteCount !== null || filters.maxBiteCount !== null,
+  ].filter(Boolean).length;
+
+/**
+ * Converts `filters` to the exact bounds of a query. The days become a half-open time range, and
+ * the weights include every total that is displayed as the bound in `weightUnit`.
+ */
+export const buildSessionCriteria = (filters, weightUnit) => {
+  const { fromDate, toDate, minWeightGrams, maxWeightGrams, ...exactFilters } = filters;
+  return {
+    ...exactFilters,
+    rangeStartAt: fromDate === null ? null : startOfDay(fromDate).getTime(),
+    rangeEndAt: toDate === null ? null : startOfDay(addDays(toDate, 1)).getTime(),
+    minWeightGrams:
+      minWeightGrams === null ? null : getRoundingRange(minWeightGrams, weightUnit).minGrams,
+    maxWeightGrams:
+      maxWeightGrams === null ? null : getRoundingRange(maxWeightGrams, weightUnit).maxGrams,
+  };
+};

@@ -1,0 +1,55 @@
+import { array, boolean, number, object, string } from 'yup';
+import { Appearance } from './appearance';
+import { DistanceUnit } from './distance';
+import { DEFAULT_SORT, EMPTY_FILTERS, HistoryView, SortDirection, SortField } from './history';
+import { WeightUnit } from './weight';
+
+export const DEFAULT_PREFERENCES = Object.freeze({
+  weightUnit: WeightUnit.KILOGRAMS,
+  distanceUnit: DistanceUnit.METERS,
+  appearance: Appearance.AUTOMATIC,
+  historyView: HistoryView.LIST,
+  lastFilters: EMPTY_FILTERS,
+  lastSort: DEFAULT_SORT,
+  lastBackupAt: null,
+});
+
+const createEnumSchema = (enumeration) => string().required().oneOf(Object.values(enumeration));
+
+const boundSchema = number().integer().min(0).defined().nullable();
+const timeSchema = number()
+  .defined()
+  .nullable()
+  .test('valid-date', (time) => !Number.isNaN(new Date(time).getTime()));
+
+const PREFERENCE_SCHEMAS = {
+  weightUnit: createEnumSchema(WeightUnit),
+  distanceUnit: createEnumSchema(DistanceUnit),
+  appearance: createEnumSchema(Appearance),
+  historyView: createEnumSchema(HistoryView),
+  lastFilters: object({
+    locationKeys: array(string().defined()).required(),
+    hasBites: boolean().required(),
+    hasPhotos: boolean().required(),
+    fromDate: timeSchema,
+    toDate: timeSchema,
+    minWeightGrams: boundSchema,
+    maxWeightGrams: boundSchema,
+    minBiteCount: boundSchema,
+    maxBiteCount: boundSchema,
+  }),
+  lastSort: object({
+    field: createEnumSchema(SortField),
+    direction: createEnumSchema(SortDirection),
+  }),
+  lastBackupAt: timeSchema,
+};
+
+/** Returns the preference `name` stored as `json`, or its default when that is null or invalid. */
+export const parsePreference = (name, json) => {
+  try {
+    return PREFERENCE_SCHEMAS[name].validateSync(JSON.parse(json), { strict: true });
+  } catch {
+    return DEFAULT_PREFERENCES[name];
+  }
+};

@@ -1,0 +1,33 @@
+import { formatDistance } from './distance';
+import { joinDetails } from './text';
+
+const ROD_NUMBERS = [1, 2, 3, 4];
+const FIRST_ROD_SETUP = { bait: '', hook: '', distanceCm: null, intervalMin: 60 };
+
+export const MAX_ROD_COUNT = ROD_NUMBERS.length;
+
+/** Returns the lowest number that `rods` do not use, or undefined when all are in use. */
+export const getNextRodNumber = (rods) =>
+  ROD_NUMBERS.find((number) => rods.every((rod) => rod.number !== number));
+
+/** Returns the fields of `rod` that the user enters. */
+export const getRodSetup = ({ bait, hook, distanceCm, intervalMin }) => ({
+  bait,
+  hook,
+  distanceCm,
+  intervalMin,
+});
+
+/** Returns the initial setup of the next rod: that of the rod before it. `rods` are in order. */
+export const getNextRodSetup = (rods) => {
+  const nextNumber = getNextRodNumber(rods);
+  const previousRod = rods.find((rod) => rod.number === nextNumber - 1) ?? rods[0];
+  return getRodSetup(previousRod ?? FIRST_ROD_SETUP);
+};
+
+/** Returns the bait of `rod`, or a caption that stands in for it. */
+export const formatBait = (rod) => rod.bait || 'No bait noted';
+
+/** Formats as "85 m · every 45 min". */
+export const formatDistanceAndInterval = (rod, distanceUnit) =>
+  joinDetails([formatDistance(rod.distanceCm, distanceUnit), `every ${rod.intervalMin} min`]);

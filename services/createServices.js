@@ -1,0 +1,58 @@
+import { prepareDatabase } from '../database/prepareDatabase';
+import { createBiteService } from './biteService';
+import { createHistoryService } from './historyService';
+import { createLifecycleService } from './lifecycleService';
+import { createPhotoService } from './photoService';
+import { createPreferenceService, readPreferences } from './preferenceService';
+import { createReminderService } from './reminderService';
+import { createRodService } from './rodService';
+import { createSessionService } from './sessionService';
+import { createStatsService } from './statsService';
+import { createAppStore } from './store';
+import { createSuggestionService } from './suggestionService';
+import { createTimerService } from './timerService';
+import { createWriter } from './writer';
+
+/**
+ * Opens the database and wires the services to `adapters`. The phone, the browser preview and the
+ * tests all start here.
+ */
+export const createServices = async (adapters) => {
+  const { system, DateTimePicker } = adapters;
+  const database = await adapters.openDatabase();
+  await prepareDatabase(database);
+
+  const store = createAppStore({
+    preferences: await readPreferences(adapters.preferenceStorage),
+    clockFormat: system.getClockFormat(),
+  });
+  const writer = createWriter({ database, store });
+  const core = { ...adapters, database, store, writer };
+
+  // These services are also dependencies of the others.
+  const reminderService = createReminderService(core);
+  const sharedServices = {
+    reminderService,
+    photoService: createPhotoService(core),
+    timerService: createTimerService({ ...core, reminderService }),
+    preferenceService: createPreferenceService({ ...core, reminderService }),
+  };
+  const dependencies = { ...core, ...sharedServices };
+
+  const lifecycleService = createLifecycleService(dependencies);
+  await lifecycleService.launchApp();
+
+  return {
+    store,
+    system,
+    DateTimePicker,
+    ...sharedServices,
+    lifecycleService,
+    sessionService: createSessionService(dependencies),
+    rodService: createRodService(dependencies),
+    biteService: createBiteService(dependencies),
+    suggestionService: createSuggestionService(dependencies),
+    historyService: createHistoryService(dependencies),
+    statsService: createStatsService(dependencies),
+  };
+};

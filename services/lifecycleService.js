@@ -1,0 +1,27 @@
+import { readActiveSessionState } from './store';
+
+/** Brings the store, the reminders and the photo files up to date at launch and on foreground. */
+export const createLifecycleService = ({
+  database,
+  store,
+  system,
+  reminderService,
+  photoService,
+  preferenceService,
+}) => ({
+  /** Resolves when the store is ready. The repairs continue in the write queue. */
+  async launchApp() {
+    store.setState(await readActiveSessionState(database));
+    await preferenceService.pruneLocationFilter();
+    reminderService.restoreReminders();
+    photoService.deleteOrphanedPhotos().catch(() => {
+      // Orphaned files only occupy space, and the next launch tries again.
+    });
+  },
+
+  /** Reads again the system settings that can change while the app is in the background. */
+  enterForeground() {
+    store.setState({ clockFormat: system.getClockFormat() });
+    return reminderService.refreshReminders();
+  },
+});

@@ -1,0 +1,50 @@
+import { listCompletedLocations } from '../database/history';
+import { DEFAULT_PREFERENCES, parsePreference } from '../domain/preferences';
+
+/** Reads every preference. Each is stored as JSON under its own name. */
+export const readPreferences = async (preferenceStorage) => {
+  const entries = await Promise.all(
+    Object.keys(DEFAULT_PREFERENCES).map(async (name) => [
+      name,
+      parsePreference(name, await preferenceStorage.getItem(name)),
+    ]),
+  );
+  return Object.fromEntries(entries);
+};
+
+export const createPreferenceService = ({
+  database,
+  preferenceStorage,
+  store,
+  reminderService,
+}) => {
+  /**
+   * Applies a preference at once, then stores it. After a failed write it lasts until the app
+   * closes, so History can be sorted and filtered on a full phone.
+   */
+  const setPreference = (name, value) => {
+    store.setState(({ preferences }) => ({ preferences: { ...preferences, [name]: value } }));
+    return preferenceStorage.setItem(name, JSON.stringify(value));
+  };
+
+  /** Also rewrites the pending reminders, whose bodies contain a distance. */
+  const setDistanceUnit = (distanceUnit) =>
+    Promise.all([setPreference('distanceUnit', distanceUnit), reminderService.refreshReminders()]);
+
+  /** Drops from the saved History filters each location that no completed session has. */
+  const pruneLocationFilter = async () => {
+    const { lastFilters } = store.getState().preferences;
+    if (lastFilters.locationKeys.length === 0) {
+      return;
+    }
+    const locations = await listCompletedLocations(database);
+    const locationKeys = lastFilters.locationKeys.filter((key) =>
+      locations.some((location) => location.key === key),
+    );
+    await setPreference('lastFilters', { ...lastFilters, locationKeys }).catch(() => {
+      // The store has the pruned filters, and the next launch prunes the saved ones again.
+    });
+  };
+
+  return { setPreference, setDistanceUnit, pruneLocationFilter };
+};

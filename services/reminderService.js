@@ -1,0 +1,122 @@
+import {
+  buildReminderContent,
+  getNotificationId,
+  ReminderPermission,
+  ReminderStatus,
+  TEST_REMINDER_DELAY_SECONDS,
+} from '../domain/reminders';
+import { MS_PER_SECOND } from '../domain/time';
+import { getTimerState, TimerState } from '../domain/timer';
+
+/**
+ * Derives the system's reminders from the rods in the store. A failed Reminders call never fails a
+ * command: it sets `reminderStatus`, and the next synchronization repeats the call.
+ */
+export const createReminderService = ({ reminders, store, writer }) => {
+  // Until the first timer start, a missing permission is not a denial.
+  let hasRequestedPermission = false;
+
+  const runReminderCall = async (call) => {
+    try {
+      return await call();
+    } catch {
+      store.setState({ reminderStatus: ReminderStatus.FAILED });
+      return null;
+    }
+  };
+
+  /** Cancels the pending reminder of a rod and dismisses its delivered one. */
+  const cancelReminder = (rodId) =>
+    runReminderCall(() => reminders.cancel(getNotificationId(rodId)));
+
+  const cancelAllReminders = (sessionId) => runReminderCall(() => reminders.cancelAll(sessionId));
+
+  const scheduleReminder = (rod) => {
+    const { title, body } = buildReminderContent(rod, store.getState().preferences.distanceUnit);
+    return reminders.schedule(rod.id, rod.endsAt, title, body);
+  };
+
+  /** Schedules or cancels the reminder of `rod`, and returns its notification id or null. */
+  const syncRodReminder = async (rod, permission) => {
+    const timerState = getTimerState(rod, Date.now());
+    if (timerState === TimerState.DUE) {
+      // Cancelling would race the delivery, and scheduling would deliver it again.
+      return rod.notificationId;
+    }
+    if (timerState === TimerState.RUNNING && permission === ReminderPermission.GRANTED) {
+      return scheduleReminder(rod);
+    }
+    await reminders.cancel(getNotificationId(rod.id));
+    return null;
+  };
+
+  /** Makes the reminders match the rods. The caller must be a task in the write queue. */
+  const syncReminders = () =>
+    runReminderCall(async () => {
+      const { rods } = store.getState();
+      const permission = await reminders.getPermission();
+      const results = await Promise.allSettled(rods.map((rod) => syncRodReminder(rod, permission)));
+
+      const changedRods = rods
+        .map((rod, index) => ({ ...rod, notificationId: results[index].value ?? null }))
+        .filter((rod, index) => rod.notificationId !== rods[index].notificationId);
+      if (changedRods.length > 0) {
+        await writer.commitTimers(changedRods);
+      }
+
+      if (permission === ReminderPermission.DENIED && hasRequestedPermission) {
+        store.setState({ reminderStatus: ReminderStatus.DENIED });
+      } else if (results.some((result) => result.status === 'rejected')) {
+        store.setState({ reminderStatus: ReminderStatus.FAILED });
+      } else {
+        store.setState({ reminderStatus: ReminderStatus.OK });
+      }
+    });
+
+  const refreshReminders = () => writer.enqueue(syncReminders);
+
+  /** At launch, replaces whatever a crash, a force-stop or a reboot left of the reminders. */
+  const restoreReminders = () =>
+    writer.enqueue(async () => {
+      const { rods } = store.getState();
+      hasRequestedPermission = rods.some((rod) => rod.timerState !== TimerState.IDLE);
+      await cancelAllReminders();
+      await syncReminders();
+    });
+
+  /** On the first timer start, shows the system prompt. It waits outside the write queue. */
+  const requestPermissionOnce = async () => {
+    if (hasRequestedPermission) {
+      return;
+    }
+    await runReminderCall(() => reminders.requestPermission());
+    hasRequestedPermission = true;
+    await refreshReminders();
+  };
+
+  /** Schedules the test reminder. Returns false, and schedules nothing, when reminders are off. */
+  const sendTestReminder = async () => {
+    if ((await reminders.requestPermission()) !== ReminderPermission.GRANTED) {
+      return false;
+    }
+    const fireAt = Date.now() + TEST_REMINDER_DELAY_SECONDS * MS_PER_SECOND;
+    await reminders.schedule(
+      null,
+      fireAt,
+      'Test reminder',
+      'Recast reminders will arrive like this.',
+    );
+    return true;
+  };
+
+  return {
+    cancelReminder,
+    cancelAllReminders,
+    syncReminders,
+    refreshReminders,
+    restoreReminders,
+    requestPermissionOnce,
+    sendTestReminder,
+    subscribeToResponses: (listener) => reminders.subscribeToResponses(listener),
+  };
+};

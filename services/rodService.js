@@ -1,0 +1,36 @@
+import { deleteRod, findRod, insertRod, listRods, updateRod } from '../database/rods';
+import { getNextRodNumber, MAX_ROD_COUNT } from '../domain/rods';
+import { IDLE_TIMER } from '../domain/timer';
+
+/** Commands for the rods of any session. A `setup` is the result of the rod form. */
+export const createRodService = ({ database, writer, reminderService, createId }) => ({
+  /** Adds an idle rod with the lowest unused number, and returns it. */
+  addRod: (sessionId, setup) =>
+    writer.enqueue(async () => {
+      const number = getNextRodNumber(await listRods(database, sessionId));
+      if (number === undefined) {
+        throw new Error(`Cannot add a rod to session ${sessionId}: it has ${MAX_ROD_COUNT} rods`);
+      }
+      const rod = { ...setup, ...IDLE_TIMER, id: createId(), sessionId, number };
+      await writer.commit(() => insertRod(database, rod));
+      return rod;
+    }),
+
+  /** Changes the setup. A running timer keeps its deadline, and its reminder gets the new text. */
+  editRod: (rodId, setup) =>
+    writer.enqueue(async () => {
+      const rod = await findRod(database, rodId);
+      if (rod === null) {
+        return;
+      }
+      await writer.commit(() => updateRod(database, { ...rod, ...setup }));
+      await reminderService.syncReminders();
+    }),
+
+  /** Deletes a rod with its reminder. Rejects when the rod has a bite or a draft. */
+  removeRod: (rodId) =>
+    writer.enqueue(async () => {
+      await writer.commit(() => deleteRod(database, rodId));
+      await reminderService.cancelReminder(rodId);
+    }),
+});

@@ -1,0 +1,34 @@
+import { createStore } from 'zustand/vanilla';
+import { listDrafts } from '../database/drafts';
+import { listRods } from '../database/rods';
+import { findActiveSession } from '../database/sessions';
+import { ReminderStatus } from '../domain/reminders';
+
+/**
+ * Returns the in-memory state that screens subscribe to. Only services write to it.
+ * `activeSession`, `rods` and `drafts` mirror the database. `revision` increments when the log
+ * changes, which makes screens run their queries again.
+ */
+export const createAppStore = ({ preferences, clockFormat }) =>
+  createStore(() => ({
+    activeSession: null,
+    rods: [],
+    drafts: [],
+    reminderStatus: ReminderStatus.OK,
+    preferences,
+    clockFormat,
+    revision: 0,
+  }));
+
+/** Reads the part of the state that mirrors the database. */
+export const readActiveSessionState = async (database) => {
+  const activeSession = await findActiveSession(database);
+  if (activeSession === null) {
+    return { activeSession, rods: [], drafts: [] };
+  }
+  const [rods, drafts] = await Promise.all([
+    listRods(database, activeSession.id),
+    listDrafts(database, activeSession.id),
+  ]);
+  return { activeSession, rods, drafts };
+};

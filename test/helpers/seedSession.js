@@ -1,0 +1,51 @@
+import { insertBite } from '../../database/bites';
+import { prepareDatabase } from '../../database/prepareDatabase';
+import { insertRod } from '../../database/rods';
+import { insertSession } from '../../database/sessions';
+import { buildBite, buildRod, buildSession } from './factories';
+
+const DEFAULT_DURATION_MS = 12 * 60 * 60 * 1000;
+
+/**
+ * Stores a completed session, by default 12 hours long with one rod, and returns
+ * `{ session, rods, bites }`. Each entry of `rods` and `bites` overrides factory values. A bite is
+ * on its `rodNumber` (1) at the session's start, and a `photoFileName` also creates the file.
+ */
+export const seedSession = async (adapters, { rods = [{}], bites = [], ...overrides } = {}) => {
+  const database = await adapters.openDatabase();
+  await prepareDatabase(database);
+
+  const { startAt } = buildSession(overrides);
+  const session = buildSession({ endAt: startAt + DEFAULT_DURATION_MS, ...overrides });
+  await insertSession(database, session);
+
+  const storedRods = rods.map((rod, index) =>
+    buildRod({ sessionId: session.id, number: index + 1, ...rod }),
+  );
+  for (const rod of storedRods) {
+    await insertRod(database, rod);
+  }
+
+  const storedBites = bites.map(({ rodNumber = 1, ...bite }) =>
+    buildBite({
+      sessionId: session.id,
+      rodId: storedRods.find((rod) => rod.number === rodNumber).id,
+      caughtAt: startAt,
+      ...bite,
+    }),
+  );
+  for (const bite of storedBites) {
+    await insertBite(database, bite);
+    if (bite.photoFileName) {
+      await adapters.photoStorage.writePhoto(
+        bite.photoFileName,
+        Uint8Array.from(Buffer.from(bite.photoFileName)),
+      );
+    }
+  }
+  return { session, rods: storedRods, bites: storedBites };
+};
+
+/** Stores the active session. The arguments are those of `seedSession`. */
+export const seedActiveSession = (adapters, overrides) =>
+  seedSession(adapters, { status: 'active', endAt: null, ...overrides });

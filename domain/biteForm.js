@@ -96,12 +96,20 @@ export const createBiteForm = (
     distanceCm: distance,
   });
 
-  const buildPartialDraft = (values) => {
-    const validEntries = Object.entries(values).filter(([name, value]) =>
-      draftSchema.isValidSync({ ...defaultValues, [name]: value }),
-    );
-    return buildResult(draftSchema.cast({ ...defaultValues, ...Object.fromEntries(validEntries) }));
+  const castFieldOrDefault = (name, values) => {
+    try {
+      return draftSchema.validateSyncAt(name, values);
+    } catch {
+      return draftSchema.cast(defaultValues)[name];
+    }
   };
+
+  const buildPartialDraft = (values) =>
+    buildResult(
+      Object.fromEntries(
+        Object.keys(values).map((name) => [name, castFieldOrDefault(name, values)]),
+      ),
+    );
 
   return { defaultValues, schema, draftSchema, buildResult, buildPartialDraft, getTackleValues };
 };

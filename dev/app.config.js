@@ -1,3 +1,4 @@
+const path = require('node:path');
 const { expo } = require('../app.json');
 
 // Paths resolve from dev/, and the dev server needs none of the native build settings.
@@ -9,5 +10,6 @@ module.exports = {
   userInterfaceStyle: expo.userInterfaceStyle,
   icon: '../assets/icon.png',
   platforms: [...expo.platforms, 'web'],
-  web: { favicon: './favicon.png' },
+  // Expo resolves a relative favicon path from the working directory instead.
+  web: { favicon: path.join(__dirname, 'favicon.png') },
 };

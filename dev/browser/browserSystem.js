@@ -1,9 +1,12 @@
-import { system } from '../../adapters/system';
 import { Appearance } from '../../domain/appearance';
+import { ClockFormat } from '../../domain/time';
 import { showToast } from '../../hooks/showToast';
 
 export const browserSystem = {
-  getClockFormat: system.getClockFormat,
+  getClockFormat() {
+    const hourFormat = new Intl.DateTimeFormat(undefined, { hour: 'numeric' });
+    return hourFormat.resolvedOptions().hour12 ? ClockFormat.HOURS_12 : ClockFormat.HOURS_24;
+  },
 
   /** Applies `appearance` to the browser's own controls, such as scroll bars. */
   setAppearance(appearance) {

@@ -1,0 +1,223 @@
+import './native/notifications';
+import { AndroidAudioUsage, AndroidImportance } from 'expo-notifications';
+import { Platform } from 'react-native';
+import { reminders } from '../../adapters/reminders';
+
+const {
+  ExpoNotificationCategoriesModule: categories,
+  ExpoNotificationChannelManager: channels,
+  ExpoNotificationPermissionsModule: permissions,
+  ExpoNotificationPresenter: presenter,
+  ExpoNotificationScheduler: scheduler,
+  ExpoNotificationsHandlerModule: foregroundHandler,
+} = globalThis.expo.modules;
+
+const GRANTED = { status: 'granted', granted: true, canAskAgain: true };
+const DENIED = { status: 'denied', granted: false, canAskAgain: false };
+const NOT_REQUESTED = {
+  status: Platform.select({ android: 'denied', ios: 'undetermined' }),
+  granted: false,
+  canAskAgain: true,
+};
+
+const scheduleRod = (fireAt = 60_000) => reminders.schedule('a1', fireAt, 'Recast rod 1', '80 m');
+
+const getScheduledRequest = () => {
+  const [identifier, content, trigger] = scheduler.scheduleNotificationAsync.mock.lastCall;
+  return { identifier, content, trigger };
+};
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  jest.useFakeTimers({ now: 10_000 });
+});
+
+describe('schedule', () => {
+  it('returns the notification id derived from the rod id', async () => {
+    expect(await scheduleRod()).toBe('rod-a1');
+  });
+
+  it('sends audible, time-sensitive content with the exact fireAt', async () => {
+    await scheduleRod(60_250);
+
+    expect(getScheduledRequest().content).toEqual({
+      title: 'Recast rod 1',
+      body: '80 m',
+      sound: true,
+      interruptionLevel: 'timeSensitive',
+      priority: 'high',
+      categoryIdentifier: 'recastReminder',
+      data: { rodId: 'a1', fireAt: 60_250 },
+    });
+  });
+
+  it('sends a date trigger on the reminder channel', async () => {
+    await scheduleRod(60_000);
+
+    expect(getScheduledRequest().trigger).toEqual({
+      type: 'date',
+      timestamp: 60_000,
+      channelId: 'recast-reminders',
+    });
+  });
+
+  it('rounds the trigger up to a whole second', async () => {
+    await scheduleRod(60_001);
+
+    expect(getScheduledRequest().trigger.timestamp).toBe(61_000);
+  });
+
+  it.each([5000, 10_500])(
+    'sets the trigger two seconds ahead when fireAt is %i',
+    async (fireAt) => {
+      await scheduleRod(fireAt);
+
+      expect(getScheduledRequest().trigger.timestamp).toBe(12_000);
+    },
+  );
+
+  it('registers a Recast action that opens the app', async () => {
+    await scheduleRod();
+
+    expect(categories.setNotificationCategoryAsync).toHaveBeenCalledWith(
+      'recastReminder',
+      [{ identifier: 'recast', buttonTitle: 'Recast', options: { opensAppToForeground: true } }],
+      undefined,
+    );
+  });
+
+  it('omits the Recast action from the test reminder', async () => {
+    await reminders.schedule(null, 20_000, 'Test reminder', 'Reminders work.');
+
+    expect(getScheduledRequest().content).not.toHaveProperty('categoryIdentifier');
+  });
+
+  it('rejects when the native scheduler fails', async () => {
+    scheduler.scheduleNotificationAsync.mockRejectedValueOnce(new Error('Failed to schedule'));
+
+    await expect(scheduleRod()).rejects.toThrow('Failed to schedule');
+  });
+});
+
+describe('foreground delivery', () => {
+  it('shows the reminder with sound', async () => {
+    const notification = { request: { content: {} } };
+
+    foregroundHandler.emit('onHandleNotification', { id: 'rod-a1', notification });
+    await jest.runAllTimersAsync();
+
+    expect(foregroundHandler.handleNotificationAsync).toHaveBeenCalledWith('rod-a1', {
+      shouldShowBanner: true,
+      shouldShowList: true,
+      shouldPlaySound: true,
+      shouldSetBadge: false,
+    });
+  });
+});
+
+describe('cancel', () => {
+  it('cancels the pending reminder', async () => {
+    await reminders.cancel('rod-a1');
+
+    expect(scheduler.cancelScheduledNotificationAsync).toHaveBeenCalledWith('rod-a1');
+  });
+
+  it('dismisses the delivered reminder', async () => {
+    await reminders.cancel('rod-a1');
+
+    expect(presenter.dismissNotificationAsync).toHaveBeenCalledWith('rod-a1');
+  });
+});
+
+describe('cancelAll', () => {
+  it('cancels every pending reminder', async () => {
+    await reminders.cancelAll();
+
+    expect(scheduler.cancelAllScheduledNotificationsAsync).toHaveBeenCalledTimes(1);
+  });
+
+  it('dismisses every delivered reminder', async () => {
+    await reminders.cancelAll();
+
+    expect(presenter.dismissAllNotificationsAsync).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('getPermission', () => {
+  it.each([
+    ['granted', GRANTED],
+    ['denied', DENIED],
+    ['denied', NOT_REQUESTED],
+    ['denied', { status: 'denied', granted: true, canAskAgain: true }],
+  ])('returns %s when the system reports %j', async (expectedPermission, response) => {
+    permissions.getPermissionsAsync.mockResolvedValue(response);
+
+    expect(await reminders.getPermission()).toBe(expectedPermission);
+  });
+
+  it('does not prompt on a fresh install', async () => {
+    permissions.getPermissionsAsync.mockResolvedValue(NOT_REQUESTED);
+
+    await reminders.getPermission();
+
+    expect(permissions.requestPermissionsAsync).not.toHaveBeenCalled();
+  });
+});
+
+describe('requestPermission', () => {
+  it.each([
+    ['granted', GRANTED],
+    ['denied', DENIED],
+  ])('returns %s when that is the answer to the prompt', async (expectedPermission, answer) => {
+    permissions.getPermissionsAsync.mockResolvedValue(NOT_REQUESTED);
+    permissions.requestPermissionsAsync.mockImplementation(async () => {
+      permissions.getPermissionsAsync.mockResolvedValue(answer);
+    });
+
+    expect(await reminders.requestPermission()).toBe(expectedPermission);
+  });
+
+  it.each([GRANTED, DENIED])('does not prompt when already $status', async (response) => {
+    permissions.getPermissionsAsync.mockResolvedValue(response);
+
+    await reminders.requestPermission();
+
+    expect(permissions.requestPermissionsAsync).not.toHaveBeenCalled();
+  });
+});
+
+if (Platform.OS === 'android') {
+  describe('Android channel', () => {
+    it('has high importance, vibration and the default sound at alarm volume', async () => {
+      await scheduleRod();
+
+      expect(channels.setNotificationChannelAsync).toHaveBeenCalledWith('recast-reminders', {
+        name: 'Recast reminders',
+        description: 'Tells you when a rod is due to be recast.',
+        importance: AndroidImportance.HIGH,
+        audioAttributes: { usage: AndroidAudioUsage.ALARM },
+        enableVibrate: true,
+        vibrationPattern: [0, 400, 200, 400],
+      });
+    });
+
+    it('is created before the permission prompt', async () => {
+      permissions.getPermissionsAsync.mockResolvedValue(NOT_REQUESTED);
+
+      await reminders.requestPermission();
+
+      const [channelCallIndex] = channels.setNotificationChannelAsync.mock.invocationCallOrder;
+      const [promptCallIndex] = permissions.requestPermissionsAsync.mock.invocationCallOrder;
+      expect(channelCallIndex).toBeLessThan(promptCallIndex);
+    });
+
+    it('makes the permission denied when the user blocks it', async () => {
+      permissions.getPermissionsAsync.mockResolvedValue(GRANTED);
+      channels.getNotificationChannelAsync.mockResolvedValueOnce({
+        importance: AndroidImportance.NONE,
+      });
+
+      expect(await reminders.getPermission()).toBe('denied');
+    });
+  });
+}

@@ -1,16 +1,20 @@
 import { prepareDatabase } from '../database/prepareDatabase';
+import { createBackupService } from './backupService';
 import { createBiteService } from './biteService';
+import { createExportService } from './exportService';
 import { createHistoryService } from './historyService';
 import { createLifecycleService } from './lifecycleService';
 import { createPhotoService } from './photoService';
 import { createPreferenceService, readPreferences } from './preferenceService';
 import { createReminderService } from './reminderService';
+import { createRestoreService } from './restoreService';
 import { createRodService } from './rodService';
 import { createSessionService } from './sessionService';
 import { createStatsService } from './statsService';
 import { createAppStore } from './store';
 import { createSuggestionService } from './suggestionService';
 import { createTimerService } from './timerService';
+import { createWorkspaceService } from './workspaceService';
 import { createWriter } from './writer';
 
 /**
@@ -34,6 +38,7 @@ export const createServices = async (adapters) => {
   const sharedServices = {
     reminderService,
     photoService: createPhotoService(core),
+    workspaceService: createWorkspaceService(core),
     timerService: createTimerService({ ...core, reminderService }),
     preferenceService: createPreferenceService({ ...core, reminderService }),
   };
@@ -41,6 +46,7 @@ export const createServices = async (adapters) => {
 
   const lifecycleService = createLifecycleService(dependencies);
   await lifecycleService.launchApp();
+  await sharedServices.workspaceService.deleteStaleWorkspaces();
 
   return {
     store,
@@ -54,5 +60,8 @@ export const createServices = async (adapters) => {
     suggestionService: createSuggestionService(dependencies),
     historyService: createHistoryService(dependencies),
     statsService: createStatsService(dependencies),
+    backupService: createBackupService(dependencies),
+    restoreService: createRestoreService(dependencies),
+    exportService: createExportService(dependencies),
   };
 };

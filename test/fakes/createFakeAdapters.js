@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { ClockFormat } from '../../domain/time';
+import { createFakeBackupFiles } from './createFakeBackupFiles';
 import { createFakePhotos } from './createFakePhotos';
 import { createFakePreferenceStorage } from './createFakePreferenceStorage';
 import { createFakeReminders } from './createFakeReminders';
@@ -17,6 +18,7 @@ export const createFakeAdapters = async (overrides) => {
     reminders: createFakeReminders(),
     ...createFakePhotos(),
     preferenceStorage: createFakePreferenceStorage(),
+    backupFiles: createFakeBackupFiles(),
     system: {
       getClockFormat: () => ClockFormat.HOURS_24,
       setAppearance: () => {},

@@ -1,0 +1,38 @@
+// Each expo-sqlite call is several native round trips, so bulk operations move rows in batches. A
+// batch is one JSON text, an array of arrays of column values, that SQLite writes and parses.
+
+const BATCH_ROW_COUNT = 1000;
+
+export const countBatches = (rowCount) => Math.ceil(rowCount / BATCH_ROW_COUNT);
+
+/** Awaits `handleBatch(batchJson)` for the rows that meet `condition`, in insertion order. */
+export const forEachBatch = async (
+  database,
+  { table, columns, condition = 'TRUE' },
+  handleBatch,
+) => {
+  const readBatchAfter = (rowid) =>
+    database.getFirstAsync(
+      `SELECT json_group_array(json_array(${columns.join(', ')})) AS json, max(rowid) AS lastRowid
+       FROM (
+         SELECT rowid AS rowid, * FROM ${table} WHERE rowid > ? AND ${condition}
+         ORDER BY rowid LIMIT ${BATCH_ROW_COUNT}
+       ) AS ${table}`,
+      [rowid],
+    );
+
+  let batch = await readBatchAfter(Number.MIN_SAFE_INTEGER);
+  while (batch.lastRowid !== null) {
+    await handleBatch(batch.json);
+    batch = await readBatchAfter(batch.lastRowid);
+  }
+};
+
+/** Inserts a batch that `forEachBatch` read with the same `columns`. */
+export const insertBatch = (database, { table, columns }, batchJson) => {
+  const values = columns.map((_, index) => `value ->> ${index}`);
+  return database.runAsync(
+    `INSERT INTO ${table} (${columns.join(', ')}) SELECT ${values.join(', ')} FROM json_each(?)`,
+    [batchJson],
+  );
+};

@@ -1,0 +1,46 @@
+import { countBatches } from '../database/batches';
+import { forEachExportBatch } from '../database/biteExport';
+import { countLogRows, getDatabaseSize } from '../database/log';
+import { formatCsvBites, formatCsvHeader } from '../domain/biteCsv';
+import { getExportFileName } from '../domain/fileNames';
+import { startProgress } from './progress';
+
+const TEMPORARY_FILE_NAME = 'bites.csv';
+
+// The snapshot, its sorted bites, the temporary file and the saved file each hold the log.
+const LOG_COPY_COUNT = 4;
+
+/** Writes every bite, in the user's units, to a CSV file in a directory that the user picks. */
+export const createExportService = ({ database, store, backupFiles, workspaceService }) => {
+  const writeCsv = async (workspace, directory, progress) => {
+    const { preferences } = store.getState();
+    const snapshot = await workspaceService.createSnapshot(workspace);
+    const { biteCount } = await countLogRows(snapshot);
+    progress.setStepCount(countBatches(biteCount));
+
+    await workspace.appendText(TEMPORARY_FILE_NAME, formatCsvHeader(preferences));
+    await forEachExportBatch(snapshot, async (bites) => {
+      await workspace.appendText(TEMPORARY_FILE_NAME, formatCsvBites(bites, preferences));
+      progress.completeStep();
+    });
+
+    const preferredFileName = getExportFileName(Date.now());
+    const fileName = await workspace.saveFile(TEMPORARY_FILE_NAME, directory, preferredFileName);
+    return { fileName, biteCount };
+  };
+
+  return {
+    /** Returns `{ fileName, biteCount }`, or null when the user cancels the picker. */
+    async exportBites(onProgress) {
+      const directory = await backupFiles.pickDirectory();
+      if (directory === null) {
+        return null;
+      }
+      const progress = startProgress(onProgress);
+      await workspaceService.checkFreeSpace(LOG_COPY_COUNT * (await getDatabaseSize(database)));
+      return workspaceService.runInWorkspace((workspace) =>
+        writeCsv(workspace, directory, progress),
+      );
+    },
+  };
+};

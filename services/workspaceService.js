@@ -1,0 +1,52 @@
+import { StorageFullError } from '../domain/errors';
+
+const runCleanup = async (deleteFiles) => {
+  try {
+    await deleteFiles();
+  } catch {
+    // Temporary files only occupy space, and the next launch tries again.
+  }
+};
+
+/** Manages workspaces. A workspace is the temporary directory of one backup, restore or export. */
+export const createWorkspaceService = ({ database, writer, backupFiles, createId }) => {
+  const createWorkspace = () => backupFiles.createWorkspace(createId());
+
+  /** Closes the databases of `workspace` and deletes its files. Never rejects. */
+  const releaseWorkspace = (workspace) => runCleanup(() => workspace.deleteFiles());
+
+  return {
+    createWorkspace,
+    releaseWorkspace,
+
+    /** Returns the result of `task(workspace)`, and releases the workspace in either outcome. */
+    async runInWorkspace(task) {
+      const workspace = await createWorkspace();
+      try {
+        return await task(workspace);
+      } finally {
+        await releaseWorkspace(workspace);
+      }
+    },
+
+    /** At launch, deletes the workspaces that a killed process left. Never rejects. */
+    deleteStaleWorkspaces: () => runCleanup(() => backupFiles.deleteWorkspaces()),
+
+    /** Returns a consistent copy of the database. Writes wait only for SQLite's page copy. */
+    async createSnapshot(workspace) {
+      const snapshot = await workspace.openDatabase('snapshot.db');
+      await writer.enqueue(() => backupFiles.copyDatabase(database, snapshot));
+      return snapshot;
+    },
+
+    /** Throws StorageFullError unless the phone has `requiredBytes` available. */
+    async checkFreeSpace(requiredBytes) {
+      const availableBytes = await backupFiles.getAvailableBytes();
+      if (availableBytes < requiredBytes) {
+        throw new StorageFullError(
+          `availableBytes is ${availableBytes}, expected at least ${requiredBytes}`,
+        );
+      }
+    },
+  };
+};

@@ -13,23 +13,35 @@ import { getTimerState, TimerState } from '../domain/timer';
  * command: it sets `reminderStatus`, and the next synchronization repeats the call.
  */
 export const createReminderService = ({ reminders, store, writer }) => {
-  // Until the first timer start, a missing permission is not a denial.
   let hasRequestedPermission = false;
+  // Until the first timer start, a missing permission is not a denial.
+  let isPermissionExpected = false;
+  // A failed cancellation can leave a reminder whose rod is no longer in the store.
+  let hasFailedCancellation = false;
 
+  /** Returns whether `call` succeeded. */
   const runReminderCall = async (call) => {
     try {
-      return await call();
+      await call();
+      return true;
     } catch {
       store.setState({ reminderStatus: ReminderStatus.FAILED });
-      return null;
+      return false;
     }
   };
 
   /** Cancels the pending reminder of a rod and dismisses its delivered one. */
-  const cancelReminder = (rodId) =>
-    runReminderCall(() => reminders.cancel(getNotificationId(rodId)));
+  const cancelReminder = async (rodId) => {
+    const isCancelled = await runReminderCall(() => reminders.cancel(getNotificationId(rodId)));
+    if (!isCancelled) {
+      hasFailedCancellation = true;
+    }
+  };
 
-  const cancelAllReminders = (sessionId) => runReminderCall(() => reminders.cancelAll(sessionId));
+  const cancelAllReminders = async (sessionId) => {
+    const isCancelled = await runReminderCall(() => reminders.cancelAll(sessionId));
+    hasFailedCancellation = !isCancelled;
+  };
 
   const scheduleReminder = (rod) => {
     const { title, body } = buildReminderContent(rod, store.getState().preferences.distanceUnit);
@@ -55,6 +67,9 @@ export const createReminderService = ({ reminders, store, writer }) => {
     runReminderCall(async () => {
       const { rods } = store.getState();
       const permission = await reminders.getPermission();
+      if (hasFailedCancellation) {
+        await cancelAllReminders();
+      }
       const results = await Promise.allSettled(rods.map((rod) => syncRodReminder(rod, permission)));
 
       const changedRods = rods
@@ -64,7 +79,7 @@ export const createReminderService = ({ reminders, store, writer }) => {
         await writer.commitTimers(changedRods);
       }
 
-      if (permission === ReminderPermission.DENIED && hasRequestedPermission) {
+      if (permission === ReminderPermission.DENIED && isPermissionExpected) {
         store.setState({ reminderStatus: ReminderStatus.DENIED });
       } else if (results.some((result) => result.status === 'rejected')) {
         store.setState({ reminderStatus: ReminderStatus.FAILED });
@@ -79,7 +94,7 @@ export const createReminderService = ({ reminders, store, writer }) => {
   const restoreReminders = () =>
     writer.enqueue(async () => {
       const { rods } = store.getState();
-      hasRequestedPermission = rods.some((rod) => rod.timerState !== TimerState.IDLE);
+      isPermissionExpected = rods.some((rod) => rod.timerState !== TimerState.IDLE);
       await cancelAllReminders();
       await syncReminders();
     });
@@ -89,8 +104,9 @@ export const createReminderService = ({ reminders, store, writer }) => {
     if (hasRequestedPermission) {
       return;
     }
-    await runReminderCall(() => reminders.requestPermission());
     hasRequestedPermission = true;
+    await runReminderCall(() => reminders.requestPermission());
+    isPermissionExpected = true;
     await refreshReminders();
   };
 

@@ -6,7 +6,14 @@ import { buildNewBite } from '../domain/bites';
  * Commands for bites and drafts. A bite gets its id when its form opens and keeps it as a draft, so
  * saving it twice stores one record. An optional `pickedPhotoUri` on the bite replaces its photo.
  */
-export const createBiteService = ({ database, writer, photoService, timerService, createId }) => {
+export const createBiteService = ({
+  database,
+  store,
+  writer,
+  photoService,
+  timerService,
+  createId,
+}) => {
   const commitWithPhoto = ({ pickedPhotoUri, ...bite }, writeRow) => {
     const commitRow = (photoFileName) =>
       photoService.commitAndPrunePhotos(bite.sessionId, () => writeRow({ ...bite, photoFileName }));
@@ -29,7 +36,14 @@ export const createBiteService = ({ database, writer, photoService, timerService
     await insertDraft(database, draft);
   };
 
-  const saveDraft = (draft) => writer.enqueue(() => commitWithPhoto(draft, writeDraftRow));
+  /** Stores a draft, unless its session has ended or it has already been saved as a bite. */
+  const saveDraft = (draft) =>
+    writer.enqueue(async () => {
+      const isInActiveSession = store.getState().activeSession?.id === draft.sessionId;
+      if (isInActiveSession && (await findBite(database, draft.id)) === null) {
+        await commitWithPhoto(draft, writeDraftRow);
+      }
+    });
 
   return {
     /** Returns a bite with default values for the form. Nothing is stored. */

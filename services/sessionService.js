@@ -76,12 +76,16 @@ export const createSessionService = ({
         }
       }),
 
-    /** Deletes a completed session with its rods, bites and photo files. */
+    /** Deletes a session with its rods, bites, photo files and reminders. */
     removeSession: (sessionId) =>
       writer.enqueue(async () => {
+        const wasActive = store.getState().activeSession?.id === sessionId;
         await photoService.commitAndPrunePhotos(sessionId, () =>
           deleteSession(database, sessionId),
         );
+        if (wasActive) {
+          await reminderService.cancelAllReminders(sessionId);
+        }
         await preferenceService.pruneLocationFilter();
       }),
 

@@ -47,6 +47,9 @@ const PREFERENCE_SCHEMAS = {
 
 /** Returns the preference `name` stored as `json`, or its default when that is null or invalid. */
 export const parsePreference = (name, json) => {
+  if (json === null) {
+    return DEFAULT_PREFERENCES[name];
+  }
   try {
     return PREFERENCE_SCHEMAS[name].validateSync(JSON.parse(json), { strict: true });
   } catch {

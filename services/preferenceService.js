@@ -1,12 +1,21 @@
 import { listCompletedLocations } from '../database/history';
 import { DEFAULT_PREFERENCES, parsePreference } from '../domain/preferences';
 
+const readPreference = async (preferenceStorage, name) => {
+  try {
+    return parsePreference(name, await preferenceStorage.getItem(name));
+  } catch {
+    // An unreadable preference must not block the launch, and with it the timers and the log.
+    return DEFAULT_PREFERENCES[name];
+  }
+};
+
 /** Reads every preference. Each is stored as JSON under its own name. */
 export const readPreferences = async (preferenceStorage) => {
   const entries = await Promise.all(
     Object.keys(DEFAULT_PREFERENCES).map(async (name) => [
       name,
-      parsePreference(name, await preferenceStorage.getItem(name)),
+      await readPreference(preferenceStorage, name),
     ]),
   );
   return Object.fromEntries(entries);

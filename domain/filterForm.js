@@ -1,22 +1,38 @@
 import { startOfDay } from 'date-fns/startOfDay';
 import { array, boolean, number, object, string } from 'yup';
 import { parseWholeNumber } from './numbers';
-import { createWeightSchema, formatWeightInput } from './weight';
+import { createWeightSchema, formatWeightInput, getRoundingRange } from './weight';
 
 const MAX_BOUND = 1e12;
+const RANGE_ERROR = 'Min can’t be above max';
 
 const countSchema = number()
   .nullable()
   .transform((_, text) => parseWholeNumber(text))
   .typeError('Use a whole number, like 3');
 
-const createMinimumSchema = (schema) => schema.max(MAX_BOUND, 'Enter a smaller number');
+const createBoundSchema = (schema) => schema.max(MAX_BOUND, 'Enter a smaller number');
 
-const createMaximumSchema = (schema, minimumName) =>
-  createMinimumSchema(schema).test('range', 'Min can’t be above max', (maximum, { parent }) => {
-    const isBelowMinimum = maximum !== null && maximum < parent[minimumName];
+const maxCountSchema = createBoundSchema(countSchema).test(
+  'range',
+  RANGE_ERROR,
+  (maxCount, { parent: { minBiteCount } }) => {
+    const isBelowMinimum = maxCount !== null && maxCount < minBiteCount;
     return !isBelowMinimum;
-  });
+  },
+);
+
+// Two weights that are displayed as equal can differ in grams when one was entered in another unit.
+const createMaxWeightSchema = (weightUnit, storedGrams) =>
+  createBoundSchema(createWeightSchema(weightUnit, storedGrams)).test(
+    'range',
+    RANGE_ERROR,
+    (maxWeight, { parent: { minWeight } }) => {
+      const isBelowMinimum =
+        maxWeight !== null && getRoundingRange(maxWeight, weightUnit).maxGrams < minWeight;
+      return !isBelowMinimum;
+    },
+  );
 
 const toDateSchema = number()
   .nullable()
@@ -49,13 +65,10 @@ export const createFilterForm = (filters, { weightUnit }) => ({
     hasPhotos: boolean(),
     fromDate: number().nullable(),
     toDate: toDateSchema,
-    minWeight: createMinimumSchema(createWeightSchema(weightUnit, filters.minWeightGrams)),
-    maxWeight: createMaximumSchema(
-      createWeightSchema(weightUnit, filters.maxWeightGrams),
-      'minWeight',
-    ),
-    minBiteCount: createMinimumSchema(countSchema),
-    maxBiteCount: createMaximumSchema(countSchema, 'minBiteCount'),
+    minWeight: createBoundSchema(createWeightSchema(weightUnit, filters.minWeightGrams)),
+    maxWeight: createMaxWeightSchema(weightUnit, filters.maxWeightGrams),
+    minBiteCount: createBoundSchema(countSchema),
+    maxBiteCount: maxCountSchema,
   }),
   buildResult: ({ minWeight, maxWeight, ...fields }) => ({
     ...fields,

@@ -1,0 +1,67 @@
+import { createRodForm } from '../../domain/rodForm';
+import { getFormErrors, getFormResult } from '../helpers/validateForm';
+
+const SETUP = { bait: 'Maize', hook: 'Curve 4', distanceCm: 8500, intervalMin: 45 };
+
+const createForm = (distanceUnit) => createRodForm(SETUP, { distanceUnit });
+
+describe('createRodForm', () => {
+  it.each([
+    [
+      { bait: '', hook: '' },
+      { bait: ' ', hook: '' },
+    ],
+    [{ bait: 'Tiger nuts' }, { bait: ' Tiger   nuts ' }],
+    [{ intervalMin: 1 }, { interval: '1' }],
+    [{ intervalMin: 600 }, { interval: '600' }],
+  ])('returns %j when the input is %j', (expectedSetup, edits) => {
+    expect(getFormResult(createForm('m'), edits)).toMatchObject(expectedSetup);
+  });
+
+  it.each([
+    ['Interval required', ''],
+    ['Enter 1 to 600 min', '0'],
+    ['Enter 1 to 600 min', '601'],
+    ['Use whole minutes, like 45', '7.5'],
+  ])('reports %p when the interval is %p', (message, interval) => {
+    expect(getFormErrors(createForm('m'), { interval })).toEqual({ interval: message });
+  });
+
+  it.each([
+    [100, '1', 'm'],
+    [30_000, '300', 'm'],
+    [183, '2', 'yd'],
+    [29_992, '328', 'yd'],
+    [183, '0,5', 'wraps'],
+    [5852, '16', 'wraps'],
+    [29_992, '82', 'wraps'],
+  ])('returns %i cm when the distance is %s %s', (expectedCm, distance, unit) => {
+    expect(getFormResult(createForm(unit), { distance }).distanceCm).toBe(expectedCm);
+  });
+
+  it.each([
+    ['Distance required', '', 'm'],
+    ['Enter 1 to 300 m', '0', 'm'],
+    ['Enter 1 to 300 m', '301', 'm'],
+    ['Use whole meters, like 85', '85.5', 'm'],
+    ['Enter 2 to 328 yd', '1', 'yd'],
+    ['Enter 2 to 328 yd', '329', 'yd'],
+    ['Enter 0.5 to 82 wraps', '0.25', 'wraps'],
+    ['Enter 0.5 to 82 wraps', '82.25', 'wraps'],
+    ['Use quarter wraps, like 16 or 16.25', '16.1', 'wraps'],
+  ])('reports %p when the distance is %p %s', (message, distance, unit) => {
+    expect(getFormErrors(createForm(unit), { distance })).toEqual({ distance: message });
+  });
+
+  it('keeps 1 m when it is shown as 0.25 wraps and not edited', () => {
+    const form = createRodForm({ ...SETUP, distanceCm: 100 }, { distanceUnit: 'wraps' });
+
+    expect(getFormResult(form).distanceCm).toBe(100);
+  });
+
+  it('reports only the longer text when the bait has 80 characters and the hook 81', () => {
+    const edits = { bait: 'x'.repeat(80), hook: 'x'.repeat(81) };
+
+    expect(getFormErrors(createForm('m'), edits)).toEqual({ hook: 'Use 80 characters or fewer' });
+  });
+});

@@ -1,0 +1,32 @@
+import { getNextRodNumber, getNextRodSetup } from '../../domain/rods';
+import { buildRod } from '../helpers/factories';
+
+describe('getNextRodNumber', () => {
+  it.each([
+    [1, []],
+    [1, [2, 3]],
+    [3, [1, 2, 4]],
+    [undefined, [1, 2, 3, 4]],
+  ])('returns %p when %j are in use', (expectedNumber, numbers) => {
+    const rods = numbers.map((number) => buildRod({ number }));
+
+    expect(getNextRodNumber(rods)).toBe(expectedNumber);
+  });
+});
+
+describe('getNextRodSetup', () => {
+  it('returns blank tackle when the session has no rods', () => {
+    expect(getNextRodSetup([])).toEqual({ bait: '', hook: '', distanceCm: null, intervalMin: 60 });
+  });
+
+  it('copies rod 2 when the next rod is rod 3', () => {
+    const setup = { bait: 'Maize', hook: 'Curve 4', distanceCm: 6000, intervalMin: 30 };
+    const rods = [buildRod({ number: 1 }), buildRod({ number: 2, ...setup })];
+
+    expect(getNextRodSetup(rods)).toEqual(setup);
+  });
+
+  it('copies the first remaining rod when rod 1 was deleted', () => {
+    expect(getNextRodSetup([buildRod({ number: 2, bait: 'Maize' })]).bait).toBe('Maize');
+  });
+});

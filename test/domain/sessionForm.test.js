@@ -1,0 +1,91 @@
+import { buildNewSessionDetails, createSessionForm } from '../../domain/sessionForm';
+import { buildSession, NOW, parseTime } from '../helpers/factories';
+import { getFormErrors, getFormResult } from '../helpers/validateForm';
+
+const FORMATS = { clockFormat: '24h' };
+const SESSION = buildSession({
+  startAt: parseTime('2026-10-09 10:00:37'),
+  endAt: parseTime('2026-10-09 20:00'),
+});
+const BITE_TIME_RANGE = {
+  firstCaughtAt: parseTime('2026-10-09 12:00'),
+  lastCaughtAt: parseTime('2026-10-09 18:00:45'),
+};
+
+const NEW_FORM = createSessionForm(buildNewSessionDetails('Birch Pool', NOW), null, FORMATS);
+const FORM_WITHOUT_BITES = createSessionForm(SESSION, null, FORMATS);
+const FORM_WITH_BITES = createSessionForm(SESSION, BITE_TIME_RANGE, FORMATS);
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: NOW });
+});
+
+describe('the name field', () => {
+  it('defaults to the location and date when it is blank', () => {
+    expect(getFormResult(NEW_FORM, { name: ' ' })).toMatchObject({
+      name: 'Birch Pool 10 Oct 2026',
+      hasCustomName: false,
+    });
+  });
+
+  it.each([
+    ['Oak Pit 8 Oct 2026', false],
+    ['Earlier name', true],
+  ])(
+    'is %p after an edit of location and start when hasCustomName is %s',
+    (name, hasCustomName) => {
+      const form = createSessionForm(
+        { ...SESSION, name: 'Earlier name', hasCustomName },
+        null,
+        FORMATS,
+      );
+
+      const details = getFormResult(form, {
+        location: 'Oak Pit',
+        startAt: parseTime('2026-10-08 10:00'),
+      });
+
+      expect(details).toMatchObject({ name, hasCustomName });
+    },
+  );
+});
+
+describe('the location field', () => {
+  it.each([
+    [{ location: 'Location required' }, 'is blank', '  '],
+    [{}, 'has 80 characters', 'x'.repeat(80)],
+    [{ location: 'Use 80 characters or fewer' }, 'has 81 characters', 'x'.repeat(81)],
+  ])('reports %j when it %s', (expectedErrors, _, location) => {
+    expect(getFormErrors(NEW_FORM, { location })).toEqual(expectedErrors);
+  });
+});
+
+describe('the time fields', () => {
+  it.each([
+    ['Start can’t be in the future', 'startAt', '2026-10-10 06:01', NEW_FORM],
+    ['End can’t be in the future', 'endAt', '2026-10-10 06:01', FORM_WITHOUT_BITES],
+    ['End can’t be before the start', 'endAt', '2026-10-09 09:59', FORM_WITHOUT_BITES],
+    [
+      'Start can’t be after the bite on 9 Oct 12:00',
+      'startAt',
+      '2026-10-09 12:01',
+      FORM_WITH_BITES,
+    ],
+    ['End can’t be before the bite on 9 Oct 18:00', 'endAt', '2026-10-09 17:59', FORM_WITH_BITES],
+  ])('report %p when %s is %s', (message, fieldName, time, form) => {
+    expect(getFormErrors(form, { [fieldName]: parseTime(time) })).toEqual({ [fieldName]: message });
+  });
+
+  it.each([
+    ['startAt', 'now', '2026-10-10 06:00:59', NEW_FORM],
+    ['endAt', 'the start', '2026-10-09 10:00', FORM_WITHOUT_BITES],
+    ['startAt', 'the first bite', '2026-10-09 12:00:30', FORM_WITH_BITES],
+    ['endAt', 'the last bite', '2026-10-09 18:00', FORM_WITH_BITES],
+  ])('are valid when %s is in the same minute as %s', (fieldName, _, time, form) => {
+    expect(getFormErrors(form, { [fieldName]: parseTime(time) })).toEqual({});
+  });
+
+  it('keep their seconds when they are not edited', () => {
+    expect(getFormResult(FORM_WITHOUT_BITES).startAt).toBe(parseTime('2026-10-09 10:00:37'));
+  });
+});

@@ -1,0 +1,130 @@
+import * as fc from 'fast-check';
+import { prepareDatabase } from '../../database/prepareDatabase';
+import { createFakeAdapters } from '../fakes/createFakeAdapters';
+import { buildRod, buildSession, NOW } from './factories';
+import { seedActiveSession } from './seedSession';
+import { startAppProcess } from './startAppProcess';
+
+const INITIAL_RODS = [1, 2, 3].map((number) => ({ number, intervalMin: number }));
+
+// A fifth rod, a second active session, and deleting a rod that has a draft are rightly refused.
+const EXPECTED_REJECTION = /it has 4 rods|UNIQUE constraint failed: sessions|FOREIGN KEY/;
+
+// Each command receives the services, the `rod` that the user sees, and a generated `variant`, 0 to 2.
+const ROD_COMMANDS = {
+  startRod: async ({ timerService, rod, recasts }) => {
+    const change = await timerService.startRod(rod.id);
+    if (change) {
+      recasts.push(change);
+    }
+  },
+  pauseRod: ({ timerService, rod }) => timerService.pauseRod(rod.id),
+  resumeRod: ({ timerService, rod }) => timerService.resumeRod(rod.id),
+  addRod: ({ rodService, rod }) => rodService.addRod(rod.sessionId, buildRod({ intervalMin: 1 })),
+  editRod: ({ rodService, rod, variant }) =>
+    rodService.editRod(rod.id, { bait: `Bait ${variant}`, intervalMin: variant + 1 }),
+  removeRod: ({ rodService, rod }) => rodService.removeRod(rod.id),
+  postponeBite: ({ biteService, store, rod }) =>
+    biteService.postponeBite(biteService.createBite(store.getState().activeSession, rod)),
+};
+
+// These act on one of the three latest recasts, so some of them are out of date.
+const RECAST_COMMANDS = {
+  undoRecast: ({ timerService, recast }) => timerService.undoRecast(recast),
+  recastFromReminder: ({ timerService, recast }) =>
+    timerService.recastFromReminder(recast.rod.id, recast.rod.endsAt),
+};
+
+const APP_COMMANDS = {
+  pauseAllRods: ({ timerService }) => timerService.pauseAllRods(),
+  resumeAllRods: ({ timerService }) => timerService.resumeAllRods(),
+  setDistanceUnit: ({ preferenceService, variant }) =>
+    preferenceService.setDistanceUnit(['m', 'yd', 'wraps'][variant]),
+  endSession: ({ sessionService }) => sessionService.endSession(),
+  startSession: ({ sessionService }) =>
+    sessionService.startSession(buildSession(), INITIAL_RODS.map(buildRod)),
+  enterForeground: ({ lifecycleService }) => lifecycleService.enterForeground(),
+  advanceClock: ({ variant }) => jest.advanceTimersByTime([1, 20_000, 60_000][variant]),
+};
+
+const COMMANDS = { ...ROD_COMMANDS, ...RECAST_COMMANDS, ...APP_COMMANDS };
+
+const isCommandAvailable = (name, { rod, recast }) =>
+  name in APP_COMMANDS ||
+  (name in ROD_COMMANDS && rod !== undefined) ||
+  (name in RECAST_COMMANDS && recast !== undefined);
+
+const STEP_ARBITRARIES = {
+  commandName: fc.oneof(
+    { weight: 1, arbitrary: fc.constant('startRod') },
+    { weight: 3, arbitrary: fc.constantFrom(...Object.keys(COMMANDS)) },
+  ),
+  rodIndex: fc.nat(3),
+  variant: fc.nat(2),
+  // A finite count leaves the command waiting for a slow call while the next step begins.
+  callCount: fc.oneof(fc.constant(Infinity), fc.nat(12)),
+  callOrder: fc.constantFrom('oldestFirst', 'newestFirst'),
+};
+
+/** Optional step fields for `createSequenceArbitrary`. */
+export const REMINDER_FAILURES = { failingCallIndexes: fc.array(fc.nat(12), { maxLength: 4 }) };
+export const PROCESS_KILLS = { isKilled: fc.nat(5).map((value) => value === 5) };
+
+export const createSequenceArbitrary = (faultArbitraries) =>
+  fc.array(fc.record({ ...STEP_ARBITRARIES, ...faultArbitraries }), {
+    minLength: 1,
+    maxLength: 16,
+    size: 'max',
+  });
+
+/** Returns adapters for many sequences: a migration and a journal file would dominate each run. */
+export const createSequenceAdapters = async () => {
+  const adapters = await createFakeAdapters();
+  const database = await adapters.openDatabase();
+  await database.execAsync('PRAGMA journal_mode = MEMORY; PRAGMA locking_mode = EXCLUSIVE');
+  await prepareDatabase(database);
+  adapters.reminders.setPermission('granted');
+  return adapters;
+};
+
+const resetAdapters = async (adapters) => {
+  const database = await adapters.openDatabase();
+  await database.execAsync('DELETE FROM sessions');
+  await adapters.reminders.cancelAll();
+  await adapters.preferenceStorage.setItem('distanceUnit', '"m"');
+  await seedActiveSession(adapters, { rods: INITIAL_RODS });
+};
+
+/**
+ * Resets `adapters` to a session with three idle rods and runs `steps`. Returns the `appProcess`,
+ * which may have pending calls, and the `unexpectedErrors` of the commands.
+ */
+export const runCommandSequence = async (adapters, steps) => {
+  jest.setSystemTime(NOW);
+  await resetAdapters(adapters);
+  let appProcess = await startAppProcess(adapters);
+  const recasts = [];
+  const unexpectedErrors = [];
+
+  const runCommand = async ({ commandName, rodIndex, variant }) => {
+    const { rods } = appProcess.services.store.getState();
+    const targets = { rod: rods[rodIndex % rods.length], recast: recasts.at(-1 - variant) };
+    if (isCommandAvailable(commandName, targets)) {
+      await COMMANDS[commandName]({ ...appProcess.services, ...targets, variant, recasts });
+    }
+  };
+
+  for (const step of steps) {
+    runCommand(step).catch((error) => {
+      if (!EXPECTED_REJECTION.test(error.message)) {
+        unexpectedErrors.push(error);
+      }
+    });
+    await appProcess.completeCalls(step);
+    if (step.isKilled) {
+      await appProcess.killProcess();
+      appProcess = await startAppProcess(adapters);
+    }
+  }
+  return { appProcess, unexpectedErrors };
+};

@@ -1,0 +1,104 @@
+import { StorageFullError } from '../../domain/errors';
+import { EMPTY_FILTERS } from '../../domain/history';
+import {
+  flushPromises,
+  installFakeClock,
+  launchServices,
+  launchWithActiveSession,
+  launchWithSessions,
+} from '../helpers/launchServices';
+
+const getPreferences = (store) => store.getState().preferences;
+
+beforeEach(installFakeClock);
+
+describe('setPreference', () => {
+  it.each([
+    ['weightUnit', 'lb'],
+    ['appearance', 'dark'],
+    ['historyView', 'detailed'],
+    ['lastSort', { field: 'name', direction: 'ascending' }],
+    ['lastFilters', { ...EMPTY_FILTERS, hasPhotos: true, minWeightGrams: 5000 }],
+  ])('keeps %s when the app is relaunched', async (name, value) => {
+    const { preferenceService, adapters } = await launchWithSessions([]);
+    await preferenceService.setPreference(name, value);
+
+    const { store } = await launchServices(adapters);
+
+    expect(getPreferences(store)[name]).toEqual(value);
+  });
+});
+
+describe('readPreferences', () => {
+  it('uses the default when the storage cannot be read', async () => {
+    const { adapters } = await launchWithSessions([]);
+    jest.spyOn(adapters.preferenceStorage, 'getItem').mockRejectedValue(new Error('I/O error'));
+
+    const { store } = await launchServices(adapters);
+
+    expect(getPreferences(store).weightUnit).toBe('kg');
+  });
+});
+
+describe('setDistanceUnit', () => {
+  const launchWithRunningRod = async () => {
+    const app = await launchWithActiveSession({
+      rods: [{ bait: 'Maize', distanceCm: 8500, intervalMin: 45 }],
+    });
+    await app.timerService.startRod(app.rods[0].id);
+    return app;
+  };
+
+  it('rewrites the reminder body when a rod is running', async () => {
+    const { preferenceService, adapters } = await launchWithRunningRod();
+
+    await preferenceService.setDistanceUnit('yd');
+
+    expect(adapters.reminders.listPending()[0].body).toBe('Maize · 93 yd · interval 45 min');
+  });
+
+  it.each([new StorageFullError('No space left'), new Error('I/O error')])(
+    'rejects and keeps the reminder in the displayed unit when the write fails with %p',
+    async (error) => {
+      const { preferenceService, store, adapters } = await launchWithRunningRod();
+      jest.spyOn(adapters.preferenceStorage, 'setItem').mockRejectedValue(error);
+
+      await expect(preferenceService.setDistanceUnit('yd')).rejects.toBe(error);
+      await flushPromises();
+
+      expect(getPreferences(store).distanceUnit).toBe('yd');
+      expect(adapters.reminders.listPending()[0].body).toBe('Maize · 93 yd · interval 45 min');
+    },
+  );
+});
+
+describe('pruneLocationFilter', () => {
+  const FILTERS = { ...EMPTY_FILTERS, locationKeys: ['birch pool', 'willow mere'] };
+
+  it.each([
+    ['is deleted', (sessionService) => sessionService.removeSession('birch')],
+    [
+      'changes location',
+      (sessionService) => sessionService.editSession('birch', { location: 'Oak Pit' }),
+    ],
+  ])('drops a location when its only session %s', async (_, runCommand) => {
+    const { preferenceService, sessionService, store } = await launchWithSessions([
+      { id: 'birch', location: 'Birch Pool' },
+      { location: 'Willow Mere' },
+    ]);
+    await preferenceService.setPreference('lastFilters', FILTERS);
+
+    await runCommand(sessionService);
+
+    expect(getPreferences(store).lastFilters.locationKeys).toEqual(['willow mere']);
+  });
+
+  it('drops a location at launch when no session has it', async () => {
+    const { preferenceService, adapters } = await launchWithSessions([{ location: 'Willow Mere' }]);
+    await preferenceService.setPreference('lastFilters', FILTERS);
+
+    const { store } = await launchServices(adapters);
+
+    expect(getPreferences(store).lastFilters.locationKeys).toEqual(['willow mere']);
+  });
+});

@@ -1,0 +1,82 @@
+import * as fc from 'fast-check';
+import { buildReminderContent } from '../../domain/reminders';
+import { readPreferences } from '../../services/preferenceService';
+import {
+  createSequenceAdapters,
+  createSequenceArbitrary,
+  PROCESS_KILLS,
+  REMINDER_FAILURES,
+  runCommandSequence,
+} from '../helpers/commandSequences';
+import { installFakeClock } from '../helpers/launchServices';
+import { startAppProcess } from '../helpers/startAppProcess';
+
+const RUN_OPTIONS = { seed: 20261010, numRuns: 500 };
+
+/** Expects one pending reminder for each running rod in the database, at its endsAt, and no other. */
+const expectRemindersToMatchRods = async (adapters) => {
+  const database = await adapters.openDatabase();
+  const { distanceUnit } = await readPreferences(adapters.preferenceStorage);
+  const runningRods = await database.getAllAsync(
+    `SELECT id, number, bait, distance_cm AS distanceCm, interval_min AS intervalMin,
+            ends_at AS endsAt
+     FROM rods WHERE timer_state = 'running' AND ends_at > ?`,
+    [Date.now()],
+  );
+  const expectedReminders = runningRods.map((rod) => ({
+    rodId: rod.id,
+    fireAt: rod.endsAt,
+    ...buildReminderContent(rod, distanceUnit),
+  }));
+  expect(new Set(adapters.reminders.listPending())).toEqual(new Set(expectedReminders));
+};
+
+beforeEach(installFakeClock);
+
+describe('reminders after any sequence of overlapping commands', () => {
+  it('match the running rods when no call fails and the app stays open', async () => {
+    const adapters = await createSequenceAdapters();
+    const property = fc.asyncProperty(createSequenceArbitrary(), async (steps) => {
+      const { appProcess, unexpectedErrors } = await runCommandSequence(adapters, steps);
+
+      await appProcess.completeCalls();
+
+      expect(unexpectedErrors).toEqual([]);
+      await expectRemindersToMatchRods(adapters);
+    });
+
+    await fc.assert(property, RUN_OPTIONS);
+  });
+
+  it('match the running rods after a relaunch when calls fail and the process is killed', async () => {
+    const adapters = await createSequenceAdapters();
+    const sequences = createSequenceArbitrary({ ...REMINDER_FAILURES, ...PROCESS_KILLS });
+    const property = fc.asyncProperty(sequences, async (steps) => {
+      const { appProcess, unexpectedErrors } = await runCommandSequence(adapters, steps);
+
+      await appProcess.killProcess();
+      const relaunchedProcess = await startAppProcess(adapters);
+      await relaunchedProcess.completeCalls();
+
+      expect(unexpectedErrors).toEqual([]);
+      await expectRemindersToMatchRods(adapters);
+    });
+
+    await fc.assert(property, RUN_OPTIONS);
+  });
+
+  it('match the running rods after the next foreground when calls fail', async () => {
+    const adapters = await createSequenceAdapters();
+    const property = fc.asyncProperty(createSequenceArbitrary(REMINDER_FAILURES), async (steps) => {
+      const { appProcess, unexpectedErrors } = await runCommandSequence(adapters, steps);
+
+      appProcess.services.lifecycleService.enterForeground();
+      await appProcess.completeCalls();
+
+      expect(unexpectedErrors).toEqual([]);
+      await expectRemindersToMatchRods(adapters);
+    });
+
+    await fc.assert(property, { ...RUN_OPTIONS, numRuns: 100 });
+  });
+});

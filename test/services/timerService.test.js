@@ -1,0 +1,235 @@
+import { getRemainingSeconds } from '../../domain/timer';
+import { parseTime } from '../helpers/factories';
+import {
+  advanceMinutes,
+  installFakeClock,
+  launchServices,
+  launchWithActiveSession,
+  launchWithCompletedSession,
+} from '../helpers/launchServices';
+
+/** Launches at 06:00 with rod-1 (45 min) running until 06:45, and rod-2 (10 min) and rod-3 idle. */
+const launchWithRunningRod = async () => {
+  const app = await launchWithActiveSession({
+    rods: [{ id: 'rod-1', intervalMin: 45 }, { id: 'rod-2', intervalMin: 10 }, { id: 'rod-3' }],
+  });
+  await app.timerService.startRod('rod-1');
+  return app;
+};
+
+const getFirstRod = (store) => store.getState().rods[0];
+const listTimerStates = (store) => store.getState().rods.map((rod) => rod.timerState);
+
+beforeEach(installFakeClock);
+
+describe('startRod', () => {
+  it('schedules one reminder at the deadline when the rod is idle', async () => {
+    const { timerService, adapters } = await launchWithActiveSession({
+      rods: [{ id: 'rod-1', bait: 'Tiger nuts', distanceCm: 8500, intervalMin: 45 }],
+    });
+
+    await timerService.startRod('rod-1');
+
+    expect(adapters.reminders.listPending()).toEqual([
+      {
+        rodId: 'rod-1',
+        fireAt: parseTime('2026-10-10 06:45'),
+        title: 'Recast rod 1',
+        body: 'Tiger nuts · 85 m · interval 45 min',
+      },
+    ]);
+  });
+
+  it('keeps the other deadlines when a second rod starts', async () => {
+    const { timerService, store } = await launchWithRunningRod();
+    advanceMinutes(5);
+
+    await timerService.startRod('rod-2');
+
+    expect(store.getState().rods).toMatchObject([
+      { endsAt: parseTime('2026-10-10 06:45') },
+      { endsAt: parseTime('2026-10-10 06:15') },
+      { endsAt: null },
+    ]);
+  });
+
+  it('leaves one reminder when Recast is tapped twice', async () => {
+    const { timerService, adapters } = await launchWithRunningRod();
+    advanceMinutes(5);
+
+    await Promise.all([timerService.startRod('rod-1'), timerService.startRod('rod-1')]);
+
+    expect(adapters.reminders.listPending()).toMatchObject([
+      { fireAt: parseTime('2026-10-10 06:50') },
+    ]);
+  });
+
+  it('dismisses the delivered reminder when a due rod is recast', async () => {
+    const { timerService, adapters } = await launchWithRunningRod();
+    advanceMinutes(46);
+    const cancelSpy = jest.spyOn(adapters.reminders, 'cancel');
+
+    await timerService.startRod('rod-1');
+
+    expect(cancelSpy).toHaveBeenCalledWith('rod-rod-1');
+  });
+
+  it('keeps counting down when the app is relaunched', async () => {
+    const { adapters } = await launchWithRunningRod();
+    advanceMinutes(43);
+
+    const { store } = await launchServices(adapters);
+
+    expect(getRemainingSeconds(getFirstRod(store), Date.now())).toBe(120);
+  });
+
+  it('starts no timer when the session is completed', async () => {
+    const { timerService, sessionService, session, rods } = await launchWithCompletedSession();
+
+    await timerService.startRod(rods[0].id);
+
+    expect(await sessionService.getSessionLog(session.id)).toMatchObject({
+      rods: [{ timerState: 'idle' }],
+    });
+  });
+});
+
+describe('pauseRod', () => {
+  it('cancels the reminder when the rod is running', async () => {
+    const { timerService, adapters } = await launchWithRunningRod();
+
+    await timerService.pauseRod('rod-1');
+
+    expect(adapters.reminders.listPending()).toEqual([]);
+  });
+
+  it('keeps the delivered reminder when the rod is due', async () => {
+    const { timerService, adapters } = await launchWithRunningRod();
+    advanceMinutes(45);
+
+    await timerService.pauseRod('rod-1');
+
+    expect(adapters.reminders.listDelivered()).toMatchObject([{ rodId: 'rod-1' }]);
+  });
+});
+
+describe('resumeRod', () => {
+  it('delays the reminder by the length of the pause when the rod is paused', async () => {
+    const { timerService, adapters } = await launchWithRunningRod();
+    advanceMinutes(40);
+    await timerService.pauseRod('rod-1');
+    advanceMinutes(10);
+
+    await timerService.resumeRod('rod-1');
+
+    expect(adapters.reminders.listPending()).toMatchObject([
+      { fireAt: parseTime('2026-10-10 06:55') },
+    ]);
+  });
+});
+
+describe('pauseAllRods', () => {
+  it('pauses only the running rods when another is idle', async () => {
+    const { timerService, store } = await launchWithRunningRod();
+    await timerService.startRod('rod-2');
+
+    await timerService.pauseAllRods();
+
+    expect(listTimerStates(store)).toEqual(['paused', 'paused', 'idle']);
+  });
+
+  it('skips a rod when it is due', async () => {
+    const { timerService, store } = await launchWithRunningRod();
+    await timerService.startRod('rod-2');
+    advanceMinutes(10);
+
+    await timerService.pauseAllRods();
+
+    expect(store.getState().rods[1].endsAt).toBe(parseTime('2026-10-10 06:10'));
+  });
+});
+
+describe('resumeAllRods', () => {
+  it('resumes only the paused rods when another is idle', async () => {
+    const { timerService, store } = await launchWithRunningRod();
+    await timerService.startRod('rod-2');
+    await timerService.pauseAllRods();
+
+    await timerService.resumeAllRods();
+
+    expect(listTimerStates(store)).toEqual(['running', 'running', 'idle']);
+  });
+});
+
+describe('undoRecast', () => {
+  it('restores the earlier reminder when the rod was running', async () => {
+    const { timerService, adapters } = await launchWithRunningRod();
+    advanceMinutes(20);
+    const change = await timerService.startRod('rod-1');
+
+    await timerService.undoRecast(change);
+
+    expect(adapters.reminders.listPending()).toMatchObject([
+      { fireAt: parseTime('2026-10-10 06:45') },
+    ]);
+  });
+
+  it('restores the remaining time when the rod was paused', async () => {
+    const { timerService, store } = await launchWithRunningRod();
+    advanceMinutes(40);
+    await timerService.pauseRod('rod-1');
+    const change = await timerService.startRod('rod-1');
+
+    await timerService.undoRecast(change);
+
+    expect(getFirstRod(store)).toMatchObject({ timerState: 'paused', remainingMs: 300_000 });
+  });
+
+  it('changes nothing when the rod was paused after the recast', async () => {
+    const { timerService, store } = await launchWithRunningRod();
+    const change = await timerService.startRod('rod-1');
+    await timerService.pauseRod('rod-1');
+
+    await timerService.undoRecast(change);
+
+    expect(getFirstRod(store).timerState).toBe('paused');
+  });
+
+  it('keeps the new bait when the rod was edited after the recast', async () => {
+    const { timerService, rodService, store } = await launchWithRunningRod();
+    const change = await timerService.startRod('rod-1');
+    await rodService.editRod('rod-1', { bait: 'Maize' });
+
+    await timerService.undoRecast(change);
+
+    expect(getFirstRod(store).bait).toBe('Maize');
+  });
+});
+
+describe('recastFromReminder', () => {
+  const FIRE_AT = parseTime('2026-10-10 06:45');
+
+  it('restarts the interval when the app was killed since the reminder', async () => {
+    const { adapters } = await launchWithRunningRod();
+    advanceMinutes(60);
+    const { timerService } = await launchServices(adapters);
+
+    const rod = await timerService.recastFromReminder('rod-1', FIRE_AT);
+
+    expect(rod.endsAt).toBe(parseTime('2026-10-10 07:45'));
+  });
+
+  it.each([
+    ['the action has already run', (app) => app.timerService.recastFromReminder('rod-1', FIRE_AT)],
+    ['the rod was recast', (app) => app.timerService.startRod('rod-1')],
+    ['the rod was paused', (app) => app.timerService.pauseRod('rod-1')],
+    ['the rod was deleted', (app) => app.rodService.removeRod('rod-1')],
+    ['the session has ended', (app) => app.sessionService.endSession()],
+  ])('recasts nothing when %s', async (_, runEarlierCommand) => {
+    const app = await launchWithRunningRod();
+    advanceMinutes(44);
+    await runEarlierCommand(app);
+
+    expect(await app.timerService.recastFromReminder('rod-1', FIRE_AT)).toBeNull();
+  });
+});

@@ -70,3 +70,25 @@ export const darkColors = {
   photoBackground: '#000000',
   transparent: 'transparent',
 };
+
+/** The lake illustration: sunrise in the light theme, moonlight in the dark one. */
+export const lakeColors = {
+  light: {
+    sky: ['#0A5C8C', '#6FD3E4', '#FFE6B8'],
+    water: ['#8ADBE4', '#1590C2', '#075684'],
+    sun: '#FFF6DE',
+    farTrees: '#2B8FB3',
+    nearTrees: '#0A4566',
+    foreground: '#04202F',
+    line: '#FFFFFF',
+  },
+  dark: {
+    sky: ['#051A28', '#0D4466', '#2F87A3'],
+    water: ['#3A93AC', '#145C82', '#0B3A58'],
+    sun: '#E8F1F6',
+    farTrees: '#0F4968',
+    nearTrees: '#06283D',
+    foreground: '#020D14',
+    line: '#C4E6F4',
+  },
+};

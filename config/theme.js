@@ -41,6 +41,7 @@ export const typography = {
   caption: { fontFamily: fonts.regular, fontSize: 12, lineHeight: 16 },
   badge: { fontFamily: fonts.semibold, fontSize: 12, lineHeight: 16 },
   numberLarge: { ...numberStyle, fontSize: 34, lineHeight: 36, letterSpacing: -1 },
+  numberMedium: { ...numberStyle, fontSize: 28, lineHeight: 34, letterSpacing: -1 },
   number: { ...numberStyle, fontSize: 24, lineHeight: 30, letterSpacing: -0.6 },
   numberSmall: { ...numberStyle, fontSize: 18, lineHeight: 24, letterSpacing: -0.4 },
 };

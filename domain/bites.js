@@ -1,4 +1,7 @@
 import { startOfDay } from 'date-fns/startOfDay';
+import { joinDetails } from './text';
+import { formatCalendarDate, formatClockTime } from './time';
+import { formatWeight } from './weight';
 
 const DEFAULT_SPECIES = 'Common carp';
 
@@ -34,3 +37,12 @@ export const groupBitesByDay = (bites) => {
   }
   return days;
 };
+
+export const selectBitesOnRod = (bites, rod) => bites.filter((bite) => bite.rodId === rod.id);
+
+/** Formats as "10 Oct 2026 · 05:56 · Willow Mere". */
+export const formatCatchTimeAndLocation = ({ caughtAt, location }, clockFormat) =>
+  joinDetails([formatCalendarDate(caughtAt), formatClockTime(caughtAt, clockFormat), location]);
+
+export const formatPersonalBest = (weightGrams, weightUnit) =>
+  `New personal best: ${formatWeight(weightGrams, weightUnit)}`;

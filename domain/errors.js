@@ -16,3 +16,9 @@ const SQLITE_FULL_MESSAGE = 'database or disk is full';
 /** Returns whether `error` reports a full disk, from either SQLite or the file system. */
 export const isStorageFullError = (error) =>
   error instanceof StorageFullError || error.message.includes(SQLITE_FULL_MESSAGE);
+
+/** What the user reads after a write fails on a full disk. */
+export const STORAGE_FULL_MESSAGE = Object.freeze({
+  title: 'Could not save – storage full',
+  message: 'Free up some space and try again.',
+});

@@ -1,5 +1,6 @@
+import { selectBitesOnRod } from './bites';
 import { formatDistance } from './distance';
-import { joinDetails } from './text';
+import { formatCount, joinDetails } from './text';
 
 const ROD_NUMBERS = [1, 2, 3, 4];
 const FIRST_ROD_SETUP = { bait: '', hook: '', distanceCm: null, intervalMin: 60 };
@@ -31,3 +32,15 @@ export const formatBait = (rod) => rod.bait || 'No bait noted';
 /** Formats as "85 m · every 45 min". */
 export const formatDistanceAndInterval = (rod, distanceUnit) =>
   joinDetails([formatDistance(rod.distanceCm, distanceUnit), `every ${rod.intervalMin} min`]);
+
+/** Returns the explanation of why `rod` cannot be deleted, or null when it can. */
+export const describeRodDeletionBlock = (rod, bites, drafts) => {
+  const biteCount = selectBitesOnRod(bites, rod).length;
+  if (biteCount > 0) {
+    return `This rod has ${formatCount(biteCount, 'bite')} logged, so it can’t be deleted.`;
+  }
+  if (selectBitesOnRod(drafts, rod).length > 0) {
+    return 'This rod has an unfinished bite, so it can’t be deleted.';
+  }
+  return null;
+};

@@ -47,5 +47,9 @@ export const pluralizeNoun = (count, noun) => (count === 1 ? noun : `${noun}s`);
 /** Formats a count with its noun, such as "1 bite" or "1,200 bites". */
 export const formatCount = (count, noun) => `${formatInteger(count)} ${pluralizeNoun(count, noun)}`;
 
+/** Joins `{ value, unit }` parts, such as "27 lb 5 oz". `unit` is optional. */
+export const formatQuantity = (parts) =>
+  parts.map(({ value, unit }) => (unit ? `${value} ${unit}` : value)).join(' ');
+
 /** Joins the non-empty `details` with a middle dot. */
 export const joinDetails = (details) => details.filter(Boolean).join(' · ');

@@ -24,6 +24,9 @@ export const formatClockTime = (time, clockFormat) =>
 /** Formats as "9 Oct 2026". */
 export const formatCalendarDate = (time) => format(time, 'd MMM yyyy');
 
+/** Formats as "Fri". */
+export const formatWeekday = (time) => format(time, 'EEE');
+
 /** Formats as "Fri 9 Oct". */
 export const formatWeekdayDate = (time) => format(time, 'EEE d MMM');
 

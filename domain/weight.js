@@ -1,5 +1,6 @@
 import { number } from 'yup';
 import { formatDecimal, formatInteger, parseDecimal, parseWholeNumber } from './numbers';
+import { formatQuantity } from './text';
 
 export const WeightUnit = Object.freeze({ KILOGRAMS: 'kg', POUNDS: 'lb' });
 
@@ -46,10 +47,7 @@ export const getWeightParts = (grams, unit) => {
 };
 
 /** Formats as "12.40 kg", "27 lb 5 oz" or "12 oz". */
-export const formatWeight = (grams, unit) =>
-  getWeightParts(grams, unit)
-    .map((part) => `${part.value} ${part.unit}`)
-    .join(' ');
+export const formatWeight = (grams, unit) => formatQuantity(getWeightParts(grams, unit));
 
 /**
  * Returns the value of a weight field for `grams`, which may be null. `amount` is the text in

@@ -1,0 +1,22 @@
+import { StyleSheet } from 'react-native';
+import AppIcon from './AppIcon';
+import AppPressable from './AppPressable';
+
+/**
+ * Displays a button that has only an icon.
+ * @param {string} icon - An Ionicons name.
+ * @param {string} label - The accessible name.
+ * @param {string} [color] - A color token.
+ * @param {number} [size] - The icon size.
+ */
+const IconButton = ({ icon, label, color = 'textMuted', size = 24, onPress }) => (
+  <AppPressable aria-label={label} onPress={onPress} style={styles.button}>
+    <AppIcon name={icon} size={size} color={color} />
+  </AppPressable>
+);
+
+const styles = StyleSheet.create({
+  button: { alignItems: 'center', justifyContent: 'center' },
+});
+
+export default IconButton;

@@ -1,0 +1,39 @@
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../config/theme';
+import { formatQuantity } from '../../domain/text';
+import AppText from './AppText';
+import Quantity from './Quantity';
+import Row from './Row';
+
+const VARIANT_COLORS = {
+  card: { value: 'text', caption: 'textMuted' },
+  header: { value: 'onHeader', caption: 'onHeaderMuted' },
+};
+
+/**
+ * Displays totals side by side, each above its label.
+ * @param {{label: string, parts: object[]}[]} items - `parts` are those of `Quantity`.
+ * @param {'card'|'header'} [variant] - The background that the row is on.
+ */
+const SummaryRow = ({ items, variant = 'card' }) => {
+  const { value, caption } = VARIANT_COLORS[variant];
+
+  return (
+    <Row variant="spread" gap="md" style={styles.row}>
+      {items.map(({ label, parts }) => (
+        <View key={label} accessible role="group" aria-label={`${label}: ${formatQuantity(parts)}`}>
+          <Quantity parts={parts} variant="number" color={value} unitColor={caption} />
+          <AppText variant="caption" color={caption}>
+            {label}
+          </AppText>
+        </View>
+      ))}
+    </Row>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: { alignItems: 'flex-end', rowGap: spacing.sm },
+});
+
+export default SummaryRow;

@@ -1,0 +1,15 @@
+import { getWeightParts } from '../../domain/weight';
+import { useUnits } from '../../hooks/useUnits';
+import Quantity from './Quantity';
+
+/**
+ * Displays a weight in the user's unit. Other props go to `Quantity`.
+ * @param {number} grams
+ */
+const Weight = ({ grams, ...quantityProps }) => {
+  const { weightUnit } = useUnits();
+
+  return <Quantity parts={getWeightParts(grams, weightUnit)} {...quantityProps} />;
+};
+
+export default Weight;

@@ -1,0 +1,34 @@
+import { formatRelativeDayAndTime } from '../../domain/time';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useFormField } from '../../hooks/useFormField';
+import { useUnits } from '../../hooks/useUnits';
+import FieldFrame from './FieldFrame';
+import PickerButton from './PickerButton';
+
+/**
+ * Displays a date and time as one button, such as "Today 05:56".
+ * @param {object} form - From `useValidatedForm`.
+ * @param {string} name
+ * @param {string} label
+ */
+const DateTimeField = ({ form, name, label }) => {
+  const { clockFormat } = useUnits();
+  const { value, onChange, errorText, frameRef } = useFormField({ form, name });
+  const text = useCurrentTime((now) => formatRelativeDayAndTime(value, now, clockFormat));
+
+  return (
+    <FieldFrame ref={frameRef} label={label} errorText={errorText}>
+      <PickerButton
+        mode="datetime"
+        label={label}
+        icon="time-outline"
+        text={text}
+        value={value}
+        hasError={Boolean(errorText)}
+        onChange={onChange}
+      />
+    </FieldFrame>
+  );
+};
+
+export default DateTimeField;

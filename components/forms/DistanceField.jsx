@@ -1,0 +1,20 @@
+import { DistanceUnit } from '../../domain/distance';
+import { useUnits } from '../../hooks/useUnits';
+import TextField from './TextField';
+
+/** Displays the `distance` field of a form in the user's unit. Its props go to `TextField`. */
+const DistanceField = (textFieldProps) => {
+  const { distanceUnit } = useUnits();
+
+  return (
+    <TextField
+      name="distance"
+      label="Distance"
+      unit={distanceUnit}
+      inputMode={distanceUnit === DistanceUnit.WRAPS ? 'decimal' : 'numeric'}
+      {...textFieldProps}
+    />
+  );
+};
+
+export default DistanceField;

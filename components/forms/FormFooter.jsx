@@ -1,0 +1,16 @@
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { spacing } from '../../config/theme';
+
+/** Holds the buttons of a form, clear of the home indicator. Its props go to `View`. */
+const FormFooter = (viewProps) => {
+  const { bottom } = useSafeAreaInsets();
+
+  return <View style={[styles.footer, { paddingBottom: bottom + spacing.sm }]} {...viewProps} />;
+};
+
+const styles = StyleSheet.create({
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+});
+
+export default FormFooter;

@@ -1,0 +1,65 @@
+import { BottomSheetScrollView, BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { radii, spacing } from '../../config/theme';
+import { useTheme } from '../../hooks/useTheme';
+import AppText from '../common/AppText';
+import IconButton from '../common/IconButton';
+import Row from '../common/Row';
+import FormContainer from '../forms/FormContainer';
+import FormFooter from '../forms/FormFooter';
+
+/**
+ * Lays out the inside of a sheet: a fixed header, scrolling children and a fixed footer.
+ * @param {string} title
+ * @param {ReactNode} [footer]
+ * @param {function} onRequestClose - Called by the Close button.
+ * @param {function} onMeasure - Receives the height at which nothing needs to scroll.
+ */
+const SheetLayout = ({ title, footer, onRequestClose, onMeasure, children }) => {
+  const { colors } = useTheme();
+  const heightsRef = useRef({ header: null, content: null, footer: null });
+
+  const recordHeight = (part, event) => {
+    heightsRef.current[part] = event.nativeEvent.layout.height;
+    const heights = Object.values(heightsRef.current);
+    if (!heights.includes(null)) {
+      onMeasure(Math.ceil(heights.reduce((total, height) => total + height)));
+    }
+  };
+
+  return (
+    <View
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      onAccessibilityEscape={onRequestClose}
+      style={styles.fill}
+    >
+      <View style={styles.header} onLayout={(event) => recordHeight('header', event)}>
+        <View style={[styles.handle, { backgroundColor: colors.inputBorder }]} />
+        <Row>
+          <AppText variant="title" role="heading" style={styles.fill}>
+            {title}
+          </AppText>
+          <IconButton icon="close" label="Close" onPress={onRequestClose} />
+        </Row>
+      </View>
+      <FormContainer ScrollComponent={BottomSheetScrollView} InputComponent={BottomSheetTextInput}>
+        <View style={styles.content} onLayout={(event) => recordHeight('content', event)}>
+          {children}
+        </View>
+      </FormContainer>
+      <FormFooter onLayout={(event) => recordHeight('footer', event)}>{footer}</FormFooter>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  header: { paddingTop: spacing.sm, paddingLeft: spacing.lg, paddingRight: spacing.xs },
+  handle: { alignSelf: 'center', width: 40, height: 4, borderRadius: radii.round },
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+});
+
+export default SheetLayout;

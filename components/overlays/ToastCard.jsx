@@ -1,0 +1,66 @@
+import { StyleSheet, View } from 'react-native';
+import { shadows, sizes, spacing } from '../../config/theme';
+import { useTheme } from '../../hooks/useTheme';
+import AppButton from '../common/AppButton';
+import AppIcon from '../common/AppIcon';
+import AppText from '../common/AppText';
+import Card from '../common/Card';
+import Row from '../common/Row';
+
+const VARIANT_ICONS = {
+  success: { name: 'checkmark-circle', color: 'successText' },
+  info: { name: 'information-circle', color: 'primaryText' },
+  error: { name: 'alert-circle', color: 'dangerText' },
+};
+
+/**
+ * Displays a floating message, with its children below it.
+ * @param {'success'|'info'|'error'} variant
+ * @param {string} title
+ * @param {string} [message]
+ * @param {string} [icon] - An Ionicons name that replaces the variant's icon.
+ * @param {{label: string, onPress: function}} [action]
+ */
+const ToastCard = ({ variant, title, message, icon, action, children }) => {
+  const { colors } = useTheme();
+  const { name, color } = VARIANT_ICONS[variant];
+
+  return (
+    <Card
+      style={[styles.card, { backgroundColor: colors.surfaceRaised, borderColor: colors.border }]}
+    >
+      <Row gap="md" style={styles.row}>
+        <AppIcon name={icon ?? name} size={24} color={color} />
+        <View accessible style={styles.texts}>
+          <AppText variant="subheading">{title}</AppText>
+          {message && (
+            <AppText variant="bodySmall" color="textMuted">
+              {message}
+            </AppText>
+          )}
+        </View>
+        {action && (
+          <AppButton variant="text" size="regular" title={action.label} onPress={action.onPress} />
+        )}
+      </Row>
+      {children && <View style={styles.footer}>{children}</View>}
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: {
+    alignSelf: 'stretch',
+    gap: spacing.xs,
+    marginHorizontal: spacing.md,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    borderWidth: 1,
+    boxShadow: shadows.raised,
+  },
+  row: { minHeight: sizes.touchTarget },
+  texts: { flex: 1, gap: 2, paddingVertical: spacing.sm },
+  footer: { paddingBottom: spacing.sm },
+});
+
+export default ToastCard;

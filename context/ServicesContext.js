@@ -1,0 +1,4 @@
+import { createContext } from 'react';
+
+/** The result of `createServices`. */
+export const ServicesContext = createContext(null);

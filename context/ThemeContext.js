@@ -1,0 +1,4 @@
+import { createContext } from 'react';
+import { themes } from '../config/theme';
+
+export const ThemeContext = createContext(themes.light);

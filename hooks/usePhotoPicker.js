@@ -1,0 +1,34 @@
+import { useEffect, useRef, useState } from 'react';
+import { useServices } from './useServices';
+
+/**
+ * Returns `pickPhoto(source)`, which resolves to a URI or to null on cancel, and `isPicking`. Picked
+ * files stay in the cache until the caller unmounts, so that a failed save can be retried.
+ */
+export const usePhotoPicker = () => {
+  const { photoService } = useServices();
+  const pickedUrisRef = useRef([]);
+  const [isPicking, setIsPicking] = useState(false);
+
+  useEffect(() => {
+    const pickedUris = pickedUrisRef.current;
+    return () => {
+      photoService.discardPickedPhotos(pickedUris);
+    };
+  }, [photoService]);
+
+  const pickPhoto = async (source) => {
+    setIsPicking(true);
+    try {
+      const uri = await photoService.pickPhoto(source);
+      if (uri !== null) {
+        pickedUrisRef.current.push(uri);
+      }
+      return uri;
+    } finally {
+      setIsPicking(false);
+    }
+  };
+
+  return { pickPhoto, isPicking };
+};

@@ -1,0 +1,29 @@
+import { useEffect } from 'react';
+import { ReminderAction } from '../domain/reminders';
+import { runCommand } from './runCommand';
+import { showToast } from './showToast';
+import { useServices } from './useServices';
+
+/**
+ * Handles taps on reminders, including the one that launched the app: calls `onOpen`, which must be
+ * stable, and recasts the rod when the tap was on the Recast button.
+ */
+export const useReminderResponses = (onOpen) => {
+  const { reminderService, timerService } = useServices();
+
+  useEffect(() => {
+    const recastRod = async (rodId, fireAt) => {
+      const rod = await timerService.recastFromReminder(rodId, fireAt);
+      if (rod !== null) {
+        showToast({ variant: 'success', title: `Rod ${rod.number} recast` });
+      }
+    };
+
+    return reminderService.subscribeToResponses(({ action, rodId, fireAt }) => {
+      onOpen();
+      if (action === ReminderAction.RECAST) {
+        runCommand(() => recastRod(rodId, fireAt));
+      }
+    });
+  }, [onOpen, reminderService, timerService]);
+};

@@ -1,0 +1,51 @@
+import { useCallback, useRef, useState } from 'react';
+import { EMPTY_FILTERS, HISTORY_PAGE_SIZE } from '../domain/history';
+import { runCommand } from './runCommand';
+import { useDatabaseQuery } from './useDatabaseQuery';
+import { useServices } from './useServices';
+
+/**
+ * Queries History in pages. Returns the result of `useDatabaseQuery` with `loadNextPage`. Its data
+ * is `{ request, counts: { matchCount, totalCount }, sessions }`, for the latest completed request.
+ * @param {{filters, weightUnit, sort, view}} request - A memoized object.
+ */
+export const useSessionPages = (request) => {
+  const { historyService } = useServices();
+  const loadedRangeRef = useRef(null);
+  const [extension, setExtension] = useState(null);
+
+  const queryFirstRows = useCallback(async () => {
+    // After an edit, reloading as many rows as the list had keeps its scroll position.
+    const loadedRange = loadedRangeRef.current;
+    const limit = loadedRange?.request === request ? loadedRange.rowCount : HISTORY_PAGE_SIZE;
+    const [sessions, matchCount, totalCount] = await Promise.all([
+      historyService.listSessions(request, { limit, offset: 0 }),
+      historyService.countSessions(request),
+      historyService.countSessions({ ...request, filters: EMPTY_FILTERS }),
+    ]);
+    return { request, counts: { matchCount, totalCount }, sessions };
+  }, [historyService, request]);
+  const query = useDatabaseQuery(queryFirstRows);
+
+  // Appended pages apply only to the query result that they extend.
+  const data = extension && extension.baseData === query.data ? extension.data : query.data;
+
+  const loadNextPage = () =>
+    runCommand(async () => {
+      const offset = data.sessions.length;
+      if (offset >= data.counts.matchCount) {
+        return;
+      }
+      const page = await historyService.listSessions(data.request, {
+        limit: HISTORY_PAGE_SIZE,
+        offset,
+      });
+      loadedRangeRef.current = { request: data.request, rowCount: offset + HISTORY_PAGE_SIZE };
+      setExtension({
+        baseData: query.data,
+        data: { ...data, sessions: [...data.sessions, ...page] },
+      });
+    }, 'Could not load more sessions');
+
+  return { ...query, data, loadNextPage };
+};

@@ -1,0 +1,86 @@
+import { useRef, useState } from 'react';
+import { describeTransferError } from '../domain/transferMessages';
+import { playErrorHaptic, playSuccessHaptic } from './playHaptics';
+import { showToast } from './showToast';
+
+/**
+ * Holds the props of the `TransferDialog` of a backup, restore or export, or null. Every step uses
+ * the same dialog, because iOS cannot present a modal while another one is closing.
+ */
+export const useTransferDialog = () => {
+  const [dialog, setDialog] = useState(null);
+  const isRunningRef = useRef(false);
+
+  const closeDialog = () => setDialog(null);
+
+  const showProgress = ({ icon, progressTitle }, { completedCount, totalCount }) =>
+    setDialog({
+      icon,
+      title: progressTitle,
+      message: 'Keep Rodwatch open until this finishes.',
+      progress: totalCount === 0 ? 0 : completedCount / totalCount,
+      actions: [],
+      onDismiss: () => {
+        // A running transfer cannot be interrupted, so Android's Back button does nothing.
+      },
+    });
+
+  const showSuccess = (title, content) => {
+    playSuccessHaptic();
+    const actions = [{ title: 'Done', onPress: closeDialog }];
+    setDialog({
+      icon: 'checkmark',
+      variant: 'success',
+      title,
+      ...content,
+      actions,
+      onDismiss: closeDialog,
+    });
+  };
+
+  const showFailure = (title, error) => {
+    playErrorHaptic();
+    const actions = [{ title: 'Close', variant: 'neutral', onPress: closeDialog }];
+    setDialog({
+      icon: 'alert',
+      variant: 'danger',
+      title,
+      ...describeTransferError(error),
+      actions,
+      onDismiss: closeDialog,
+    });
+  };
+
+  const showQuestion = ({ confirmTitle, onConfirm, onCancel, ...content }) => {
+    const actions = [
+      { title: confirmTitle, onPress: onConfirm },
+      { title: 'Cancel', variant: 'neutral', onPress: onCancel },
+    ];
+    setDialog({ ...content, actions, onDismiss: onCancel });
+  };
+
+  /**
+   * Runs `task(onProgress)` and returns its result. After displaying a failure or a cancelled
+   * picker, and for a second tap while a transfer runs, it returns null.
+   */
+  const runTransfer = async (texts, task) => {
+    if (isRunningRef.current) {
+      return null;
+    }
+    isRunningRef.current = true;
+    try {
+      const result = await task((progress) => showProgress(texts, progress));
+      if (result === null) {
+        showToast({ variant: 'info', title: texts.cancellationTitle });
+      }
+      return result;
+    } catch (error) {
+      showFailure(texts.failureTitle, error);
+      return null;
+    } finally {
+      isRunningRef.current = false;
+    }
+  };
+
+  return { dialog, runTransfer, showSuccess, showQuestion, closeDialog };
+};

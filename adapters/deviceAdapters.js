@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { Platform } from 'react-native';
 import AndroidDateTimePicker from './AndroidDateTimePicker';
+import { backupFiles } from './backupFiles';
 import { createDatabaseOpener } from './createDatabaseOpener';
 import IosDateTimePicker from './IosDateTimePicker';
 import { photoPicker } from './photoPicker';
@@ -17,6 +18,7 @@ export const deviceAdapters = {
   photoPicker,
   photoStorage,
   preferenceStorage,
+  backupFiles,
   system,
   DateTimePicker: Platform.select({ android: AndroidDateTimePicker, ios: IosDateTimePicker }),
 };

@@ -4,6 +4,7 @@ import { createDatabaseOpener } from '../../adapters/createDatabaseOpener';
 import BrowserDateTimePicker from './BrowserDateTimePicker';
 import { browserPhotoPicker } from './browserPhotoPicker';
 import { browserSystem } from './browserSystem';
+import { createBrowserBackupFiles } from './createBrowserBackupFiles';
 import { createBrowserPhotoStorage } from './createBrowserPhotoStorage';
 import { createBrowserReminders } from './createBrowserReminders';
 
@@ -21,6 +22,7 @@ export const createBrowserAdapters = async (namespace = 'default') => ({
     getItem: (key) => AsyncStorage.getItem(`${namespace}:${key}`),
     setItem: (key, value) => AsyncStorage.setItem(`${namespace}:${key}`, value),
   },
+  backupFiles: createBrowserBackupFiles(),
   system: browserSystem,
   DateTimePicker: BrowserDateTimePicker,
 });

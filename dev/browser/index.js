@@ -2,6 +2,7 @@ import './page.css';
 import { registerRootComponent } from 'expo';
 import { TextInput } from 'react-native';
 import App from '../../App';
+import { loadFixture } from '../fixtures/loadFixture';
 import { createBrowserAdapters } from './createBrowserAdapters';
 import { injectFailures } from './injectFailures';
 import PhoneSafeAreaProvider from './PhoneSafeAreaProvider';
@@ -9,9 +10,19 @@ import PhoneSafeAreaProvider from './PhoneSafeAreaProvider';
 // BottomSheetTextInput calls this React Native method on blur, and react-native-web lacks it.
 TextInput.State.currentlyFocusedInput ??= () => null;
 
+const createFixtureAdapters = async (fixtureName) => {
+  const adapters = await createBrowserAdapters(`fixture-${fixtureName}`);
+  await loadFixture(fixtureName, adapters);
+  return adapters;
+};
+
 const startApp = async () => {
   const searchParams = new URLSearchParams(window.location.search);
-  const adapters = injectFailures(await createBrowserAdapters(), searchParams);
+  const fixtureName = searchParams.get('fixture');
+  const browserAdapters = await (fixtureName
+    ? createFixtureAdapters(fixtureName)
+    : createBrowserAdapters());
+  const adapters = injectFailures(browserAdapters, searchParams);
 
   const BrowserRoot = () => (
     <PhoneSafeAreaProvider>

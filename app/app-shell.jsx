@@ -1,0 +1,45 @@
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import ThemeProvider from '../components/common/ThemeProvider';
+import SheetHost from '../components/overlays/SheetHost';
+import ToastHost from '../components/overlays/ToastHost';
+import RenderErrorBoundary from '../components/screens/RenderErrorBoundary';
+import { useAppStore } from '../hooks/useAppStore';
+import { useServices } from '../hooks/useServices';
+import RootNavigator from './root-navigator';
+
+/** Stacks the screens, sheets and toasts, and connects the app to the system's state. */
+const AppShell = () => {
+  const { lifecycleService, system } = useServices();
+  const appearance = useAppStore((state) => state.preferences.appearance);
+
+  // The system's pickers and keyboard follow this setting, not the theme.
+  useEffect(() => {
+    system.setAppearance(appearance);
+  }, [appearance, system]);
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'active') {
+        lifecycleService.enterForeground();
+      }
+    });
+    return () => subscription.remove();
+  }, [lifecycleService]);
+
+  return (
+    <GestureHandlerRootView>
+      <ThemeProvider appearance={appearance}>
+        <RenderErrorBoundary>
+          <SheetHost>
+            <RootNavigator />
+          </SheetHost>
+          <ToastHost />
+        </RenderErrorBoundary>
+      </ThemeProvider>
+    </GestureHandlerRootView>
+  );
+};
+
+export default AppShell;

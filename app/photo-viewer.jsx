@@ -1,0 +1,44 @@
+import { useCallback } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import CatchPhoto from '../components/bites/CatchPhoto';
+import IconButton from '../components/common/IconButton';
+import ThemeProvider from '../components/common/ThemeProvider';
+import QueryPlaceholder from '../components/screens/QueryPlaceholder';
+import Screen from '../components/screens/Screen';
+import { spacing } from '../config/theme';
+import { Appearance } from '../domain/appearance';
+import { useDatabaseQuery } from '../hooks/useDatabaseQuery';
+
+/** The full-screen photo of the bite with the route parameter `biteId`. It is always dark. */
+const PhotoViewerScreen = ({ navigation, route }) => {
+  const { biteId } = route.params;
+  const { top, bottom } = useSafeAreaInsets();
+  const query = useDatabaseQuery(
+    useCallback(({ biteService }) => biteService.getBite(biteId), [biteId]),
+  );
+
+  return (
+    <ThemeProvider appearance={Appearance.DARK}>
+      <Screen background="photoBackground">
+        <View style={[styles.content, { paddingTop: top, paddingBottom: bottom }]}>
+          <View style={styles.closeButton}>
+            <IconButton icon="close" label="Close" color="text" onPress={navigation.goBack} />
+          </View>
+          {query.data ? (
+            <CatchPhoto bite={query.data} />
+          ) : (
+            <QueryPlaceholder query={query} subject="this photo" />
+          )}
+        </View>
+      </Screen>
+    </ThemeProvider>
+  );
+};
+
+const styles = StyleSheet.create({
+  content: { flex: 1 },
+  closeButton: { alignSelf: 'flex-start', margin: spacing.xs },
+});
+
+export default PhotoViewerScreen;

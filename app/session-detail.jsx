@@ -1,0 +1,126 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import BiteLog from '../components/bites/BiteLog';
+import AppButton from '../components/common/AppButton';
+import DeleteDialog from '../components/overlays/DeleteDialog';
+import RodSection from '../components/rods/RodSection';
+import QueryPlaceholder from '../components/screens/QueryPlaceholder';
+import Screen from '../components/screens/Screen';
+import SessionOverview from '../components/sessions/SessionOverview';
+import SessionToolbar from '../components/sessions/SessionToolbar';
+import { spacing } from '../config/theme';
+import { runCommand } from '../hooks/runCommand';
+import { showToast } from '../hooks/showToast';
+import { useAppStore } from '../hooks/useAppStore';
+import { useLogLinks } from '../hooks/useLogLinks';
+import { useServices } from '../hooks/useServices';
+import { useSessionLog } from '../hooks/useSessionLog';
+import { useSessionSheet } from '../hooks/useSessionSheet';
+import SessionSheet from './sheets/session-sheet';
+
+const SessionDetail = ({ log }) => {
+  const { session, rods, bites } = log;
+  const navigation = useNavigation();
+  const { bottom } = useSafeAreaInsets();
+  const { sessionService } = useServices();
+  const hasActiveSession = useAppStore((state) => state.activeSession !== null);
+  const { viewPhoto } = useLogLinks();
+  const [sheet, sheetActions] = useSessionSheet(session);
+  const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
+
+  const handleDeleteSession = async () => {
+    setIsConfirmingDelete(false);
+    if (await runCommand(() => sessionService.removeSession(session.id))) {
+      navigation.goBack();
+      showToast({ variant: 'success', title: 'Session deleted' });
+    }
+  };
+
+  const footer = (
+    <View style={[styles.footer, { paddingBottom: bottom }]}>
+      <RodSection
+        rods={rods}
+        bites={bites}
+        onAddRod={sheetActions.addRod}
+        onEditRod={sheetActions.editRod}
+      />
+      <View style={styles.actions}>
+        {!hasActiveSession && (
+          <AppButton
+            title="Fish here again"
+            icon="repeat"
+            onPress={() => navigation.navigate('NewSession', { location: session.location })}
+          />
+        )}
+        <AppButton
+          title="Delete session"
+          icon="trash-outline"
+          variant="danger"
+          onPress={() => setIsConfirmingDelete(true)}
+        />
+      </View>
+    </View>
+  );
+
+  return (
+    <>
+      <BiteLog
+        bites={bites}
+        onEditBite={sheetActions.editBite}
+        onViewPhoto={viewPhoto}
+        // A bounce would open a gap between the toolbar and the summary.
+        bounces={false}
+        ListHeaderComponent={<SessionOverview log={log} onAddBite={sheetActions.logBite} />}
+        ListFooterComponent={footer}
+      />
+      {sheet && (
+        <SessionSheet
+          sheet={sheet}
+          session={session}
+          rods={rods}
+          bites={bites}
+          onClose={sheetActions.closeSheet}
+        />
+      )}
+      {isConfirmingDelete && (
+        <DeleteDialog
+          title="Delete this session?"
+          message="Its rods, bites and photos are deleted too. This can’t be undone."
+          confirmTitle="Delete"
+          cancelTitle="Keep session"
+          onConfirm={handleDeleteSession}
+          onCancel={() => setIsConfirmingDelete(false)}
+        />
+      )}
+    </>
+  );
+};
+
+/** The screen of the completed session with the route parameter `sessionId`. */
+const SessionDetailScreen = ({ navigation, route }) => {
+  const { sessionId } = route.params;
+  const logQuery = useSessionLog(sessionId);
+
+  return (
+    <Screen hasDarkHeader>
+      <SessionToolbar
+        onBack={navigation.goBack}
+        onEdit={() => navigation.navigate('EditSession', { sessionId })}
+      />
+      {logQuery.data ? (
+        <SessionDetail log={logQuery.data} />
+      ) : (
+        <QueryPlaceholder query={logQuery} subject="this session" />
+      )}
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  footer: { gap: spacing.md, paddingHorizontal: spacing.md, paddingTop: spacing.lg },
+  actions: { gap: spacing.sm, marginTop: spacing.md },
+});
+
+export default SessionDetailScreen;

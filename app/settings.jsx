@@ -1,0 +1,71 @@
+import { ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import appConfig from '../app.json';
+import AppText from '../components/common/AppText';
+import ListCard from '../components/common/ListCard';
+import BackHeader from '../components/screens/BackHeader';
+import Screen from '../components/screens/Screen';
+import ActionItem from '../components/settings/ActionItem';
+import PreferencesCard from '../components/settings/PreferencesCard';
+import { spacing } from '../config/theme';
+import { TEST_REMINDER_DELAY_SECONDS } from '../domain/reminders';
+import { runCommand } from '../hooks/runCommand';
+import { showToast } from '../hooks/showToast';
+import { useAppStore } from '../hooks/useAppStore';
+import { useServices } from '../hooks/useServices';
+import BackupActions from './backup-actions';
+
+/** The Settings screen. */
+const SettingsScreen = ({ navigation }) => {
+  const { bottom } = useSafeAreaInsets();
+  const { preferenceService, reminderService, system } = useServices();
+  const preferences = useAppStore((state) => state.preferences);
+
+  const handleChangePreference = (name, value) =>
+    runCommand(() => preferenceService.setPreference(name, value));
+
+  const sendTestReminder = async () => {
+    if (await reminderService.sendTestReminder()) {
+      showToast({
+        variant: 'success',
+        title: 'Test reminder on its way',
+        message: `Lock your phone. It arrives in ${TEST_REMINDER_DELAY_SECONDS} seconds.`,
+      });
+    } else {
+      showToast({
+        variant: 'error',
+        icon: 'notifications-off',
+        title: 'Reminders are off',
+        action: { label: 'Open settings', onPress: () => system.openSettings() },
+      });
+    }
+  };
+
+  return (
+    <Screen>
+      <BackHeader title="Settings" onBack={navigation.goBack} />
+      <ScrollView contentContainerStyle={[styles.content, { paddingBottom: bottom + spacing.md }]}>
+        <PreferencesCard preferences={preferences} onChange={handleChangePreference} />
+        <ListCard>
+          <ActionItem
+            icon="notifications-outline"
+            title="Send a test reminder"
+            description="Lock your phone and check that you hear it"
+            onPress={() => runCommand(sendTestReminder, 'Could not set a reminder')}
+          />
+        </ListCard>
+        <BackupActions lastBackupAt={preferences.lastBackupAt} />
+        <AppText variant="detail" color="textMuted" style={styles.version}>
+          {`Rodwatch ${appConfig.expo.version}\nNo account, no ads, no tracking.`}
+        </AppText>
+      </ScrollView>
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md, padding: spacing.md },
+  version: { marginTop: spacing.xs, textAlign: 'center' },
+});
+
+export default SettingsScreen;

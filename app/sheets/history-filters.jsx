@@ -1,0 +1,80 @@
+import { useCallback, useRef } from 'react';
+import { useWatch } from 'react-hook-form';
+import { View } from 'react-native';
+import ButtonPair from '../../components/common/ButtonPair';
+import SwitchField from '../../components/forms/SwitchField';
+import LocationFilter from '../../components/history/LocationFilter';
+import RangeFilters from '../../components/history/RangeFilters';
+import AppSheet from '../../components/overlays/AppSheet';
+import { createFilterForm } from '../../domain/filterForm';
+import { EMPTY_FILTERS } from '../../domain/history';
+import { formatCount } from '../../domain/text';
+import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
+import { useUnits } from '../../hooks/useUnits';
+import { useValidatedForm } from '../../hooks/useValidatedForm';
+
+const queryLocations = ({ historyService }) => historyService.listLocations();
+
+/** Returns how many sessions match the current input; undefined while it is invalid or loading. */
+const useMatchCount = (form) => {
+  const { weightUnit } = useUnits();
+  const values = useWatch({ control: form.control });
+  const { schema, buildResult } = form.definition;
+
+  const queryMatchCount = useCallback(
+    async ({ historyService }) =>
+      schema.isValidSync(values)
+        ? historyService.countSessions({ filters: buildResult(schema.cast(values)), weightUnit })
+        : undefined,
+    [buildResult, schema, values, weightUnit],
+  );
+  return useDatabaseQuery(queryMatchCount).data;
+};
+
+/**
+ * The sheet that filters History.
+ * @param {object} filters
+ * @param {function} onChange - Receives the new filters.
+ * @param {function} onClose
+ */
+const HistoryFiltersSheet = ({ filters, onChange, onClose }) => {
+  const { data: locations = [] } = useDatabaseQuery(queryLocations);
+  const form = useValidatedForm((units) => createFilterForm(filters, units));
+  const matchCount = useMatchCount(form);
+  const sheetRef = useRef(null);
+
+  const applyFilters = (newFilters) => {
+    onChange(newFilters);
+    sheetRef.current?.close();
+  };
+
+  const footer = (
+    <ButtonPair
+      secondary={{ title: 'Clear filters', onPress: () => applyFilters(EMPTY_FILTERS) }}
+      primary={{
+        title:
+          matchCount === undefined ? 'Show sessions' : `Show ${formatCount(matchCount, 'session')}`,
+        onPress: () => form.submitForm(applyFilters),
+      }}
+    />
+  );
+
+  return (
+    <AppSheet
+      ref={sheetRef}
+      title="Filters"
+      footer={footer}
+      hasChanges={form.formState.isDirty}
+      onClose={onClose}
+    >
+      <LocationFilter form={form} locations={locations} />
+      <View>
+        <SwitchField form={form} name="hasBites" label="Has bites" />
+        <SwitchField form={form} name="hasPhotos" label="Has photos" />
+      </View>
+      <RangeFilters form={form} />
+    </AppSheet>
+  );
+};
+
+export default HistoryFiltersSheet;

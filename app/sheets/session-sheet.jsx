@@ -1,0 +1,42 @@
+import { describeRodDeletionBlock } from '../../domain/rods';
+import { SheetKind } from '../../hooks/useSessionSheet';
+import BiteFormSheet from './bite-form';
+import RodFormSheet from './rod-form';
+
+/**
+ * Displays the rod or bite sheet that `useSessionSheet` has opened.
+ * @param {object} sheet
+ * @param {object} session
+ * @param {object[]} rods
+ * @param {object[]} [bites]
+ * @param {object[]} [drafts]
+ * @param {function} [onBiteLogged] - See `BiteFormSheet`.
+ * @param {function} onClose
+ */
+const SessionSheet = ({ sheet, session, rods, bites = [], drafts = [], onBiteLogged, onClose }) => {
+  const sharedProps = { session, rods, onClose };
+
+  switch (sheet.kind) {
+    case SheetKind.NEW_ROD:
+      return <RodFormSheet {...sharedProps} />;
+    case SheetKind.SAVED_ROD:
+      return (
+        <RodFormSheet
+          rod={sheet.rod}
+          deletionBlock={describeRodDeletionBlock(sheet.rod, bites, drafts)}
+          {...sharedProps}
+        />
+      );
+    default:
+      return (
+        <BiteFormSheet
+          kind={sheet.kind}
+          bite={sheet.bite}
+          onBiteLogged={onBiteLogged}
+          {...sharedProps}
+        />
+      );
+  }
+};
+
+export default SessionSheet;

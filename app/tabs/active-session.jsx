@@ -1,0 +1,117 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import BiteLog from '../../components/bites/BiteLog';
+import RestartOffer from '../../components/bites/RestartOffer';
+import Screen from '../../components/screens/Screen';
+import ActiveLogSummary from '../../components/sessions/ActiveLogSummary';
+import ActiveSessionHeader from '../../components/sessions/ActiveSessionHeader';
+import EndSessionDialog from '../../components/sessions/EndSessionDialog';
+import SessionButtons from '../../components/sessions/SessionButtons';
+import { runCommand } from '../../hooks/runCommand';
+import { useAppStore } from '../../hooks/useAppStore';
+import { useLogLinks } from '../../hooks/useLogLinks';
+import { useRestartOffer } from '../../hooks/useRestartOffer';
+import { useServices } from '../../hooks/useServices';
+import { useSessionLog } from '../../hooks/useSessionLog';
+import { useSessionSheet } from '../../hooks/useSessionSheet';
+import { useTimerActions } from '../../hooks/useTimerActions';
+import SessionSheet from '../sheets/session-sheet';
+import RodDashboard from './rod-dashboard';
+
+/**
+ * The Session tab while a session is active.
+ * @param {object} session
+ */
+const ActiveSessionScreen = ({ session }) => {
+  const navigation = useNavigation();
+  const { sessionService } = useServices();
+  const rods = useAppStore((state) => state.rods);
+  const drafts = useAppStore((state) => state.drafts);
+  const logQuery = useSessionLog(session.id);
+  const timerActions = useTimerActions();
+  const { openSession, viewPhoto } = useLogLinks();
+  const [sheet, sheetActions] = useSessionSheet(session);
+  const { offer, offerRestart, dismissOffer } = useRestartOffer(rods);
+  const [isConfirmingEnd, setIsConfirmingEnd] = useState(false);
+  const bites = logQuery.data?.bites;
+
+  const handleEndSession = async () => {
+    setIsConfirmingEnd(false);
+    if (await runCommand(sessionService.endSession)) {
+      openSession(session.id);
+    }
+  };
+
+  const handleFinishDraft = (draft) => {
+    setIsConfirmingEnd(false);
+    sheetActions.finishDraft(draft);
+  };
+
+  return (
+    <Screen hasDarkHeader>
+      <ActiveSessionHeader
+        session={session}
+        onEdit={() => navigation.navigate('EditSession', { sessionId: session.id })}
+        onOpenSettings={() => navigation.navigate('Settings')}
+      >
+        <SessionButtons
+          rods={rods}
+          onPauseAll={timerActions.pauseAllRods}
+          onResumeAll={timerActions.resumeAllRods}
+          onAddRod={sheetActions.addRod}
+          onEndSession={() => setIsConfirmingEnd(true)}
+        />
+      </ActiveSessionHeader>
+      <BiteLog
+        bites={bites}
+        onEditBite={sheetActions.editBite}
+        onViewPhoto={viewPhoto}
+        ListHeaderComponent={
+          <>
+            <RodDashboard
+              rods={rods}
+              drafts={drafts}
+              onAddRod={sheetActions.addRod}
+              onStart={timerActions.startRod}
+              onPause={timerActions.pauseRod}
+              onResume={timerActions.resumeRod}
+              onLogBite={sheetActions.logBite}
+              onEdit={sheetActions.editRod}
+              onFinishDraft={handleFinishDraft}
+            />
+            {rods.length > 0 && <ActiveLogSummary logQuery={logQuery} />}
+          </>
+        }
+      />
+      {offer && (
+        <RestartOffer
+          rodNumber={offer.rod.number}
+          personalBestGrams={offer.personalBestGrams}
+          onAccept={() => timerActions.startRod(offer.rod)}
+          onDecline={dismissOffer}
+        />
+      )}
+      {sheet && (
+        <SessionSheet
+          sheet={sheet}
+          session={session}
+          rods={rods}
+          bites={bites}
+          drafts={drafts}
+          onBiteLogged={offerRestart}
+          onClose={sheetActions.closeSheet}
+        />
+      )}
+      {isConfirmingEnd && (
+        <EndSessionDialog
+          drafts={drafts}
+          onConfirm={handleEndSession}
+          onFinishDraft={handleFinishDraft}
+          onCancel={() => setIsConfirmingEnd(false)}
+        />
+      )}
+    </Screen>
+  );
+};
+
+export default ActiveSessionScreen;

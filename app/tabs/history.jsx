@@ -1,0 +1,97 @@
+import { useState } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+import HistoryHeader from '../../components/history/HistoryHeader';
+import SessionList from '../../components/history/SessionList';
+import EmptyState from '../../components/screens/EmptyState';
+import QueryPlaceholder from '../../components/screens/QueryPlaceholder';
+import Screen from '../../components/screens/Screen';
+import { EMPTY_FILTERS } from '../../domain/history';
+import { runCommand } from '../../hooks/runCommand';
+import { useAppStore } from '../../hooks/useAppStore';
+import { useLogLinks } from '../../hooks/useLogLinks';
+import { useServices } from '../../hooks/useServices';
+import { useSessionPages } from '../../hooks/useSessionPages';
+import HistoryFiltersSheet from '../sheets/history-filters';
+import HistorySortSheet from '../sheets/history-sort';
+
+const selectRequest = ({ preferences }) => ({
+  view: preferences.historyView,
+  filters: preferences.lastFilters,
+  sort: preferences.lastSort,
+  weightUnit: preferences.weightUnit,
+});
+
+/** The History tab. */
+const HistoryScreen = () => {
+  const { preferenceService } = useServices();
+  const { openSession, viewPhoto } = useLogLinks();
+  const request = useAppStore(useShallow(selectRequest));
+  const query = useSessionPages(request);
+  const [openSheetName, setOpenSheetName] = useState(null);
+
+  const savePreference = (name, value) =>
+    runCommand(() => preferenceService.setPreference(name, value));
+  const saveFilters = (filters) => savePreference('lastFilters', filters);
+  const closeSheet = () => setOpenSheetName(null);
+
+  const renderContent = () => {
+    if (!query.data) {
+      return <QueryPlaceholder query={query} subject="your history" />;
+    }
+    if (query.data.counts.totalCount === 0) {
+      return (
+        <EmptyState
+          title="No completed sessions yet."
+          message="When you end a session, it’s kept here with its rods, bites and photos."
+        />
+      );
+    }
+    if (query.data.counts.matchCount === 0) {
+      return (
+        <EmptyState
+          title="No matches"
+          message="None of your sessions fit these filters."
+          action={{ title: 'Clear filters', onPress: () => saveFilters(EMPTY_FILTERS) }}
+        />
+      );
+    }
+    return (
+      <SessionList
+        request={query.data.request}
+        sessions={query.data.sessions}
+        onEndReached={query.loadNextPage}
+        onOpenSession={openSession}
+        onViewPhoto={viewPhoto}
+      />
+    );
+  };
+
+  return (
+    <Screen>
+      <HistoryHeader
+        request={request}
+        counts={query.data?.counts}
+        onChangeView={(view) => savePreference('historyView', view)}
+        onOpenFilters={() => setOpenSheetName('filters')}
+        onOpenSort={() => setOpenSheetName('sort')}
+      />
+      {renderContent()}
+      {openSheetName === 'filters' && (
+        <HistoryFiltersSheet
+          filters={request.filters}
+          onChange={saveFilters}
+          onClose={closeSheet}
+        />
+      )}
+      {openSheetName === 'sort' && (
+        <HistorySortSheet
+          sort={request.sort}
+          onChange={(sort) => savePreference('lastSort', sort)}
+          onClose={closeSheet}
+        />
+      )}
+    </Screen>
+  );
+};
+
+export default HistoryScreen;

@@ -1,0 +1,69 @@
+import { useNavigation } from '@react-navigation/native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import LakeScene from '../../components/artwork/LakeScene';
+import AppButton from '../../components/common/AppButton';
+import MessageBlock from '../../components/common/MessageBlock';
+import SectionHeading from '../../components/common/SectionHeading';
+import QueryPlaceholder from '../../components/screens/QueryPlaceholder';
+import Screen from '../../components/screens/Screen';
+import LakeHeader from '../../components/sessions/LakeHeader';
+import SessionCard from '../../components/sessions/SessionCard';
+import { radii, spacing } from '../../config/theme';
+import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
+import { useLogLinks } from '../../hooks/useLogLinks';
+
+const SCENE_HEIGHT_RATIO = 0.33;
+
+const queryLastSession = ({ historyService }) => historyService.getLastSession();
+
+/** The Session tab while no session is active. */
+const NoSessionScreen = () => {
+  const navigation = useNavigation();
+  const { height } = useWindowDimensions();
+  const { openSession } = useLogLinks();
+  const lastSessionQuery = useDatabaseQuery(queryLastSession);
+
+  return (
+    <Screen hasDarkHeader>
+      <LakeHeader onOpenSettings={() => navigation.navigate('Settings')} />
+      <ScrollView bounces={false}>
+        <View style={[styles.scene, { height: height * SCENE_HEIGHT_RATIO }]}>
+          <LakeScene anchor="top" />
+        </View>
+        <View style={styles.content}>
+          <MessageBlock
+            title="No session running"
+            titleVariant="headline"
+            message="Set up your rods and get a reminder when each one is due a recast."
+          />
+          <AppButton
+            title="New session"
+            icon="add"
+            onPress={() => navigation.navigate('NewSession')}
+          />
+          {lastSessionQuery.data && (
+            <View style={styles.lastSession}>
+              <SectionHeading title="Last session" variant="subheading" />
+              <SessionCard session={lastSessionQuery.data} onOpen={openSession} />
+            </View>
+          )}
+          {lastSessionQuery.error && (
+            <QueryPlaceholder query={lastSessionQuery} subject="your last session" />
+          )}
+        </View>
+      </ScrollView>
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  scene: {
+    overflow: 'hidden',
+    borderBottomLeftRadius: radii.sheet,
+    borderBottomRightRadius: radii.sheet,
+  },
+  content: { gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.xl },
+  lastSession: { gap: spacing.md, marginTop: spacing.md },
+});
+
+export default NoSessionScreen;

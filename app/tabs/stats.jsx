@@ -1,0 +1,100 @@
+import { useCallback, useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import EmptyState from '../../components/screens/EmptyState';
+import QueryPlaceholder from '../../components/screens/QueryPlaceholder';
+import Screen from '../../components/screens/Screen';
+import BiggestFishCard from '../../components/stats/BiggestFishCard';
+import ChartCard from '../../components/stats/ChartCard';
+import StatsHeader from '../../components/stats/StatsHeader';
+import TacticsCard from '../../components/stats/TacticsCard';
+import YearTotalsCard from '../../components/stats/YearTotalsCard';
+import { spacing } from '../../config/theme';
+import { ALL_TIME } from '../../domain/periods';
+import { buildHourBars, buildMonthBars, TacticDimension } from '../../domain/stats';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
+import { useLogLinks } from '../../hooks/useLogLinks';
+import { useUnits } from '../../hooks/useUnits';
+
+const queryYears = ({ statsService }) => statsService.listYears();
+
+const useYearStats = (year) =>
+  useDatabaseQuery(
+    useCallback(
+      async ({ statsService }) => {
+        const [summary, distribution] = await Promise.all([
+          statsService.getYearSummary(year),
+          statsService.getBiteDistribution(year),
+        ]);
+        return { year, ...summary, ...distribution };
+      },
+      [year],
+    ),
+  );
+
+const useTactics = (year, dimension, distanceUnit) =>
+  useDatabaseQuery(
+    useCallback(
+      async ({ statsService }) => ({
+        dimension,
+        tactics: await statsService.listTactics(year, dimension, distanceUnit),
+      }),
+      [dimension, distanceUnit, year],
+    ),
+  );
+
+/** The Stats tab. */
+const StatsScreen = () => {
+  const { clockFormat, distanceUnit } = useUnits();
+  const { viewPhoto } = useLogLinks();
+  const currentYear = useCurrentTime((now) => new Date(now).getFullYear());
+  const { data: years = [currentYear] } = useDatabaseQuery(queryYears);
+  const [chosenYear, setChosenYear] = useState(null);
+  const [dimension, setDimension] = useState(TacticDimension.BAIT);
+
+  // A chosen year leaves the picker when its last session is deleted.
+  const selectedYear = [...years, ALL_TIME].includes(chosenYear) ? chosenYear : currentYear;
+  const statsQuery = useYearStats(selectedYear);
+  const tacticsQuery = useTactics(selectedYear, dimension, distanceUnit);
+
+  const renderContent = () => {
+    if (!statsQuery.data) {
+      return <QueryPlaceholder query={statsQuery} subject="your stats" />;
+    }
+    const { year, totals, biggestFish, monthCounts, hourCounts } = statsQuery.data;
+    if (totals.biteCount === 0) {
+      return (
+        <EmptyState
+          title={year === ALL_TIME ? 'No bites logged yet.' : `No bites logged in ${year}.`}
+          message="Log a bite during a session to see your totals and what worked."
+        />
+      );
+    }
+    return (
+      <ScrollView contentContainerStyle={styles.content}>
+        <YearTotalsCard totals={totals} />
+        <BiggestFishCard fish={biggestFish} year={year} onViewPhoto={viewPhoto} />
+        <ChartCard title="Bites by month" bars={buildMonthBars(monthCounts)} />
+        <TacticsCard
+          query={tacticsQuery}
+          selectedDimension={dimension}
+          onSelectDimension={setDimension}
+        />
+        <ChartCard title="Bites by hour" bars={buildHourBars(hourCounts, clockFormat)} />
+      </ScrollView>
+    );
+  };
+
+  return (
+    <Screen>
+      <StatsHeader years={years} selectedYear={selectedYear} onSelectYear={setChosenYear} />
+      {renderContent()}
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md, padding: spacing.md },
+});
+
+export default StatsScreen;

@@ -1,0 +1,50 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { spacing } from '../../config/theme';
+import { formatPersonalBest } from '../../domain/bites';
+import { useUnits } from '../../hooks/useUnits';
+import ButtonPair from '../common/ButtonPair';
+import ToastCard from '../overlays/ToastCard';
+
+/**
+ * Confirms a new bite and offers to restart its rod. Unlike a toast it has no timeout, since
+ * returning a fish and casting again takes minutes.
+ * @param {number} rodNumber
+ * @param {?number} personalBestGrams - The weight when the bite is a new personal best.
+ * @param {function} onAccept
+ * @param {function} onDecline
+ */
+const RestartOffer = ({ rodNumber, personalBestGrams, onAccept, onDecline }) => {
+  const { weightUnit } = useUnits();
+  const question = `Restart the timer for rod ${rodNumber}?`;
+  const { icon, title, message } =
+    personalBestGrams === null
+      ? { title: 'Bite saved', message: question }
+      : {
+          icon: 'trophy',
+          title: formatPersonalBest(personalBestGrams, weightUnit),
+          message: `Bite saved. ${question}`,
+        };
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(`${title}. ${message}`);
+  }, [title, message]);
+
+  return (
+    <View style={styles.offer}>
+      <ToastCard variant="success" icon={icon} title={title} message={message}>
+        <ButtonPair
+          size="regular"
+          secondary={{ title: 'Not now', variant: 'text', onPress: onDecline }}
+          primary={{ title: 'Restart timer', icon: 'refresh', onPress: onAccept }}
+        />
+      </ToastCard>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  offer: { marginTop: -spacing.md, paddingBottom: spacing.md },
+});
+
+export default RestartOffer;

@@ -1,0 +1,54 @@
+import { useEffect, useRef } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { spacing } from '../../config/theme';
+import { HistoryView } from '../../domain/history';
+import SessionCard from '../sessions/SessionCard';
+import DetailedSessionCard from './DetailedSessionCard';
+
+const Separator = () => <View style={styles.separator} />;
+
+/**
+ * Displays the loaded pages of History as a virtualized list.
+ * @param {object} request - The request that produced `sessions`. A new one scrolls to the top.
+ * @param {object[]} sessions
+ * @param {function} [onEndReached]
+ * @param {function} onOpenSession - Receives the id of the session.
+ * @param {function} onViewPhoto - Receives the id of the bite.
+ */
+const SessionList = ({ request, sessions, onEndReached, onOpenSession, onViewPhoto }) => {
+  const listRef = useRef(null);
+  const isDetailed = request.view === HistoryView.DETAILED;
+
+  useEffect(() => {
+    listRef.current.scrollToOffset({ offset: 0, animated: false });
+  }, [request]);
+
+  return (
+    <FlatList
+      ref={listRef}
+      aria-label="Sessions"
+      role="group"
+      data={sessions}
+      initialNumToRender={isDetailed ? 3 : 8}
+      windowSize={5}
+      onEndReached={onEndReached}
+      onEndReachedThreshold={1}
+      ItemSeparatorComponent={Separator}
+      contentContainerStyle={styles.content}
+      renderItem={({ item }) =>
+        isDetailed ? (
+          <DetailedSessionCard session={item} onOpen={onOpenSession} onViewPhoto={onViewPhoto} />
+        ) : (
+          <SessionCard session={item} onOpen={onOpenSession} />
+        )
+      }
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  content: { padding: spacing.md },
+  separator: { height: spacing.sm },
+});
+
+export default SessionList;

@@ -1,0 +1,39 @@
+import { StyleSheet } from 'react-native';
+import AppText from '../common/AppText';
+import Row from '../common/Row';
+import SegmentedControl from '../common/SegmentedControl';
+import { SORT_OPTIONS } from './sortOptions';
+
+/**
+ * Displays one sort field with its two directions.
+ * @param {string} field - A SortField value.
+ * @param {{field: string, direction: string}} sort - The current order.
+ * @param {function} onChange - Receives the new order.
+ */
+const SortItem = ({ field, sort, onChange }) => {
+  const { name, directions } = SORT_OPTIONS[field];
+  const options = Object.entries(directions).map(([direction, { label, summary }]) => ({
+    value: direction,
+    label,
+    accessibleName: summary,
+  }));
+
+  return (
+    <Row variant="spread">
+      <AppText variant="subheading">{name}</AppText>
+      <SegmentedControl
+        label={name}
+        options={options}
+        value={sort.field === field ? sort.direction : null}
+        onChange={(direction) => onChange({ field, direction })}
+        style={styles.directions}
+      />
+    </Row>
+  );
+};
+
+const styles = StyleSheet.create({
+  directions: { minWidth: '60%' },
+});
+
+export default SortItem;

@@ -1,0 +1,30 @@
+import { useWatch } from 'react-hook-form';
+import { parseWholeNumber } from '../../domain/numbers';
+import { SUGGESTED_INTERVAL_MINUTES } from '../../domain/rodForm';
+import { formatMinutes } from '../../domain/time';
+import Chip from '../common/Chip';
+import HorizontalScroller from '../common/HorizontalScroller';
+
+/**
+ * Displays chips that fill in the interval field of the rod form.
+ * @param {object} form - From `useValidatedForm`.
+ */
+const IntervalChips = ({ form }) => {
+  const intervalText = useWatch({ control: form.control, name: 'interval' });
+
+  return (
+    <HorizontalScroller role="radiogroup" aria-label="Interval suggestions">
+      {SUGGESTED_INTERVAL_MINUTES.map((minutes) => (
+        <Chip
+          key={minutes}
+          role="radio"
+          label={formatMinutes(minutes)}
+          isSelected={minutes === parseWholeNumber(intervalText)}
+          onPress={() => form.changeValues({ interval: String(minutes) })}
+        />
+      ))}
+    </HorizontalScroller>
+  );
+};
+
+export default IntervalChips;

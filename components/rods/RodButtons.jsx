@@ -1,0 +1,93 @@
+import { StyleSheet, View } from 'react-native';
+import { TimerState } from '../../domain/timer';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
+import AppButton from '../common/AppButton';
+
+const RECAST_BUTTON = { title: 'Recast', icon: 'refresh', variant: 'tonal' };
+
+const START_BUTTONS = {
+  [TimerState.IDLE]: { title: 'Start', icon: 'play', variant: 'primary' },
+  [TimerState.RUNNING]: RECAST_BUTTON,
+  [TimerState.PAUSED]: RECAST_BUTTON,
+  [TimerState.DUE]: { ...RECAST_BUTTON, variant: 'warning' },
+};
+
+// Dropping the icons keeps all four buttons on one line in a narrow window.
+const RodButton = ({ icon, ...buttonProps }) => {
+  const isNarrow = useIsNarrowWindow();
+
+  return (
+    <AppButton
+      size="compact"
+      icon={isNarrow ? null : icon}
+      style={isNarrow ? styles.narrowButton : styles.button}
+      {...buttonProps}
+    />
+  );
+};
+
+/**
+ * Displays the buttons of a rod card. Each handler receives the rod.
+ * @param {object} rod
+ * @param {string} timerState
+ * @param {function} onStart - Start and Recast.
+ * @param {function} onPause
+ * @param {function} onResume
+ * @param {function} onLogBite
+ * @param {function} onEdit
+ */
+const RodButtons = ({ rod, timerState, onStart, onPause, onResume, onLogBite, onEdit }) => {
+  const startButton = START_BUTTONS[timerState];
+  const variant = timerState === TimerState.DUE ? 'surface' : 'neutral';
+
+  return (
+    <View style={styles.row}>
+      <RodButton
+        {...startButton}
+        aria-label={`${startButton.title} rod ${rod.number}`}
+        onPress={() => onStart(rod)}
+      />
+      {timerState === TimerState.PAUSED ? (
+        <RodButton
+          title="Resume"
+          icon="play-outline"
+          variant={variant}
+          aria-label={`Resume rod ${rod.number}`}
+          onPress={() => onResume(rod)}
+        />
+      ) : (
+        <RodButton
+          title="Pause"
+          icon="pause-outline"
+          variant={variant}
+          aria-label={`Pause rod ${rod.number}`}
+          disabled={timerState !== TimerState.RUNNING}
+          onPress={() => onPause(rod)}
+        />
+      )}
+      <RodButton
+        title="Log bite"
+        icon="fish-outline"
+        variant={variant}
+        aria-label={`Log bite on rod ${rod.number}`}
+        onPress={() => onLogBite(rod)}
+      />
+      <AppButton
+        icon="create-outline"
+        size="compact"
+        variant={variant}
+        aria-label={`Edit rod ${rod.number}`}
+        onPress={() => onEdit(rod)}
+      />
+    </View>
+  );
+};
+
+// The minimum widths exceed every label, so the buttons keep their positions in every state.
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  button: { flexGrow: 1, minWidth: 86 },
+  narrowButton: { flexGrow: 1, minWidth: 66 },
+});
+
+export default RodButtons;

@@ -1,0 +1,103 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
+import { radii, shadows, spacing } from '../../config/theme';
+import { formatBait, formatDistanceAndInterval } from '../../domain/rods';
+import { getTimerState, TimerState } from '../../domain/timer';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useTheme } from '../../hooks/useTheme';
+import { useUnits } from '../../hooks/useUnits';
+import AppText from '../common/AppText';
+import Row from '../common/Row';
+import SplitRow from '../common/SplitRow';
+import Countdown from './Countdown';
+import DraftItem from './DraftItem';
+import RodButtons from './RodButtons';
+import TimerBadge from './TimerBadge';
+import TimerRing from './TimerRing';
+
+const COLOR_TRANSITION_MS = 300;
+// Below this width the countdown moves to its own line.
+const MIN_SETUP_WIDTH = 136;
+
+/**
+ * Displays a rod of the active session. Other props are the handlers of `RodButtons`.
+ * @param {object} rod
+ * @param {object[]} drafts - The unfinished bites on this rod.
+ * @param {function} onFinishDraft - Receives the draft.
+ */
+const RodCard = ({ rod, drafts, onFinishDraft, ...buttonHandlers }) => {
+  const { colors } = useTheme();
+  const { distanceUnit } = useUnits();
+  const isMotionReduced = useReducedMotion();
+  const timerState = useCurrentTime((now) => getTimerState(rod, now));
+  const isDue = timerState === TimerState.DUE;
+
+  useEffect(() => {
+    if (isDue) {
+      AccessibilityInfo.announceForAccessibility(`Rod ${rod.number}: recast due`);
+    }
+  }, [isDue, rod.number]);
+
+  const stateStyle = {
+    backgroundColor: isDue ? colors.warningMuted : colors.surface,
+    borderColor: isDue ? colors.warning : colors.surface,
+    transitionProperty: ['backgroundColor', 'borderColor'],
+    transitionDuration: isMotionReduced ? 0 : COLOR_TRANSITION_MS,
+  };
+
+  return (
+    <Animated.View
+      role="group"
+      aria-label={`Rod ${rod.number} card`}
+      style={[styles.card, stateStyle]}
+    >
+      <SplitRow
+        minContentWidth={MIN_SETUP_WIDTH}
+        trailing={
+          <>
+            <Countdown rod={rod} timerState={timerState} />
+            <TimerBadge rod={rod} timerState={timerState} />
+          </>
+        }
+      >
+        <Row>
+          <TimerRing rod={rod} timerState={timerState} />
+          <View accessible style={styles.setupTexts}>
+            <AppText variant="subheading" color={rod.bait ? 'text' : 'textMuted'} numberOfLines={2}>
+              {formatBait(rod)}
+            </AppText>
+            {rod.hook !== '' && (
+              <AppText variant="detail" color="textMuted" numberOfLines={1}>
+                {rod.hook}
+              </AppText>
+            )}
+            <AppText variant="detail" color="textMuted">
+              {formatDistanceAndInterval(rod, distanceUnit)}
+            </AppText>
+          </View>
+        </Row>
+      </SplitRow>
+      <RodButtons rod={rod} timerState={timerState} {...buttonHandlers} />
+      {drafts.map((draft) => (
+        <DraftItem key={draft.id} draft={draft} onPress={onFinishDraft} />
+      ))}
+    </Animated.View>
+  );
+};
+
+const BORDER_WIDTH = 2;
+
+const styles = StyleSheet.create({
+  card: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md - BORDER_WIDTH,
+    paddingVertical: spacing.sm,
+    borderWidth: BORDER_WIDTH,
+    borderRadius: radii.card,
+    boxShadow: shadows.card,
+  },
+  setupTexts: { flex: 1 },
+});
+
+export default RodCard;

@@ -1,0 +1,41 @@
+import { formatClockTime, formatMinutes, getElapsedMinutes } from '../../domain/time';
+import { TimerState } from '../../domain/timer';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useUnits } from '../../hooks/useUnits';
+import Badge from '../common/Badge';
+
+const DueBadge = ({ endsAt }) => {
+  const overdueMinutes = useCurrentTime((now) => getElapsedMinutes(endsAt, now));
+  const detail = overdueMinutes > 0 ? `· ${formatMinutes(overdueMinutes)}` : null;
+
+  return <Badge variant="warning" label="Recast due" detail={detail} />;
+};
+
+/**
+ * Displays the state of a timer, with the time that it is due or how long it is overdue.
+ * @param {object} rod
+ * @param {string} timerState
+ */
+const TimerBadge = ({ rod, timerState }) => {
+  const { clockFormat } = useUnits();
+
+  switch (timerState) {
+    case TimerState.RUNNING:
+      return (
+        <Badge
+          variant="success"
+          label="Running"
+          detailIcon={rod.notificationId ? 'notifications-outline' : 'notifications-off-outline'}
+          detail={formatClockTime(rod.endsAt, clockFormat)}
+        />
+      );
+    case TimerState.PAUSED:
+      return <Badge variant="primary" label="Paused" />;
+    case TimerState.DUE:
+      return <DueBadge endsAt={rod.endsAt} />;
+    default:
+      return <Badge label="Idle" />;
+  }
+};
+
+export default TimerBadge;

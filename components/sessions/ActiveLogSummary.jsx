@@ -1,0 +1,42 @@
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../config/theme';
+import Card from '../common/Card';
+import NoticeCard from '../common/NoticeCard';
+import SectionHeading from '../common/SectionHeading';
+import QueryPlaceholder from '../screens/QueryPlaceholder';
+import SessionTotals from './SessionTotals';
+
+/**
+ * Displays the totals of the active session and the heading of its bite log.
+ * @param {object} logQuery - The result of `useSessionLog`.
+ */
+const ActiveLogSummary = ({ logQuery }) => {
+  if (!logQuery.data) {
+    return <QueryPlaceholder query={logQuery} subject="the bite log" />;
+  }
+  const { totals } = logQuery.data;
+
+  return (
+    <View style={styles.summary}>
+      {totals.biteCount > 0 && (
+        <Card>
+          <SessionTotals totals={totals} />
+        </Card>
+      )}
+      <SectionHeading title="Bite log" />
+      {totals.biteCount === 0 && (
+        <NoticeCard
+          icon="fish-outline"
+          title="No bites yet"
+          message="When an alarm goes, tap Log bite on that rod."
+        />
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  summary: { gap: spacing.md, paddingHorizontal: spacing.md },
+});
+
+export default ActiveLogSummary;

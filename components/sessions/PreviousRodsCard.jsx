@@ -1,0 +1,40 @@
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../config/theme';
+import { formatDistance } from '../../domain/distance';
+import { joinDetails } from '../../domain/text';
+import { useUnits } from '../../hooks/useUnits';
+import Card from '../common/Card';
+import SwitchItem from '../common/SwitchItem';
+import RodSummaryItem from '../rods/RodSummaryItem';
+
+/**
+ * Offers to start a session with the rods last used at its location.
+ * @param {object[]} rods
+ * @param {boolean} value
+ * @param {function} onChange - Receives the new value.
+ */
+const PreviousRodsCard = ({ rods, value, onChange }) => {
+  const { distanceUnit } = useUnits();
+
+  return (
+    <Card style={styles.card}>
+      <SwitchItem label="Use rods from last time here" value={value} onChange={onChange} />
+      {rods.map((rod) => (
+        <RodSummaryItem
+          key={rod.id}
+          rod={rod}
+          detail={joinDetails([
+            formatDistance(rod.distanceCm, distanceUnit),
+            `${rod.intervalMin} min`,
+          ])}
+        />
+      ))}
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm, paddingTop: spacing.sm },
+});
+
+export default PreviousRodsCard;

@@ -1,0 +1,43 @@
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { sizes, spacing } from '../../config/theme';
+import { joinDetails } from '../../domain/text';
+import { formatDateRange, formatMinutes, getElapsedMinutes } from '../../domain/time';
+import HeaderBackground from '../artwork/HeaderBackground';
+import AppText from '../common/AppText';
+import SessionTotals from './SessionTotals';
+
+/**
+ * Displays the scrolling part of the session detail header, below `SessionToolbar`.
+ * @param {object} session - A completed session.
+ * @param {object} totals - From `getSessionLog`.
+ */
+const SessionSummary = ({ session, totals }) => {
+  const { top } = useSafeAreaInsets();
+  const { name, location, startAt, endAt } = session;
+
+  return (
+    <HeaderBackground contourOffset={top + sizes.touchTarget} style={styles.summary}>
+      <View style={styles.texts}>
+        <AppText variant="headline" color="onHeader" role="heading">
+          {name}
+        </AppText>
+        <AppText variant="bodySmall" color="onHeaderMuted">
+          {joinDetails([
+            location,
+            formatDateRange(startAt, endAt),
+            formatMinutes(getElapsedMinutes(startAt, endAt)),
+          ])}
+        </AppText>
+      </View>
+      <SessionTotals totals={totals} variant="header" />
+    </HeaderBackground>
+  );
+};
+
+const styles = StyleSheet.create({
+  summary: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  texts: { gap: 2 },
+});
+
+export default SessionSummary;

@@ -1,0 +1,31 @@
+import { formatInteger } from '../../domain/numbers';
+import { pluralizeNoun } from '../../domain/text';
+import { getWeightParts } from '../../domain/weight';
+import { useUnits } from '../../hooks/useUnits';
+import SummaryRow from '../common/SummaryRow';
+
+/**
+ * Displays the bite count, total weight and biggest fish of a session.
+ * @param {object} totals - From `getSessionLog`.
+ * @param {string} [variant] - The `SummaryRow` variant.
+ */
+const SessionTotals = ({ totals, variant }) => {
+  const { weightUnit } = useUnits();
+  const { biteCount, landedCount, totalWeightGrams, biggestWeightGrams } = totals;
+
+  const items = [
+    {
+      label: `${landedCount} landed · ${biteCount - landedCount} lost`,
+      parts: [{ value: formatInteger(biteCount), unit: pluralizeNoun(biteCount, 'bite') }],
+    },
+    { label: 'Total weight', parts: getWeightParts(totalWeightGrams, weightUnit) },
+    {
+      label: 'Biggest fish',
+      parts: landedCount === 0 ? [{ value: '–' }] : getWeightParts(biggestWeightGrams, weightUnit),
+    },
+  ];
+
+  return <SummaryRow items={items} variant={variant} />;
+};
+
+export default SessionTotals;

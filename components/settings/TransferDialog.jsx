@@ -1,0 +1,65 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { radii, spacing } from '../../config/theme';
+import { useTheme } from '../../hooks/useTheme';
+import AppText from '../common/AppText';
+import ProgressBar from '../common/ProgressBar';
+import Row from '../common/Row';
+import AppDialog from '../overlays/AppDialog';
+
+/**
+ * Displays one step of a backup, restore or export. Other props go to `AppDialog`.
+ * @param {string} title
+ * @param {number} [progress] - From 0 to 1, while the transfer runs.
+ * @param {{label: string, value: string}[]} [figures]
+ */
+const TransferDialog = ({ title, progress, figures, ...dialogProps }) => {
+  const { colors } = useTheme();
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
+
+  return (
+    <AppDialog title={title} {...dialogProps}>
+      {progress !== undefined && (
+        <ProgressBar
+          fraction={progress}
+          accessible
+          role="progressbar"
+          aria-label="Progress"
+          aria-valuemin={0}
+          aria-valuemax={100}
+          aria-valuenow={Math.round(progress * 100)}
+        />
+      )}
+      {figures && (
+        <View style={[styles.figures, { backgroundColor: colors.surfaceMuted }]}>
+          {figures.map(({ label, value }) => (
+            <Row
+              key={label}
+              variant="spread"
+              accessible
+              role="group"
+              aria-label={`${label}: ${value}`}
+            >
+              <AppText variant="bodySmall" color="textMuted">
+                {label}
+              </AppText>
+              <AppText variant="label" style={styles.value}>
+                {value}
+              </AppText>
+            </Row>
+          ))}
+        </View>
+      )}
+    </AppDialog>
+  );
+};
+
+const styles = StyleSheet.create({
+  figures: { gap: spacing.sm, padding: spacing.md, borderRadius: radii.control },
+  value: { flexShrink: 1 },
+});
+
+export default TransferDialog;

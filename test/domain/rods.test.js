@@ -1,5 +1,5 @@
-import { getNextRodNumber, getNextRodSetup } from '../../domain/rods';
-import { buildRod } from '../helpers/factories';
+import { describeRodDeletionBlock, getNextRodNumber, getNextRodSetup } from '../../domain/rods';
+import { buildBite, buildRod } from '../helpers/factories';
 
 describe('getNextRodNumber', () => {
   it.each([
@@ -28,5 +28,25 @@ describe('getNextRodSetup', () => {
 
   it('copies the first remaining rod when rod 1 was deleted', () => {
     expect(getNextRodSetup([buildRod({ number: 2, bait: 'Maize' })]).bait).toBe('Maize');
+  });
+});
+
+describe('describeRodDeletionBlock', () => {
+  const rod = buildRod({ id: 'rod-1' });
+
+  it('names the bite count when the rod has a bite', () => {
+    expect(describeRodDeletionBlock(rod, [buildBite({ rodId: 'rod-1' })], [])).toBe(
+      'This rod has 1 bite logged, so it can’t be deleted.',
+    );
+  });
+
+  it('names the unfinished bite when the rod has a draft', () => {
+    expect(describeRodDeletionBlock(rod, [], [buildBite({ rodId: 'rod-1' })])).toBe(
+      'This rod has an unfinished bite, so it can’t be deleted.',
+    );
+  });
+
+  it('returns null when only another rod has a bite', () => {
+    expect(describeRodDeletionBlock(rod, [buildBite({ rodId: 'rod-2' })], [])).toBeNull();
   });
 });

@@ -51,6 +51,12 @@ describe('listSessions with filters', () => {
     expect(await filterSessions(sessions, filters, 'lb')).toEqual(['Forties']);
   });
 
+  it('matches a 12.38 kg total when it is shown as the minimum, 27 lb 5 oz', async () => {
+    const sessions = [{ name: 'Close', bites: [{ weightGrams: 12_380 }] }];
+
+    expect(await filterSessions(sessions, { minWeightGrams: 12_389 }, 'lb')).toEqual(['Close']);
+  });
+
   it('omits a session when it is active', async () => {
     const sessions = [{ name: 'Completed' }, { name: 'Active', status: 'active', endAt: null }];
 

@@ -23,24 +23,36 @@ const deletePartialCopy = async (file, directory) => {
   file.delete();
 };
 
+/** Copies `file` into `directory`. Returns false, and copies nothing, when its name is in use. */
+const copyUnlessNameIsUsed = async (file, directory) => {
+  try {
+    await file.copy(directory);
+    return true;
+  } catch (error) {
+    if (error.message.includes(NAME_IN_USE_MESSAGE)) {
+      return false;
+    }
+    throw error;
+  }
+};
+
 /** Copies `file` into `directory` under a name that is unused there, and returns that name. */
 const copyToDirectory = async (file, directory, preferredFileName, usedFileNames) => {
   const fileName = getUnusedFileName(preferredFileName, usedFileNames);
   // A copy into a picked directory takes the name of its source.
   await file.move(new File(file.parentDirectory, fileName));
   try {
-    await file.copy(directory);
-    return fileName;
-  } catch (error) {
-    // Android lists some directories by opaque id, so only the copy reveals that a name is in use.
-    if (error.message.includes(NAME_IN_USE_MESSAGE)) {
-      return copyToDirectory(file, directory, preferredFileName, [...usedFileNames, fileName]);
+    if (await runDiskWrite(() => copyUnlessNameIsUsed(file, directory))) {
+      return fileName;
     }
+  } catch (error) {
     await deletePartialCopy(file, directory).catch(() => {
       // The directory is no longer writable. The first error is the one that states the cause.
     });
     throw error;
   }
+  // Android lists some directories by opaque id, so `usedFileNames` can be incomplete.
+  return copyToDirectory(file, directory, preferredFileName, [...usedFileNames, fileName]);
 };
 
 /** Creates a temporary directory. Each `fileName` below names a file in it. */
@@ -85,9 +97,7 @@ const createWorkspace = async (workspaceId) => {
     async saveFile(fileName, directory, preferredFileName) {
       await closeDatabases();
       const usedFileNames = directory.list().map((entry) => entry.name);
-      return runDiskWrite(() =>
-        copyToDirectory(getFile(fileName), directory, preferredFileName, usedFileNames),
-      );
+      return copyToDirectory(getFile(fileName), directory, preferredFileName, usedFileNames);
     },
 
     async deleteFiles() {

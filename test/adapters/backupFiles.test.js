@@ -1,0 +1,189 @@
+import './native/sqliteBackup';
+import { Directory, File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
+import { backupFiles } from '../../adapters/backupFiles';
+import { StorageFullError } from '../../domain/errors';
+
+const { ExpoSQLite } = globalThis.expo.modules;
+
+let directory;
+let workspace;
+
+const listFileNames = () => directory.list().map((entry) => entry.name);
+
+const saveText = async (text) => {
+  const exportWorkspace = await backupFiles.createWorkspace(`workspace-${text}`);
+  await exportWorkspace.appendText('temporary.csv', text);
+  return exportWorkspace.saveFile('temporary.csv', directory, 'bites.csv');
+};
+
+const simulateInterruptedCopy = (partialFileName) =>
+  jest.spyOn(File.prototype, 'copy').mockImplementation(async (destination) => {
+    new File(destination, partialFileName).write('partial');
+    throw new Error('Unable to copy');
+  });
+
+beforeEach(async () => {
+  jest.clearAllMocks();
+  directory = new Directory('file:///mock/picked/directory');
+  directory.create({ intermediates: true });
+  workspace = await backupFiles.createWorkspace('workspace-1');
+});
+
+afterEach(async () => {
+  jest.restoreAllMocks();
+  directory.delete();
+  await backupFiles.deleteWorkspaces();
+});
+
+describe('pickDirectory', () => {
+  it('returns the picked directory', async () => {
+    expect((await backupFiles.pickDirectory()).uri).toBe(directory.uri);
+  });
+
+  it.each(['ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCELLED'])(
+    'returns null when the picker rejects with %s',
+    async (code) => {
+      jest.spyOn(Directory, 'pickDirectoryAsync').mockRejectedValue({ code });
+
+      expect(await backupFiles.pickDirectory()).toBeNull();
+    },
+  );
+
+  it('rethrows any other error', async () => {
+    jest.spyOn(Directory, 'pickDirectoryAsync').mockRejectedValue(new Error('No activity'));
+
+    await expect(backupFiles.pickDirectory()).rejects.toThrow('No activity');
+  });
+});
+
+describe('pickFile', () => {
+  it('returns the picked file', async () => {
+    expect((await backupFiles.pickFile()).uri).toBe('file:///mock/picked/file.txt');
+  });
+
+  it('returns null when the picker is cancelled', async () => {
+    jest.spyOn(File, 'pickFileAsync').mockResolvedValue({ canceled: true, result: null });
+
+    expect(await backupFiles.pickFile()).toBeNull();
+  });
+});
+
+describe('importFile', () => {
+  beforeEach(() => new File(directory, 'backup.db').write('12345'));
+
+  it('returns the size of the file', async () => {
+    expect(await workspace.importFile(new File(directory, 'backup.db'), 'imported.db')).toBe(5);
+  });
+
+  it("keeps Android's original and consumes the copy that iOS makes", async () => {
+    await workspace.importFile(new File(directory, 'backup.db'), 'imported.db');
+
+    expect(listFileNames()).toEqual(Platform.select({ android: ['backup.db'], ios: [] }));
+  });
+});
+
+describe('saveFile', () => {
+  it('saves all of the appended text', async () => {
+    await workspace.appendText('temporary.csv', 'first,');
+    await workspace.appendText('temporary.csv', 'second');
+
+    await workspace.saveFile('temporary.csv', directory, 'bites.csv');
+
+    expect(await new File(directory, 'bites.csv').text()).toBe('first,second');
+  });
+
+  it('numbers the name when it is in use', async () => {
+    await saveText('first');
+    await saveText('second');
+
+    expect(await saveText('third')).toBe('bites-3.csv');
+  });
+
+  it('keeps the content of an earlier file', async () => {
+    await saveText('first');
+
+    await saveText('second');
+
+    expect(await new File(directory, 'bites.csv').text()).toBe('first');
+  });
+
+  it('numbers the name when the directory lists opaque ids', async () => {
+    await saveText('first');
+    jest.spyOn(directory, 'list').mockReturnValue([{ name: 'msf:1042' }]);
+
+    expect(await saveText('second')).toBe('bites-2.csv');
+  });
+
+  it('deletes only the partial file when the copy fails', async () => {
+    await saveText('first');
+    simulateInterruptedCopy('bites-2.csv');
+
+    await expect(saveText('second')).rejects.toThrow('Unable to copy');
+
+    expect(listFileNames()).toEqual(['bites.csv']);
+  });
+
+  it('throws StorageFullError when the copy fails on a full disk', async () => {
+    simulateInterruptedCopy('bites.csv');
+    jest.spyOn(Paths, 'availableDiskSpace', 'get').mockReturnValue(0);
+
+    await expect(saveText('first')).rejects.toThrow(StorageFullError);
+  });
+
+  it('throws StorageFullError when deleting the partial file frees space', async () => {
+    simulateInterruptedCopy('bites.csv');
+    jest
+      .spyOn(Paths, 'availableDiskSpace', 'get')
+      .mockImplementation(() => (new File(directory, 'bites.csv').exists ? 0 : 1e9));
+
+    await expect(saveText('first')).rejects.toThrow(StorageFullError);
+  });
+});
+
+describe('openDatabase', () => {
+  it('opens the file in the workspace', async () => {
+    const database = await workspace.openDatabase('backup.db');
+
+    expect(database.databasePath).toBe('file:///mock/cache/workspaces/workspace-1/backup.db');
+  });
+});
+
+describe('copyDatabase', () => {
+  it('passes the destination first to the native backup', async () => {
+    const source = await workspace.openDatabase('source.db');
+    const destination = await workspace.openDatabase('destination.db');
+
+    await backupFiles.copyDatabase(source, destination);
+
+    expect(ExpoSQLite.backupDatabaseAsync.mock.calls[0][0]).toBe(destination.nativeDatabase);
+  });
+});
+
+describe('deleteFiles', () => {
+  it('closes the open databases', async () => {
+    const database = await workspace.openDatabase('backup.db');
+
+    await workspace.deleteFiles();
+
+    expect(database.nativeDatabase.closeAsync).toHaveBeenCalledTimes(1);
+  });
+
+  it('deletes the directory of the workspace', async () => {
+    await workspace.appendText('temporary.csv', 'text');
+
+    await workspace.deleteFiles();
+
+    expect(new Directory(Paths.cache, 'workspaces').list()).toEqual([]);
+  });
+});
+
+describe('deleteWorkspaces', () => {
+  it('deletes the files of every workspace', async () => {
+    await workspace.appendText('temporary.csv', 'text');
+
+    await backupFiles.deleteWorkspaces();
+
+    expect(Paths.cache.list()).toEqual([]);
+  });
+});

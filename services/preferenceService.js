@@ -31,14 +31,14 @@ export const createPreferenceService = ({
    * Applies a preference at once, then stores it. After a failed write it lasts until the app
    * closes, so History can be sorted and filtered on a full phone.
    */
-  const setPreference = (name, value) => {
+  const setPreference = async (name, value) => {
     store.setState(({ preferences }) => ({ preferences: { ...preferences, [name]: value } }));
-    return preferenceStorage.setItem(name, JSON.stringify(value));
+    if (name === 'distanceUnit') {
+      // The body of a pending reminder contains a distance.
+      await reminderService.refreshReminders();
+    }
+    await preferenceStorage.setItem(name, JSON.stringify(value));
   };
-
-  /** Also rewrites the pending reminders, whose bodies contain a distance. */
-  const setDistanceUnit = (distanceUnit) =>
-    Promise.all([setPreference('distanceUnit', distanceUnit), reminderService.refreshReminders()]);
 
   /** Drops from the saved History filters each location that no completed session has. */
   const pruneLocationFilter = async () => {
@@ -55,5 +55,5 @@ export const createPreferenceService = ({
     });
   };
 
-  return { setPreference, setDistanceUnit, pruneLocationFilter };
+  return { setPreference, pruneLocationFilter };
 };

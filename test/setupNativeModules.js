@@ -7,3 +7,9 @@ jest.mock(
 );
 
 setUpTests();
+
+// The test renderer has no native views, and the sheet library requires a tag for its scroll view.
+jest.mock('react-native/Libraries/ReactNative/RendererProxy', () => ({
+  ...jest.requireActual('react-native/Libraries/ReactNative/RendererImplementation'),
+  findNodeHandle: () => 1,
+}));

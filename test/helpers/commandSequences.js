@@ -39,7 +39,7 @@ const APP_COMMANDS = {
   pauseAllRods: ({ timerService }) => timerService.pauseAllRods(),
   resumeAllRods: ({ timerService }) => timerService.resumeAllRods(),
   setDistanceUnit: ({ preferenceService, variant }) =>
-    preferenceService.setDistanceUnit(['m', 'yd', 'wraps'][variant]),
+    preferenceService.setPreference('distanceUnit', ['m', 'yd', 'wraps'][variant]),
   endSession: ({ sessionService }) => sessionService.endSession(),
   startSession: ({ sessionService }) =>
     sessionService.startSession(buildSession(), INITIAL_RODS.map(buildRod)),

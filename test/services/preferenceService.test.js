@@ -40,7 +40,7 @@ describe('readPreferences', () => {
   });
 });
 
-describe('setDistanceUnit', () => {
+describe('setPreference for distanceUnit', () => {
   const launchWithRunningRod = async () => {
     const app = await launchWithActiveSession({
       rods: [{ bait: 'Maize', distanceCm: 8500, intervalMin: 45 }],
@@ -52,7 +52,7 @@ describe('setDistanceUnit', () => {
   it('rewrites the reminder body when a rod is running', async () => {
     const { preferenceService, adapters } = await launchWithRunningRod();
 
-    await preferenceService.setDistanceUnit('yd');
+    await preferenceService.setPreference('distanceUnit', 'yd');
 
     expect(adapters.reminders.listPending()[0].body).toBe('Maize · 93 yd · interval 45 min');
   });
@@ -63,7 +63,7 @@ describe('setDistanceUnit', () => {
       const { preferenceService, store, adapters } = await launchWithRunningRod();
       jest.spyOn(adapters.preferenceStorage, 'setItem').mockRejectedValue(error);
 
-      await expect(preferenceService.setDistanceUnit('yd')).rejects.toBe(error);
+      await expect(preferenceService.setPreference('distanceUnit', 'yd')).rejects.toBe(error);
       await flushPromises();
 
       expect(getPreferences(store).distanceUnit).toBe('yd');

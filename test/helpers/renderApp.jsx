@@ -1,0 +1,73 @@
+import { act, render, screen } from '@testing-library/react-native';
+import { AppState, Dimensions } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import App from '../../App';
+import { createFakeAdapters } from '../fakes/createFakeAdapters';
+import FakeDateTimePicker from '../fakes/FakeDateTimePicker';
+import { NOW } from './factories';
+import { flushUpdates } from './flushUpdates';
+import { seedActiveSession, seedSession } from './seedSession';
+
+const appStateListeners = new Set();
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: NOW });
+  Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
+  AppState.currentState = 'active';
+  AppState.addEventListener = (_eventName, listener) => {
+    appStateListeners.add(listener);
+    return { remove: () => appStateListeners.delete(listener) };
+  };
+});
+
+/** Returns the adapters of a fresh install, for `renderApp`. */
+export const createAppAdapters = (overrides) =>
+  createFakeAdapters({ DateTimePicker: FakeDateTimePicker, ...overrides });
+
+/** Launches the whole app, with real navigation, sheets and SQLite. */
+export const renderApp = async (adapters) => {
+  render(
+    <SafeAreaProvider>
+      <App adapters={adapters} />
+    </SafeAreaProvider>,
+  );
+  await flushUpdates();
+};
+
+/** Launches the app with an active session, described as for `seedSession`. Returns the adapters. */
+export const renderWithActiveSession = async (session, adapterOverrides) => {
+  const adapters = await createAppAdapters(adapterOverrides);
+  await seedActiveSession(adapters, session);
+  await renderApp(adapters);
+  return adapters;
+};
+
+/** Launches the app with `sessions`, each described as for `seedSession`. Returns the adapters. */
+export const renderWithSessions = async (sessions) => {
+  const adapters = await createAppAdapters();
+  for (const session of sessions) {
+    await seedSession(adapters, session);
+  }
+  await renderApp(adapters);
+  return adapters;
+};
+
+/** Simulates a force-quit: only the state in the adapters remains. */
+export const quitApp = () => screen.unmount();
+
+/** Moves the app to the "background", or back to "active". */
+export const setAppState = async (appState) => {
+  AppState.currentState = appState;
+  act(() => appStateListeners.forEach((listener) => listener(appState)));
+  await flushUpdates();
+};
+
+/** Moves the clock without running the app, as while it is closed or suspended. */
+export const moveClock = ({ minutes = 0, seconds = 0 }) =>
+  jest.setSystemTime(Date.now() + (minutes * 60 + seconds) * 1000);
+
+/** Moves the clock and lets the running app tick. */
+export const advanceTime = async (duration) => {
+  moveClock(duration);
+  await flushUpdates();
+};

@@ -39,7 +39,7 @@ export const typography = {
   bodySmall: { fontFamily: fonts.regular, fontSize: 14, lineHeight: 19 },
   detail: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 17 },
   caption: { fontFamily: fonts.regular, fontSize: 12, lineHeight: 16 },
-  badge: { fontFamily: fonts.semibold, fontSize: 12, lineHeight: 16 },
+  badge: { ...numberStyle, fontFamily: fonts.semibold, fontSize: 12, lineHeight: 16 },
   numberLarge: { ...numberStyle, fontSize: 34, lineHeight: 36, letterSpacing: -1 },
   numberMedium: { ...numberStyle, fontSize: 28, lineHeight: 34, letterSpacing: -1 },
   number: { ...numberStyle, fontSize: 24, lineHeight: 30, letterSpacing: -0.6 },

@@ -59,7 +59,7 @@ const BiteFormSheet = ({ kind, bite, session, rods, onBiteLogged, onClose }) => 
       } else if (result.isNewPersonalBest) {
         const toastTitle = formatPersonalBest(editedBite.weightGrams, weightUnit);
         showToast({
-          variant: 'success',
+          variant: 'info',
           icon: 'trophy',
           title: toastTitle,
           message: 'Bite saved.',

@@ -17,10 +17,11 @@ import ToastCard from '../overlays/ToastCard';
 const RestartOffer = ({ rodNumber, personalBestGrams, onAccept, onDecline }) => {
   const { weightUnit } = useUnits();
   const question = `Restart the timer for rod ${rodNumber}?`;
-  const { icon, title, message } =
+  const { variant, icon, title, message } =
     personalBestGrams === null
-      ? { title: 'Bite saved', message: question }
+      ? { variant: 'success', title: 'Bite saved', message: question }
       : {
+          variant: 'info',
           icon: 'trophy',
           title: formatPersonalBest(personalBestGrams, weightUnit),
           message: `Bite saved. ${question}`,
@@ -32,7 +33,7 @@ const RestartOffer = ({ rodNumber, personalBestGrams, onAccept, onDecline }) => 
 
   return (
     <View style={styles.offer}>
-      <ToastCard variant="success" icon={icon} title={title} message={message}>
+      <ToastCard variant={variant} icon={icon} title={title} message={message}>
         <ButtonPair
           size="regular"
           secondary={{ title: 'Not now', variant: 'text', onPress: onDecline }}

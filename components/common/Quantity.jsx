@@ -1,6 +1,5 @@
 import { Fragment } from 'react';
-import { StyleSheet } from 'react-native';
-import { fonts } from '../../config/theme';
+import { StyleSheet, View } from 'react-native';
 import AppText from './AppText';
 
 /**
@@ -10,28 +9,25 @@ import AppText from './AppText';
  * @param {string} [color] - The color token of the numbers.
  * @param {string} [unitColor] - The color token of the units.
  */
-const Quantity = ({ parts, variant = 'numberSmall', color = 'text', unitColor = 'textMuted' }) => {
-  const unitStyle = [styles.unit, variant === 'numberSmall' && styles.smallUnit];
-
-  return (
-    <AppText variant={variant} color={color}>
-      {parts.map(({ value, unit }, index) => (
-        <Fragment key={index}>
-          {index > 0 && ' '}
-          {value}
-          {unit && (
-            <AppText variant={variant} color={unitColor} style={unitStyle}>{` ${unit}`}</AppText>
-          )}
-        </Fragment>
-      ))}
-    </AppText>
-  );
-};
+const Quantity = ({ parts, variant = 'numberSmall', color = 'text', unitColor = 'textMuted' }) => (
+  <View style={styles.row}>
+    {parts.map(({ value, unit }, index) => (
+      <Fragment key={index}>
+        <AppText variant={variant} color={color}>
+          {index === 0 ? value : ` ${value}`}
+        </AppText>
+        {unit && (
+          <AppText variant={variant === 'numberSmall' ? 'caption' : 'bodySmall'} color={unitColor}>
+            {` ${unit}`}
+          </AppText>
+        )}
+      </Fragment>
+    ))}
+  </View>
+);
 
 const styles = StyleSheet.create({
-  // The unit keeps the number's lineHeight: on Android a smaller nested one clips the whole line.
-  unit: { fontFamily: fonts.regular, fontSize: 14, letterSpacing: 0 },
-  smallUnit: { fontSize: 12 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline' },
 });
 
 export default Quantity;

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { radii, spacing } from '../../config/theme';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useTheme } from '../../hooks/useTheme';
 import AppPressable from './AppPressable';
 import AppText from './AppText';
@@ -15,6 +16,7 @@ const SEGMENT_INSET = 3;
  */
 const SegmentedControl = ({ label, options, value, onChange, style }) => {
   const { colors } = useTheme();
+  const isNarrow = useIsNarrowWindow();
 
   return (
     <View
@@ -31,7 +33,7 @@ const SegmentedControl = ({ label, options, value, onChange, style }) => {
             aria-label={option.accessibleName ?? option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, !isNarrow && styles.equalWidth]}
           >
             <View style={[styles.segment, isSelected && { backgroundColor: colors.primary }]}>
               <AppText variant="label" color={isSelected ? 'onPrimary' : 'textMuted'}>
@@ -48,6 +50,7 @@ const SegmentedControl = ({ label, options, value, onChange, style }) => {
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', flexWrap: 'wrap', maxWidth: '100%', borderRadius: radii.control },
   target: { flexGrow: 1, padding: SEGMENT_INSET },
+  equalWidth: { flexBasis: 0 },
   segment: {
     flexGrow: 1,
     alignItems: 'center',

@@ -75,7 +75,7 @@ const HistoryHeader = ({
 
 const styles = StyleSheet.create({
   titleRow: { minHeight: sizes.touchTarget, alignContent: 'center' },
-  views: { minWidth: 150 },
+  views: { minWidth: 168 },
   count: { marginLeft: 'auto' },
 });
 

@@ -83,10 +83,10 @@ const RodButtons = ({ rod, timerState, onStart, onPause, onResume, onLogBite, on
   );
 };
 
-// The minimum widths exceed every label, so the buttons keep their positions in every state.
+// No width depends on a label at the default text size, so buttons stay put when a state changes.
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  button: { flexGrow: 1, minWidth: 86 },
+  button: { flexGrow: 1, flexBasis: 0 },
   narrowButton: { flexGrow: 1, minWidth: 66 },
 });
 

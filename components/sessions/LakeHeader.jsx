@@ -34,7 +34,13 @@ const LakeHeader = ({ onOpenSettings }) => {
 };
 
 const styles = StyleSheet.create({
-  header: { paddingLeft: spacing.lg, paddingRight: spacing.xs },
+  header: {
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.xs,
+    // The overlap hides a seam at fractional pixel densities.
+    marginBottom: -1,
+    zIndex: 1,
+  },
 });
 
 export default LakeHeader;

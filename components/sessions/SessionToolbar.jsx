@@ -21,7 +21,14 @@ const SessionToolbar = ({ onBack, onEdit }) => {
 };
 
 const styles = StyleSheet.create({
-  toolbar: { flexDirection: 'row', justifyContent: 'space-between', paddingHorizontal: spacing.xs },
+  toolbar: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    paddingHorizontal: spacing.xs,
+    // The overlap hides a seam at fractional pixel densities.
+    marginBottom: -1,
+    zIndex: 1,
+  },
 });
 
 export default SessionToolbar;

@@ -17,6 +17,23 @@ const pickFile = () =>
     input.click();
   });
 
+/**
+ * In a browser, expo-sqlite replaces the error of a failed statement with "Error finalizing
+ * statement". A phone reports SQLite's message, from which a restore derives the BackupProblem.
+ */
+const preserveStatementErrors = (database) => {
+  const prepareStatement = database.prepareAsync.bind(database);
+  database.prepareAsync = async (sql) => {
+    const statement = await prepareStatement(sql);
+    const finalizeStatement = statement.finalizeAsync.bind(statement);
+    statement.finalizeAsync = () =>
+      finalizeStatement().catch(() => {
+        // Finalizing fails only after the statement has thrown its own error.
+      });
+    return statement;
+  };
+};
+
 /** Blobs and in-memory databases take the role of temporary files. */
 const createWorkspace = async () => {
   const blobsByFileName = new Map();
@@ -33,6 +50,7 @@ const createWorkspace = async () => {
       const database = blob
         ? await deserializeDatabaseAsync(new Uint8Array(await blob.arrayBuffer()))
         : await openDatabaseAsync(':memory:', { useNewConnection: true });
+      preserveStatementErrors(database);
       databasesByFileName.set(fileName, database);
       return database;
     },

@@ -30,9 +30,11 @@ export const forEachBatch = async (
 
 /** Inserts a batch that `forEachBatch` read with the same `columns`. */
 export const insertBatch = (database, { table, columns }, batchJson) => {
-  const values = columns.map((_, index) => `value ->> ${index}`);
+  const values = columns.map((_, index) => `fields ->> ${index}`);
+  // Materialized JSONB is parsed once for each row instead of once for each column.
   return database.runAsync(
-    `INSERT INTO ${table} (${columns.join(', ')}) SELECT ${values.join(', ')} FROM json_each(?)`,
+    `WITH batch AS MATERIALIZED (SELECT jsonb(value) AS fields FROM json_each(?))
+     INSERT INTO ${table} (${columns.join(', ')}) SELECT ${values.join(', ')} FROM batch`,
     [batchJson],
   );
 };

@@ -1,3 +1,4 @@
+import './applyTextScale';
 import './page.css';
 import { registerRootComponent } from 'expo';
 import { TextInput } from 'react-native';

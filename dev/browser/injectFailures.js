@@ -20,16 +20,44 @@ const failDatabaseOpen = () => ({
   openDatabase: () => Promise.reject(new Error('Cannot open database: ?failure=database is set')),
 });
 
-// Writes succeed until the first user input, so that the launch completes.
-const failDatabaseWrites = ({ openDatabase }) => ({
-  async openDatabase() {
-    const database = await openDatabase();
-    const rejectWrites = () => {
-      database.runAsync = () => Promise.reject(new Error('database or disk is full'));
-    };
-    window.addEventListener('pointerdown', rejectWrites, { capture: true, once: true });
-    window.addEventListener('keydown', rejectWrites, { capture: true, once: true });
-    return database;
+/** Replaces `methods` of the database at the first user input, so that the launch completes. */
+const overrideDatabaseOnInput = (openDatabase, methods) => async () => {
+  const database = await openDatabase();
+  const overrideMethods = () => Object.assign(database, methods);
+  window.addEventListener('pointerdown', overrideMethods, { capture: true, once: true });
+  window.addEventListener('keydown', overrideMethods, { capture: true, once: true });
+  return database;
+};
+
+const fillStorage = ({ openDatabase, backupFiles }) => ({
+  openDatabase: overrideDatabaseOnInput(openDatabase, {
+    runAsync: () => Promise.reject(new Error('database or disk is full')),
+  }),
+  backupFiles: { ...backupFiles, getAvailableBytes: async () => 0 },
+});
+
+const failQueries = ({ openDatabase }) => ({
+  openDatabase: overrideDatabaseOnInput(openDatabase, {
+    getAllAsync: () => Promise.reject(new Error('Cannot read rows: ?failure=query is set')),
+  }),
+});
+
+const createPendingPromise = () => new Promise(() => {});
+
+const stallQueries = ({ openDatabase }) => ({
+  openDatabase: overrideDatabaseOnInput(openDatabase, { getAllAsync: createPendingPromise }),
+});
+
+const stallBackup = ({ photoStorage }) => ({
+  photoStorage: { ...photoStorage, readPhoto: createPendingPromise },
+});
+
+const failRendering = ({ photoStorage }) => ({
+  photoStorage: {
+    ...photoStorage,
+    getPhotoUri() {
+      throw new Error('Cannot render a photo: ?failure=render is set');
+    },
   },
 });
 
@@ -44,7 +72,11 @@ const FAILURES = [
   { parameter: 'reminders', value: 'denied', createOverrides: denyReminders },
   { parameter: 'reminders', value: 'failing', createOverrides: failScheduling },
   { parameter: 'failure', value: 'database', createOverrides: failDatabaseOpen },
-  { parameter: 'failure', value: 'storage-full', createOverrides: failDatabaseWrites },
+  { parameter: 'failure', value: 'storage-full', createOverrides: fillStorage },
+  { parameter: 'failure', value: 'query', createOverrides: failQueries },
+  { parameter: 'failure', value: 'stalled-query', createOverrides: stallQueries },
+  { parameter: 'failure', value: 'stalled-backup', createOverrides: stallBackup },
+  { parameter: 'failure', value: 'render', createOverrides: failRendering },
   { parameter: 'failure', value: 'photo-permission', createOverrides: denyPhotos },
 ];
 

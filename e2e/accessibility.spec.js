@@ -1,0 +1,35 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect, test } from './support/test';
+import { declareTourTests } from './tours/declareTourTests';
+
+const CONTROL_SELECTOR =
+  'button, input, textarea, [role=button], [role=checkbox], [role=radio], [role=switch], [role=tab]';
+
+const listSeriousViolations = async (page) => {
+  // The app has no frames, so axe needs no separate page to merge their results.
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}`));
+};
+
+const listSmallControls = (page) =>
+  page
+    .locator(CONTROL_SELECTOR)
+    .filter({ visible: true })
+    .evaluateAll((controls) =>
+      controls
+        .filter((control) => Math.min(control.offsetWidth, control.offsetHeight) < 48)
+        .map((control) => control.ariaLabel ?? control.textContent),
+    );
+
+for (const colorScheme of ['light', 'dark']) {
+  test.describe(`every ${colorScheme} state passes axe and has 48 pt targets`, () => {
+    test.use({ colorScheme });
+
+    declareTourTests(async (page, stateName) => {
+      expect.soft(await listSeriousViolations(page), stateName).toEqual([]);
+      expect.soft(await listSmallControls(page), stateName).toEqual([]);
+    });
+  });
+}

@@ -1,0 +1,69 @@
+const CONTROL_ROLES = ['button', 'checkbox', 'radio', 'switch', 'tab'];
+
+/** Returns the actions of a user on the app in `page`. */
+export const createAppDriver = (page) => {
+  /** Locates a control by its accessible name. The last match is in the top sheet or dialog. */
+  const getControl = (name) =>
+    CONTROL_ROLES.map((role) => page.getByRole(role, { name, exact: true }))
+      .reduce((anyLocator, locator) => anyLocator.or(locator))
+      .last();
+
+  const tapControl = (name) => getControl(name).click();
+
+  const waitForLaunch = () => page.getByRole('button').first().waitFor({ timeout: 150_000 });
+
+  const waitForOverlaysToClose = () =>
+    page.getByRole('dialog').first().waitFor({ state: 'detached' });
+
+  return {
+    page,
+    getControl,
+    tapControl,
+    getText: (text) => page.getByText(text, { exact: true }).filter({ visible: true }),
+    getLabel: (label) => page.getByLabel(label, { exact: true }).filter({ visible: true }),
+
+    /** Opens the app with a query string, such as "fixture=active". */
+    async launchApp(search = '') {
+      await page.goto(`/?${search}`);
+      await waitForLaunch();
+    },
+
+    async reloadApp() {
+      await page.reload();
+      await waitForLaunch();
+    },
+
+    /** Taps the control that closes the open sheet or dialog, and waits until it has closed. */
+    async closeOverlay(controlName) {
+      await tapControl(controlName);
+      await waitForOverlaysToClose();
+    },
+
+    typeText: (label, text) => page.getByRole('textbox', { name: label, exact: true }).fill(text),
+
+    /** Taps a control that opens the file chooser, and picks `file`. */
+    async pickFile(controlName, file) {
+      const [fileChooser] = await Promise.all([
+        page.waitForEvent('filechooser'),
+        tapControl(controlName),
+      ]);
+      await fileChooser.setFiles(file);
+    },
+
+    /** Taps a control that saves a file, and returns the path of the download. */
+    async downloadFile(controlName) {
+      const [download] = await Promise.all([
+        page.waitForEvent('download'),
+        tapControl(controlName),
+      ]);
+      return download.path();
+    },
+
+    /** Scrolls whatever is in the lower half of the screen. */
+    async scrollDown(distance) {
+      const { width, height } = page.viewportSize();
+      await page.mouse.move(width / 2, height * 0.62);
+      await page.mouse.wheel(0, distance);
+    },
+  };
+};

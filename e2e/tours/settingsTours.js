@@ -1,0 +1,39 @@
+const TEXT_FILE = {
+  name: 'notes.txt',
+  mimeType: 'text/plain',
+  buffer: Buffer.from('Not a backup'),
+};
+
+export const settingsTours = [
+  {
+    name: 'settings',
+    search: 'fixture=active',
+    async visitStates(app, inspectState) {
+      await app.tapControl('Settings');
+      await inspectState('top');
+      const backupPath = await app.downloadFile('Back up');
+      await inspectState('backup-saved');
+      await app.closeOverlay('Done');
+      await app.downloadFile('Export bites');
+      await inspectState('export-saved');
+      await app.closeOverlay('Done');
+      await app.pickFile('Restore a backup', TEXT_FILE);
+      await app.getControl('Close').waitFor();
+      await inspectState('restore-refused');
+      await app.closeOverlay('Close');
+      await app.pickFile('Restore a backup', backupPath);
+      await app.getControl('Restore').waitFor();
+      await inspectState('restore-question');
+      await app.closeOverlay('Cancel');
+      await inspectState('restore-cancelled');
+      await app.tapControl('Send a test reminder');
+      await inspectState('test-reminder');
+      await app.reloadApp();
+      await app.tapControl('Settings');
+      await app.pickFile('Restore a backup', backupPath);
+      await app.tapControl('Restore');
+      await app.getControl('Done').waitFor();
+      await inspectState('restore-result');
+    },
+  },
+];

@@ -1,0 +1,126 @@
+import { isStorageFullError, StorageFullError } from '../../domain/errors';
+import { backUpSessions, openBackupBytes, readLog, restoreBackupBytes } from '../helpers/backups';
+import { failEachCall } from '../helpers/failEachCall';
+import { launchServices, launchWithSessions } from '../helpers/launchServices';
+
+let app;
+let backupBytes;
+
+beforeEach(async () => {
+  app = await launchWithSessions([{ bites: [{ photoFileName: 'a.jpg' }] }]);
+  backupBytes = await backUpSessions([
+    { bites: [{ photoFileName: 'a.jpg' }, { photoFileName: 'b.jpg' }] },
+  ]);
+});
+
+describe.each([
+  ['backup', () => app.backupService.createBackup(jest.fn())],
+  ['restore', () => restoreBackupBytes(app, backupBytes)],
+  ['export', () => app.exportService.exportBites(jest.fn())],
+])('a failed %s', (_, operation) => {
+  const STORAGE_FULL_ERROR = new Error('database or disk is full');
+
+  it.each([new Error('disk I/O error'), STORAGE_FULL_ERROR])(
+    'leaves the log unchanged after %s at any step',
+    async (error) => {
+      const initialLog = await readLog(app);
+
+      const outcomes = await failEachCall(app, error, operation);
+
+      const distinctLogs = new Set(outcomes.map(({ log }) => JSON.stringify(log)));
+      expect([...distinctLogs]).toEqual([JSON.stringify(initialLog)]);
+    },
+  );
+
+  it('rejects with the original error at any step', async () => {
+    const outcomes = await failEachCall(app, STORAGE_FULL_ERROR, operation);
+
+    expect(new Set(outcomes.map(({ error }) => error))).toEqual(new Set([STORAGE_FULL_ERROR]));
+  });
+
+  it('leaves no temporary file at any step', async () => {
+    const outcomes = await failEachCall(app, STORAGE_FULL_ERROR, operation);
+
+    expect(new Set(outcomes.map(({ workspaceCount }) => workspaceCount))).toEqual(new Set([0]));
+  });
+
+  it('saves no file at any step', async () => {
+    const outcomes = await failEachCall(app, STORAGE_FULL_ERROR, operation);
+
+    expect(outcomes.at(-1).savedFiles).toEqual([]);
+  });
+
+  it('throws StorageFullError when the free space is too small', async () => {
+    app.adapters.backupFiles.setAvailableBytes(1000);
+
+    await expect(operation()).rejects.toThrow(StorageFullError);
+  });
+});
+
+describe('createBackup', () => {
+  it('requires space for a temporary and a saved copy of the photos', async () => {
+    await app.adapters.photoStorage.writePhoto('a.jpg', new Uint8Array(3_000_000));
+    app.adapters.backupFiles.setAvailableBytes(5_000_000);
+
+    await expect(app.backupService.createBackup(jest.fn())).rejects.toThrow(StorageFullError);
+  });
+
+  it('does not set lastBackupAt when it fails', async () => {
+    jest.spyOn(app.adapters.photoStorage, 'readPhoto').mockRejectedValue(new Error('I/O error'));
+
+    await expect(app.backupService.createBackup(jest.fn())).rejects.toThrow();
+
+    expect(app.store.getState().preferences.lastBackupAt).toBeNull();
+  });
+
+  it('succeeds when only lastBackupAt cannot be stored', async () => {
+    jest.spyOn(app.adapters.preferenceStorage, 'setItem').mockRejectedValue(new StorageFullError());
+
+    expect(await app.backupService.createBackup(jest.fn())).toMatchObject({ sessionCount: 1 });
+  });
+});
+
+describe('a restore that fills the database', () => {
+  /** Returns the error of a restore whose sessions fit and whose bites raise a real SQLITE_FULL. */
+  const restoreIntoFullDatabase = async () => {
+    const bytes = await backUpSessions([{ bites: Array(100).fill({ photoFileName: 'a.jpg' }) }]);
+    await app.database.execAsync('PRAGMA max_page_count = 1');
+    return restoreBackupBytes(app, bytes).catch((error) => error);
+  };
+
+  it('reports full storage', async () => {
+    expect(isStorageFullError(await restoreIntoFullDatabase())).toBe(true);
+  });
+
+  it('leaves the log unchanged', async () => {
+    const initialLog = await readLog(app);
+
+    await restoreIntoFullDatabase();
+
+    expect(await readLog(app)).toEqual(initialLog);
+  });
+
+  it('increments the revision, so that screens drop rolled-back rows', async () => {
+    await restoreIntoFullDatabase();
+
+    expect(app.store.getState().revision).toBe(1);
+  });
+});
+
+describe('launch', () => {
+  it('deletes the temporary files of a killed process', async () => {
+    await openBackupBytes(app, backupBytes);
+
+    await launchServices(app.adapters);
+
+    expect(app.adapters.backupFiles.countWorkspaces()).toBe(0);
+  });
+
+  it('succeeds when the temporary files cannot be deleted', async () => {
+    jest
+      .spyOn(app.adapters.backupFiles, 'deleteWorkspaces')
+      .mockRejectedValue(new Error('I/O error'));
+
+    await expect(launchServices(app.adapters)).resolves.toHaveProperty('backupService');
+  });
+});

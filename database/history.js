@@ -9,7 +9,7 @@ const TOTAL_WEIGHT = `(SELECT coalesce(sum(weight_grams), 0) FROM ${SESSION_BITE
 const BIGGEST_WEIGHT = `(SELECT max(weight_grams) FROM ${SESSION_BITES} AND lost = 0)`;
 const COVER_PHOTO = `(
   SELECT photo_file_name FROM ${SESSION_BITES} AND photo_file_name IS NOT NULL
-  ORDER BY weight_grams DESC, photo_file_name DESC LIMIT 1)`;
+  ORDER BY weight_grams DESC, caught_at LIMIT 1)`;
 
 const SORT_EXPRESSIONS = {
   [SortField.DATE]: 'start_at',
@@ -29,6 +29,13 @@ const buildCondition = (criteria) => {
       parameters.push(bound);
     }
   };
+  // BETWEEN evaluates the subquery of a total once for both bounds.
+  const addTotalRange = (total, minimum, maximum) => {
+    if (minimum !== null || maximum !== null) {
+      conditions.push(`${total} BETWEEN ? AND ?`);
+      parameters.push(minimum ?? 0, maximum ?? Number.MAX_SAFE_INTEGER);
+    }
+  };
 
   if (criteria.locationKeys.length > 0) {
     conditions.push(`location_key IN (${createPlaceholders(criteria.locationKeys)})`);
@@ -42,10 +49,8 @@ const buildCondition = (criteria) => {
   }
   addBound('end_at >= ?', criteria.rangeStartAt);
   addBound('start_at < ?', criteria.rangeEndAt);
-  addBound(`${TOTAL_WEIGHT} >= ?`, criteria.minWeightGrams);
-  addBound(`${TOTAL_WEIGHT} <= ?`, criteria.maxWeightGrams);
-  addBound(`${BITE_COUNT} >= ?`, criteria.minBiteCount);
-  addBound(`${BITE_COUNT} <= ?`, criteria.maxBiteCount);
+  addTotalRange(TOTAL_WEIGHT, criteria.minWeightGrams, criteria.maxWeightGrams);
+  addTotalRange(BITE_COUNT, criteria.minBiteCount, criteria.maxBiteCount);
 
   return { sql: conditions.join(' AND '), parameters };
 };
@@ -59,12 +64,22 @@ export const countCompletedSessions = async (database, criteria) => {
   return row.sessionCount;
 };
 
+/** Returns the ORDER BY terms for a query that selects `sort_value`. */
+const buildOrder = (sort) => {
+  const direction = sort.direction === SortDirection.ASCENDING ? 'ASC' : 'DESC';
+  const dateOrder = `start_at ${direction}, id ${direction}`;
+  if (sort.field === SortField.DATE) {
+    // A repeated start_at term would stop SQLite from reading sessions_by_start in order.
+    return dateOrder;
+  }
+  const nullOrder = sort.field === SortField.BIGGEST_FISH ? 'NULLS LAST' : '';
+  return `sort_value ${direction} ${nullOrder}, ${dateOrder}`;
+};
+
 /** Returns one page of the completed sessions that match `criteria`, with their totals. */
 export const listCompletedSessions = (database, { criteria, sort, limit, offset }) => {
   const condition = buildCondition(criteria);
-  const direction = sort.direction === SortDirection.ASCENDING ? 'ASC' : 'DESC';
-  const nullOrder = sort.field === SortField.BIGGEST_FISH ? 'NULLS LAST' : '';
-  const order = `sort_value ${direction} ${nullOrder}, start_at ${direction}, id ${direction}`;
+  const order = buildOrder(sort);
   // The inner query selects the page, so the outer one computes totals for that page only.
   return database.getAllAsync(
     `SELECT id, name, location, start_at AS startAt, end_at AS endAt,

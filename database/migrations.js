@@ -25,8 +25,11 @@ export const MIGRATIONS = [
 
   CREATE UNIQUE INDEX sessions_single_active ON sessions (status) WHERE status = 'active';
   CREATE INDEX sessions_by_start ON sessions (start_at, id);
-  CREATE INDEX sessions_by_name ON sessions (name_sort_key, start_at, id);
+  CREATE INDEX sessions_by_name ON sessions (name_sort_key, start_at, id)
+    WHERE status = 'completed';
   CREATE INDEX sessions_by_location ON sessions (location_key, start_at);
+  -- Covers History's count, and makes a sort by a total read bites_by_session sequentially.
+  CREATE INDEX sessions_completed ON sessions (id) WHERE status = 'completed';
 
   CREATE TABLE rods (
     id TEXT PRIMARY KEY,
@@ -67,12 +70,11 @@ export const MIGRATIONS = [
   ) STRICT;
 
   CREATE INDEX bites_by_session ON bites (session_id, lost, weight_grams);
-  CREATE INDEX bites_by_rod ON bites (rod_id);
   CREATE INDEX bites_by_time ON bites (caught_at, lost, weight_grams);
   CREATE INDEX bites_by_species ON bites (species_key, lost, weight_grams);
-  CREATE INDEX bites_by_bait ON bites (bait_key, caught_at, lost, weight_grams);
-  CREATE INDEX bites_by_hook ON bites (hook_key, caught_at, lost, weight_grams);
-  CREATE INDEX bites_with_photo ON bites (session_id, weight_grams, photo_file_name)
+  CREATE INDEX bites_by_bait ON bites (bait_key, caught_at);
+  CREATE INDEX bites_by_hook ON bites (hook_key, caught_at);
+  CREATE INDEX bites_with_photo ON bites (session_id, weight_grams DESC, caught_at, photo_file_name)
     WHERE photo_file_name IS NOT NULL;
 
   CREATE TABLE bite_drafts (

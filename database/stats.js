@@ -23,12 +23,9 @@ export const getRangeTotals = (database, range) =>
 
 /** Returns the id of the heaviest landed fish that meets `condition`. A tie goes to the earliest. */
 const findHeaviestBiteId = async (database, condition, parameters) => {
-  // Selecting the rowid keeps the subquery within an index.
   const row = await database.getFirstAsync(
-    `SELECT id FROM bites WHERE rowid = (
-       SELECT rowid FROM bites WHERE lost = 0 AND ${condition}
-       ORDER BY weight_grams DESC, caught_at, rowid LIMIT 1
-     )`,
+    `SELECT id FROM bites WHERE lost = 0 AND ${condition}
+     ORDER BY weight_grams DESC, caught_at, rowid LIMIT 1`,
     parameters,
   );
   return row?.id ?? null;

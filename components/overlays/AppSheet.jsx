@@ -12,6 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { radii, spacing } from '../../config/theme';
 import { SheetHostContext } from '../../context/SheetHostContext';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useTheme } from '../../hooks/useTheme';
 import DiscardChangesDialog from './DiscardChangesDialog';
 import SheetLayout from './SheetLayout';
@@ -37,29 +38,45 @@ const SheetBackdrop = ({ style, ...backdropProps }) => {
   );
 };
 
+const InertBackdrop = (backdropProps) => <SheetBackdrop {...backdropProps} pressBehavior="none" />;
+
 /**
  * Displays a bottom sheet, which opens when it mounts. Mount a new one for each opening: a
  * BottomSheetModal that is dismissed while closed never opens again.
  * @param {object} ref - Receives `close()`, which closes the sheet without asking.
  * @param {string} title
  * @param {ReactNode} [footer] - Stays visible below the scrolling children and above the keyboard.
- * @param {boolean} [hasChanges] - Makes a swipe, the backdrop, Back and Close ask first.
- * @param {function} [onOpen] - Called when the sheet has finished opening.
+ * @param {boolean} [hasChanges] - Makes a swipe, the backdrop, Back, Close and navigation ask first.
+ * @param {function} [onOpen] - Called once, when the sheet has finished opening.
  * @param {function} [onDiscard] - Called when the user confirms discarding the changes.
  * @param {function} onClose - Called when the sheet has closed. It must unmount the sheet.
  */
-const AppSheet = ({ ref, title, footer, hasChanges, onOpen, onDiscard, onClose, children }) => {
+const AppSheet = ({
+  ref,
+  title,
+  footer,
+  hasChanges = false,
+  onOpen,
+  onDiscard,
+  onClose,
+  children,
+}) => {
   const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
   const setIsSheetOpen = useContext(SheetHostContext);
   const modalRef = useRef(null);
+  const dismissRef = useRef(null);
+  const hasOpenedRef = useRef(false);
   const isClosingRef = useRef(false);
+  // The library reports no event for a sheet that closes before it has fully opened, which would
+  // leave it mounted off screen. Until then, a swipe, the backdrop and Back do nothing.
+  const [isFullyOpen, setIsFullyOpen] = useState(false);
   const [snapPoints, setSnapPoints] = useState([UNMEASURED_HEIGHT]);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
   const closeSheet = () => {
     isClosingRef.current = true;
-    modalRef.current.dismiss();
+    dismissRef.current();
     Keyboard.dismiss();
   };
 
@@ -72,11 +89,25 @@ const AppSheet = ({ ref, title, footer, hasChanges, onOpen, onDiscard, onClose, 
     }
   };
 
-  // A swipe or the backdrop only moves the sheet off screen. It stays mounted, with its input.
-  const handleChangeIndex = (index) => (index === CLOSED_INDEX ? requestClose() : onOpen?.());
+  const { resumeNavigation, cancelNavigation } = useLeaveGuard({
+    hasChanges,
+    onLeave: requestClose,
+  });
+
+  const handleChangeIndex = (index) => {
+    setIsFullyOpen(index === OPEN_INDEX);
+    if (index === CLOSED_INDEX) {
+      // A swipe or the backdrop only moves the sheet off screen. It stays mounted, with its input.
+      requestClose();
+    } else if (!hasOpenedRef.current) {
+      hasOpenedRef.current = true;
+      onOpen?.();
+    }
+  };
 
   const handleKeepEditing = () => {
     setIsConfirmingDiscard(false);
+    cancelNavigation();
     modalRef.current.snapToIndex(OPEN_INDEX);
   };
 
@@ -84,10 +115,13 @@ const AppSheet = ({ ref, title, footer, hasChanges, onOpen, onDiscard, onClose, 
     setIsConfirmingDiscard(false);
     onDiscard?.();
     closeSheet();
+    resumeNavigation();
   };
 
   const handleBackPress = useEffectEvent(() => {
-    requestClose();
+    if (isFullyOpen) {
+      requestClose();
+    }
     return true;
   });
 
@@ -96,6 +130,8 @@ const AppSheet = ({ ref, title, footer, hasChanges, onOpen, onDiscard, onClose, 
   useEffect(() => {
     Toast.hide();
     modalRef.current.present();
+    // A sheet whose screen is removed finishes closing after React has cleared `modalRef`.
+    dismissRef.current = modalRef.current.dismiss;
     setIsSheetOpen(true);
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
     return () => {
@@ -111,6 +147,7 @@ const AppSheet = ({ ref, title, footer, hasChanges, onOpen, onDiscard, onClose, 
         snapPoints={snapPoints}
         enableDynamicSizing={false}
         enableDismissOnClose={false}
+        enablePanDownToClose={isFullyOpen}
         topInset={top + spacing.sm}
         animationConfigs={ANIMATION}
         keyboardBlurBehavior="restore"
@@ -120,7 +157,7 @@ const AppSheet = ({ ref, title, footer, hasChanges, onOpen, onDiscard, onClose, 
         accessibilityLabel={null}
         handleComponent={null}
         backgroundComponent={null}
-        backdropComponent={SheetBackdrop}
+        backdropComponent={isFullyOpen ? SheetBackdrop : InertBackdrop}
         style={{ backgroundColor: colors.surface, borderRadius: radii.sheet }}
         onChange={handleChangeIndex}
         onDismiss={onClose}

@@ -8,11 +8,14 @@ import { useServices } from './useServices';
 export const usePhotoPicker = () => {
   const { photoService } = useServices();
   const pickedUrisRef = useRef([]);
+  const isMountedRef = useRef(false);
   const [isPicking, setIsPicking] = useState(false);
 
   useEffect(() => {
     const pickedUris = pickedUrisRef.current;
+    isMountedRef.current = true;
     return () => {
+      isMountedRef.current = false;
       photoService.discardPickedPhotos(pickedUris);
     };
   }, [photoService]);
@@ -21,9 +24,15 @@ export const usePhotoPicker = () => {
     setIsPicking(true);
     try {
       const uri = await photoService.pickPhoto(source);
-      if (uri !== null) {
-        pickedUrisRef.current.push(uri);
+      if (uri === null) {
+        return null;
       }
+      // The form can close while the photo is being resized.
+      if (!isMountedRef.current) {
+        await photoService.discardPickedPhotos([uri]);
+        return null;
+      }
+      pickedUrisRef.current.push(uri);
       return uri;
     } finally {
       setIsPicking(false);

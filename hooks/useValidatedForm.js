@@ -1,6 +1,7 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
+import Toast from 'react-native-toast-message';
 import { playErrorHaptic, playSuccessHaptic } from './playHaptics';
 import { runCommand } from './runCommand';
 import { useUnits } from './useUnits';
@@ -20,6 +21,8 @@ export const useValidatedForm = (createDefinition) => {
     defaultValues: definition.defaultValues,
     resolver: (...parameters) => yupResolver(schemaRef.current)(...parameters),
   });
+  // react-hook-form updates only the form state that is read during render.
+  const { isSubmitted } = form.formState;
 
   const submitForm = (saveResult, schema = definition.schema) => {
     schemaRef.current = schema;
@@ -29,6 +32,8 @@ export const useValidatedForm = (createDefinition) => {
       }
       // The lock outlasts a successful save, so a second tap while the form closes does nothing.
       isLockedRef.current = true;
+      // The error toast of an earlier attempt would outlast a successful one.
+      Toast.hide();
       if (await runCommand(() => saveResult(definition.buildResult(values)))) {
         playSuccessHaptic();
       } else {
@@ -41,7 +46,7 @@ export const useValidatedForm = (createDefinition) => {
     for (const [name, value] of Object.entries(values)) {
       form.setValue(name, value, { shouldDirty: true });
     }
-    if (form.formState.isSubmitted) {
+    if (isSubmitted) {
       form.trigger();
     }
   };

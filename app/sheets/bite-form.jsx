@@ -83,9 +83,10 @@ const BiteFormSheet = ({ kind, bite, session, rods, onBiteLogged, onClose }) => 
     }
   };
 
+  // Opening the camera has stored the input, so discarding it also reverts that write.
   const handleDiscardChanges = () => {
-    if (isNew && hasCameraDraft) {
-      runCommand(() => biteService.discardDraft(bite));
+    if (hasCameraDraft) {
+      runCommand(() => (isNew ? biteService.discardDraft(bite) : biteService.saveDraft(bite)));
     }
   };
 
@@ -117,7 +118,7 @@ const BiteFormSheet = ({ kind, bite, session, rods, onBiteLogged, onClose }) => 
         footer={
           <ButtonPair secondary={isNew ? postponeButton : removeButton} primary={saveButton} />
         }
-        hasChanges={form.formState.isDirty || (isNew && hasCameraDraft)}
+        hasChanges={form.formState.isDirty || hasCameraDraft}
         onOpen={isSaved ? undefined : () => form.setFocus('weight')}
         onDiscard={handleDiscardChanges}
         onClose={onClose}

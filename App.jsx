@@ -1,6 +1,6 @@
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import AppShell from './app/app-shell';
 import ThemeProvider from './components/common/ThemeProvider';
 import FailureScreen from './components/screens/FailureScreen';
@@ -24,13 +24,22 @@ const describeStartupError = (error) =>
 const App = ({ adapters }) => {
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
   const [startup, setStartup] = useState(null);
+  const isStartingRef = useRef(false);
   // After a font error the app is still usable in the system font.
   const isReady = startup !== null && (areFontsLoaded || fontError !== null);
 
   const startServices = useCallback(() => {
+    // A double tap on "Try again" would start two write queues on one database.
+    if (isStartingRef.current) {
+      return;
+    }
+    isStartingRef.current = true;
     createServices(adapters).then(
       (services) => setStartup({ services }),
-      (error) => setStartup({ error }),
+      (error) => {
+        isStartingRef.current = false;
+        setStartup({ error });
+      },
     );
   }, [adapters]);
 

@@ -36,7 +36,10 @@ const SettingsScreen = ({ navigation }) => {
         variant: 'error',
         icon: 'notifications-off',
         title: 'Reminders are off',
-        action: { label: 'Open settings', onPress: () => system.openSettings() },
+        action: {
+          label: 'Open settings',
+          onPress: () => runCommand(() => system.openSettings(), 'Could not open settings'),
+        },
       });
     }
   };

@@ -48,18 +48,29 @@ const StatsScreen = () => {
   const { clockFormat, distanceUnit } = useUnits();
   const { viewPhoto } = useLogLinks();
   const currentYear = useCurrentTime((now) => new Date(now).getFullYear());
-  const { data: years = [currentYear] } = useDatabaseQuery(queryYears);
+  const yearsQuery = useDatabaseQuery(queryYears);
   const [chosenYear, setChosenYear] = useState(null);
   const [dimension, setDimension] = useState(TacticDimension.BAIT);
 
+  // A year that began after the query ran is not in its result.
+  const queriedYears = yearsQuery.data ?? [];
+  const years = queriedYears.includes(currentYear) ? queriedYears : [currentYear, ...queriedYears];
   // A chosen year leaves the picker when its last session is deleted.
   const selectedYear = [...years, ALL_TIME].includes(chosenYear) ? chosenYear : currentYear;
   const statsQuery = useYearStats(selectedYear);
   const tacticsQuery = useTactics(selectedYear, dimension, distanceUnit);
 
+  const retryQueries = () => {
+    yearsQuery.retry();
+    statsQuery.retry();
+    tacticsQuery.retry();
+  };
+
   const renderContent = () => {
     if (!statsQuery.data) {
-      return <QueryPlaceholder query={statsQuery} subject="your stats" />;
+      return (
+        <QueryPlaceholder query={{ ...statsQuery, retry: retryQueries }} subject="your stats" />
+      );
     }
     const { year, totals, biggestFish, monthCounts, hourCounts } = statsQuery.data;
     if (totals.biteCount === 0) {

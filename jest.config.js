@@ -13,12 +13,15 @@ const createPlatformProject = (platform) => {
     transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
       pattern.replace('(?!(', '(?!(@gorhom|'),
     ),
+    // A global is slow to look up in Jest's sandbox, and each render reads these many times.
+    sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Object', 'Symbol'],
     setupFilesAfterEnv: ['<rootDir>/test/setupNativeModules.js'],
   };
 };
 
 module.exports = {
   testTimeout: 60_000,
+  maxWorkers: '100%',
   projects: [
     {
       displayName: 'node',

@@ -8,14 +8,15 @@ const measuredViews = new WeakSet();
 
 const advanceTimers = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 
-// A virtualized list that receives no layout renders its initial rows, which suits most tests.
 const listUnmeasuredViews = (node) => {
-  if (typeof node === 'string' || node.props.getItemCount) {
+  // Reading `props` walks to the root of the tree, so composite components are skipped.
+  const { onLayout, getItemCount } = typeof node.type === 'string' ? node.props : {};
+  // A virtualized list that receives no layout renders its initial rows, which suits most tests.
+  if (typeof node === 'string' || getItemCount) {
     return [];
   }
-  const isUnmeasured =
-    typeof node.type === 'string' && node.props.onLayout && !measuredViews.has(node);
-  return [...(isUnmeasured ? [node] : []), ...node.children.flatMap(listUnmeasuredViews)];
+  const descendants = node.children.flatMap(listUnmeasuredViews);
+  return onLayout && !measuredViews.has(node) ? [node, ...descendants] : descendants;
 };
 
 /** Jest has no layout engine, and a sheet opens only after its views report a size. */
@@ -27,12 +28,15 @@ const emitLayouts = () =>
     }
   });
 
-/** Completes pending commands, queries, layouts and animations. `Date.now()` does not change. */
-export const flushUpdates = async () => {
+/**
+ * Completes pending commands, queries and layouts, then runs animations for `animationMs`, by
+ * default to their end. `Date.now()` does not change.
+ */
+export const flushUpdates = async ({ animationMs = SHEET_ANIMATION_MS } = {}) => {
   const now = Date.now();
   await advanceTimers(0);
   await advanceTimers(FRAME_MS);
   await emitLayouts();
-  await advanceTimers(SHEET_ANIMATION_MS);
+  await advanceTimers(animationMs);
   jest.setSystemTime(now);
 };

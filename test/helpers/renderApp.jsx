@@ -1,28 +1,44 @@
 import { act, render, screen } from '@testing-library/react-native';
-import { AppState, Dimensions } from 'react-native';
+import { AppState, BackHandler, Dimensions } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import App from '../../App';
 import { createFakeAdapters } from '../fakes/createFakeAdapters';
+import { createFakePreferenceStorage } from '../fakes/createFakePreferenceStorage';
 import FakeDateTimePicker from '../fakes/FakeDateTimePicker';
 import { NOW } from './factories';
 import { flushUpdates } from './flushUpdates';
 import { seedActiveSession, seedSession } from './seedSession';
 
 const appStateListeners = new Set();
+const backButtonListeners = new Set();
+
+const addListener = (listeners, listener) => {
+  listeners.add(listener);
+  return { remove: () => listeners.delete(listener) };
+};
 
 beforeEach(() => {
+  jest.clearAllMocks();
   jest.useFakeTimers({ now: NOW });
   Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
   AppState.currentState = 'active';
-  AppState.addEventListener = (_eventName, listener) => {
-    appStateListeners.add(listener);
-    return { remove: () => appStateListeners.delete(listener) };
-  };
+  AppState.addEventListener = (_eventName, listener) => addListener(appStateListeners, listener);
+  BackHandler.addEventListener = (_eventName, listener) =>
+    addListener(backButtonListeners, listener);
 });
 
 /** Returns the adapters of a fresh install, for `renderApp`. */
 export const createAppAdapters = (overrides) =>
   createFakeAdapters({ DateTimePicker: FakeDateTimePicker, ...overrides });
+
+/** Returns the adapter overrides of a phone on which `preferences` are stored. */
+export const seedPreferences = async (preferences) => {
+  const preferenceStorage = createFakePreferenceStorage();
+  for (const [name, value] of Object.entries(preferences)) {
+    await preferenceStorage.setItem(name, JSON.stringify(value));
+  }
+  return { preferenceStorage };
+};
 
 /** Launches the whole app, with real navigation, sheets and SQLite. */
 export const renderApp = async (adapters) => {
@@ -43,8 +59,8 @@ export const renderWithActiveSession = async (session, adapterOverrides) => {
 };
 
 /** Launches the app with `sessions`, each described as for `seedSession`. Returns the adapters. */
-export const renderWithSessions = async (sessions) => {
-  const adapters = await createAppAdapters();
+export const renderWithSessions = async (sessions, adapterOverrides) => {
+  const adapters = await createAppAdapters(adapterOverrides);
   for (const session of sessions) {
     await seedSession(adapters, session);
   }
@@ -59,6 +75,14 @@ export const quitApp = () => screen.unmount();
 export const setAppState = async (appState) => {
   AppState.currentState = appState;
   act(() => appStateListeners.forEach((listener) => listener(appState)));
+  await flushUpdates();
+};
+
+/** Presses Android's Back button, which calls listeners, newest first, until one returns true. */
+export const pressSystemBack = async () => {
+  act(() => {
+    [...backButtonListeners].reverse().some((listener) => listener());
+  });
   await flushUpdates();
 };
 

@@ -1,4 +1,5 @@
 import { insertBite } from '../../database/bites';
+import { insertDraft } from '../../database/drafts';
 import { prepareDatabase } from '../../database/prepareDatabase';
 import { insertRod } from '../../database/rods';
 import { insertSession } from '../../database/sessions';
@@ -8,10 +9,14 @@ const DEFAULT_DURATION_MS = 12 * 60 * 60 * 1000;
 
 /**
  * Stores a completed session, by default 12 hours long with one rod, and returns
- * `{ session, rods, bites }`. Each entry of `rods` and `bites` overrides factory values. A bite is
- * on its `rodNumber` (1) at the session's start, and a `photoFileName` also creates the file.
+ * `{ session, rods, bites }`. Each entry of `rods`, `bites` and `drafts` overrides factory values.
+ * A bite or draft is on its `rodNumber` (1) at the session's start, and the `photoFileName` of a
+ * bite also creates the file.
  */
-export const seedSession = async (adapters, { rods = [{}], bites = [], ...overrides } = {}) => {
+export const seedSession = async (
+  adapters,
+  { rods = [{}], bites = [], drafts = [], ...overrides } = {},
+) => {
   const database = await adapters.openDatabase();
   await prepareDatabase(database);
 
@@ -26,14 +31,18 @@ export const seedSession = async (adapters, { rods = [{}], bites = [], ...overri
     await insertRod(database, rod);
   }
 
-  const storedBites = bites.map(({ rodNumber = 1, ...bite }) =>
+  const buildSessionBite = ({ rodNumber = 1, ...bite }) =>
     buildBite({
       sessionId: session.id,
       rodId: storedRods.find((rod) => rod.number === rodNumber).id,
       caughtAt: startAt,
       ...bite,
-    }),
-  );
+    });
+  for (const draft of drafts) {
+    await insertDraft(database, buildSessionBite({ weightGrams: null, ...draft }));
+  }
+
+  const storedBites = bites.map(buildSessionBite);
   for (const bite of storedBites) {
     await insertBite(database, bite);
     if (bite.photoFileName) {

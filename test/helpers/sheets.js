@@ -1,0 +1,31 @@
+import { act, screen } from '@testing-library/react-native';
+import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
+import { flushUpdates } from './flushUpdates';
+
+const SWIPE_DOWN_EVENTS = [{ translationY: 0 }, { translationY: 600, velocityY: 2000 }];
+
+const querySheet = () =>
+  screen.UNSAFE_queryAllByType('View').find((view) => view.props.role === 'dialog');
+
+/** Sends `events` to the nearest `handlerName` gesture at or above `node`, if there is one. */
+const sendGesture = (node, handlerName, events) => {
+  if (node.props.gesture?.handlerName === handlerName) {
+    fireGestureHandler(node.props.gesture, events);
+  } else if (node.parent) {
+    sendGesture(node.parent, handlerName, events);
+  }
+};
+
+const performGesture = async (node, handlerName, events) => {
+  await act(async () => sendGesture(node, handlerName, events));
+  await flushUpdates();
+};
+
+/** Returns the title of the open sheet, or null when none is open. */
+export const getSheetTitle = () => querySheet()?.props['aria-label'] ?? null;
+
+export const tapBackdrop = () =>
+  performGesture(screen.getByLabelText('Close sheet'), 'TapGestureHandler');
+
+export const swipeSheetDown = () =>
+  performGesture(querySheet(), 'PanGestureHandler', SWIPE_DOWN_EVENTS);

@@ -1,0 +1,157 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { subDays } from 'date-fns/subDays';
+import { EMPTY_FILTERS } from '../../domain/history';
+import { parseTime } from '../helpers/factories';
+import { flushUpdates } from '../helpers/flushUpdates';
+import {
+  getControl,
+  listTexts,
+  pickTime,
+  tapControl,
+  tapControls,
+  typeText,
+} from '../helpers/interactions';
+import { quitApp, renderApp, renderWithSessions, seedPreferences } from '../helpers/renderApp';
+
+const TRIPS = [
+  {
+    name: 'May trip',
+    location: 'Lock Cut',
+    startAt: parseTime('2026-05-01 08:00'),
+    bites: [{ species: 'Tench', weightGrams: 3000 }],
+  },
+  { name: 'June trip', location: 'Lock Cut', startAt: parseTime('2026-06-01 08:00') },
+  { name: 'July trip', location: 'Mill Pool', startAt: parseTime('2026-07-01 08:00') },
+];
+
+/** "Trip 1" at "Lake 1" to "Trip 40" at "Lake 40", newest first. */
+const FORTY_TRIPS = Array.from({ length: 40 }, (_, index) => ({
+  name: `Trip ${index + 1}`,
+  location: `Lake ${index + 1}`,
+  startAt: subDays(parseTime('2026-09-30 08:00'), index).getTime(),
+}));
+
+const openHistory = async (sessions, adapterOverrides) => {
+  const adapters = await renderWithSessions(sessions, adapterOverrides);
+  await tapControl('History');
+  return adapters;
+};
+
+describe('the list', () => {
+  it('adds the biggest fish when the view is "Detailed"', async () => {
+    await openHistory(TRIPS);
+
+    await tapControl('Detailed');
+
+    expect(screen.getByLabelText('Biggest fish: Tench, 3.00 kg')).toBeOnTheScreen();
+  });
+
+  it('restores the view, filters and sort when the app restarts', async () => {
+    const adapters = await openHistory(TRIPS);
+    await tapControls(['Filters', 'Lock Cut', 'Show 2 sessions']);
+    await tapControls(['Newest first', 'Oldest first', 'Detailed']);
+
+    quitApp();
+    await renderApp(adapters);
+    await tapControl('History');
+
+    expect(getControl('Detailed')).toBeChecked();
+    expect(listTexts(/ trip$/)).toEqual(['May trip', 'June trip']);
+  });
+});
+
+describe('paging', () => {
+  // The list renders only its first rows, so the loaded sessions are read from its data.
+  const listLoadedNames = () =>
+    screen.getByLabelText('Sessions').props.data.map((session) => session.name);
+
+  const scrollToEnd = async () => {
+    fireEvent(screen.getByLabelText('Sessions'), 'endReached');
+    await flushUpdates();
+  };
+
+  it('appends the next page when the end of the list is reached', async () => {
+    await openHistory(FORTY_TRIPS);
+    expect(listLoadedNames().at(-1)).toBe('Trip 20');
+
+    await scrollToEnd();
+
+    expect(listLoadedNames().slice(19, 21)).toEqual(['Trip 20', 'Trip 21']);
+  });
+
+  it('keeps the loaded pages when a session is deleted', async () => {
+    await openHistory(FORTY_TRIPS);
+    await scrollToEnd();
+
+    await tapControls(['Trip 2', 'Delete session', 'Delete']);
+
+    expect(listLoadedNames()).toHaveLength(39);
+  });
+});
+
+describe('the filter sheet', () => {
+  it('updates the result count when a filter changes', async () => {
+    await openHistory(TRIPS);
+    await tapControl('Filters');
+
+    await pickTime('First date', '2026-06-01 12:00');
+
+    expect(getControl('Show 2 sessions')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Min total weight', 'Max total weight'],
+    ['Min total bites', 'Max total bites'],
+  ])('shows a field error when "%s" is above "%s"', async (minLabel, maxLabel) => {
+    await openHistory(TRIPS);
+    await tapControl('Filters');
+
+    await typeText(minLabel, '5');
+    await typeText(maxLabel, '2');
+    await tapControl('Show sessions');
+
+    expect(screen.getByRole('alert', { name: 'Min can’t be above max' })).toBeOnTheScreen();
+  });
+});
+
+describe('the location filter with 40 locations', () => {
+  beforeEach(async () => {
+    await openHistory(FORTY_TRIPS);
+    await tapControl('Filters');
+  });
+
+  it('lists every location when it is expanded', async () => {
+    await tapControl('Show all 40');
+
+    expect(screen.getAllByRole('checkbox')).toHaveLength(40);
+  });
+
+  it('keeps a selected location visible when its search is cleared', async () => {
+    await typeText('Search locations', 'lake 37');
+    await tapControl('Lake 37');
+
+    await typeText('Search locations', '');
+
+    expect(listTexts(/^Lake \d+$/).slice(-2)).toEqual(['Lake 8', 'Lake 37']);
+  });
+});
+
+describe('the empty states', () => {
+  const seedPhotoFilter = () =>
+    seedPreferences({ lastFilters: { ...EMPTY_FILTERS, hasPhotos: true } });
+
+  it('replaces "No matches" with every session when the filters are cleared', async () => {
+    await openHistory(TRIPS, await seedPhotoFilter());
+    expect(screen.getByText('No matches')).toBeOnTheScreen();
+
+    await tapControl('Clear filters');
+
+    expect(listTexts(/ trip$/)).toEqual(['July trip', 'June trip', 'May trip']);
+  });
+
+  it('shows "No completed sessions yet." when filters are set and no session exists', async () => {
+    await openHistory([], await seedPhotoFilter());
+
+    expect(screen.getByText('No completed sessions yet.')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,119 @@
+import { screen } from '@testing-library/react-native';
+import { parseTime } from '../helpers/factories';
+import {
+  doubleTapControl,
+  getControl,
+  pickTime,
+  tapControl,
+  tapControls,
+  typeText,
+} from '../helpers/interactions';
+import { recordStatements } from '../helpers/recordStatements';
+import { pressSystemBack, renderWithActiveSession, renderWithSessions } from '../helpers/renderApp';
+
+const fillNewSession = async (location) => {
+  const adapters = await renderWithSessions([{ location: 'Willow Mere' }]);
+  await tapControl('New session');
+  await typeText('Location', location);
+  return adapters;
+};
+
+describe('a new session', () => {
+  it('previews the default name when the location and start change', async () => {
+    await fillNewSession('Lock Cut');
+
+    await pickTime('Start date', '2026-10-08 06:00');
+
+    expect(screen.getByPlaceholderText('Lock Cut 8 Oct 2026')).toBeOnTheScreen();
+  });
+
+  it('keeps a typed name when the location changes', async () => {
+    await fillNewSession('Lock Cut');
+    await typeText('Name', 'Birthday trip');
+
+    await typeText('Location', 'Mill Pool');
+    await tapControl('Save');
+
+    expect(screen.getByRole('heading', { name: 'Birthday trip' })).toBeOnTheScreen();
+  });
+
+  it('clears "Location required" when a suggestion is tapped', async () => {
+    await renderWithSessions([{ location: 'Willow Mere' }]);
+    await tapControls(['New session', 'Save']);
+    expect(screen.getByText('Location required')).toBeOnTheScreen();
+
+    await tapControl('Willow Mere');
+
+    expect(screen.queryByText('Location required')).toBeNull();
+  });
+
+  it('invites the first rod when the rods from last time were not chosen', async () => {
+    await fillNewSession('Willow Mere');
+
+    await tapControl('Save');
+
+    expect(getControl('Add your first rod')).toBeOnTheScreen();
+  });
+
+  it('is written once when Save is tapped twice', async () => {
+    const statements = await recordStatements(await fillNewSession('Lock Cut'));
+
+    await doubleTapControl('Save');
+
+    expect(statements.filter((sql) => sql.includes('INSERT INTO sessions'))).toHaveLength(1);
+  });
+});
+
+describe('leaving a changed session form', () => {
+  it.each([
+    ['the Back arrow', () => tapControl('Back')],
+    ['the system Back button', pressSystemBack],
+  ])('keeps the input when "Keep editing" follows %s', async (_, goBack) => {
+    await fillNewSession('Lock Cut');
+
+    await goBack();
+    await tapControl('Keep editing');
+
+    expect(screen.getByLabelText('Location')).toHaveDisplayValue('Lock Cut');
+  });
+
+  it('starts no session when the changes are discarded', async () => {
+    await fillNewSession('Lock Cut');
+
+    await tapControls(['Back', 'Discard changes']);
+
+    expect(screen.getByText('No session running')).toBeOnTheScreen();
+  });
+});
+
+describe('editing a session', () => {
+  it('updates the default name when the location of the active session changes', async () => {
+    await renderWithActiveSession({ name: 'Willow Mere 9 Oct 2026', hasCustomName: false });
+    await tapControl('Edit session');
+
+    await typeText('Location', 'Lock Cut');
+    await tapControl('Save');
+
+    expect(screen.getByRole('heading', { name: 'Lock Cut 9 Oct 2026' })).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Start can’t be after the bite on 1 May 12:00', 'Start time', '2026-05-01 13:00'],
+    ['End can’t be before the bite on 1 May 12:00', 'End time', '2026-05-01 11:00'],
+    ['End can’t be in the future', 'End date', '2026-10-11 20:00'],
+  ])('shows "%s" when the %s is %s', async (message, label, time) => {
+    await renderWithSessions([
+      {
+        name: 'May trip',
+        startAt: parseTime('2026-05-01 08:00'),
+        bites: [{ caughtAt: parseTime('2026-05-01 12:00') }],
+      },
+    ]);
+    await tapControls(['May trip', 'Edit session']);
+
+    await pickTime(label, time);
+    await tapControl('Save');
+
+    expect(screen.getByRole('alert', { name: message })).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,70 @@
+import { screen } from '@testing-library/react-native';
+import {
+  countTaps,
+  getControl,
+  getRodCard,
+  tapControl,
+  tapControls,
+  tapReminder,
+  typeText,
+} from '../helpers/interactions';
+import { advanceTime, renderWithActiveSession, renderWithSessions } from '../helpers/renderApp';
+
+describe('the tap budget', () => {
+  it('is 7 taps to three running rods when the angler returns to a location', async () => {
+    await renderWithSessions([{ location: 'Willow Mere', rods: [{}, {}, {}] }]);
+
+    const tapCount = await countTaps(async () => {
+      await tapControls(['New session', 'Willow Mere', 'Use rods from last time here', 'Save']);
+      await tapControls(['Start rod 1', 'Start rod 2', 'Start rod 3']);
+    });
+
+    expect(screen.getAllByText('Running')).toHaveLength(3);
+    expect(tapCount).toBe(7);
+  });
+
+  it('is 2 taps and the digits when a fish is landed', async () => {
+    await renderWithActiveSession();
+
+    const tapCount = await countTaps(async () => {
+      await tapControl('Log bite on rod 1');
+      await typeText('Weight', '12.4');
+      await tapControl('Save');
+    });
+
+    expect(getControl('Common carp, 12.40 kg, 06:00, rod 1')).toBeOnTheScreen();
+    expect(tapCount).toBe(2);
+  });
+
+  it('is 3 taps when a fish is lost', async () => {
+    await renderWithActiveSession();
+
+    const tapCount = await countTaps(() => tapControls(['Log bite on rod 1', 'Fish lost', 'Save']));
+
+    expect(getControl('Common carp, lost, 06:00, rod 1')).toBeOnTheScreen();
+    expect(tapCount).toBe(3);
+  });
+
+  it('is 2 taps when a take is recorded to weigh later', async () => {
+    await renderWithActiveSession();
+
+    const tapCount = await countTaps(() => tapControls(['Log bite on rod 1', 'Finish later']));
+
+    expect(getControl('Finish bite from 06:00 on rod 1')).toBeOnTheScreen();
+    expect(tapCount).toBe(2);
+  });
+
+  it.each([
+    ['card', () => tapControl('Recast rod 1')],
+    ['reminder', (reminders) => tapReminder(reminders, reminders.listDelivered()[0], 'recast')],
+  ])('is 1 tap when a rod is recast from its %s', async (_, recastRod) => {
+    const { reminders } = await renderWithActiveSession({ rods: [{ intervalMin: 45 }] });
+    await tapControl('Start rod 1');
+    await advanceTime({ minutes: 45 });
+
+    const tapCount = await countTaps(() => recastRod(reminders));
+
+    expect(getRodCard(1).getByText('45:00')).toBeOnTheScreen();
+    expect(tapCount).toBe(1);
+  });
+});

@@ -39,11 +39,13 @@ const AppDialog = ({ title, message, icon, variant, actions, onDismiss, children
           {icon && <IconTile icon={icon} variant={variant} />}
           <MessageBlock title={title} message={message} />
           {children}
-          <View style={styles.actions}>
-            {actions.map((action) => (
-              <AppButton key={action.title} {...action} />
-            ))}
-          </View>
+          {actions.length > 0 && (
+            <View style={styles.actions}>
+              {actions.map((action) => (
+                <AppButton key={action.title} {...action} />
+              ))}
+            </View>
+          )}
         </Card>
       </ScrollView>
     </Modal>

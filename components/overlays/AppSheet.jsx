@@ -1,13 +1,7 @@
-import { BottomSheetBackdrop, BottomSheetModal } from '@gorhom/bottom-sheet';
-import {
-  useContext,
-  useEffect,
-  useEffectEvent,
-  useImperativeHandle,
-  useRef,
-  useState,
-} from 'react';
-import { BackHandler, Keyboard } from 'react-native';
+import BottomSheet from '@gorhom/bottom-sheet';
+import { Portal } from '@gorhom/portal';
+import { useContext, useEffect, useImperativeHandle, useRef, useState } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { radii, spacing } from '../../config/theme';
@@ -15,34 +9,18 @@ import { SheetHostContext } from '../../context/SheetHostContext';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useTheme } from '../../hooks/useTheme';
 import DiscardChangesDialog from './DiscardChangesDialog';
+import SheetBackdrop from './SheetBackdrop';
+import SheetHandle, { SHEET_HANDLE_HEIGHT } from './SheetHandle';
 import SheetLayout from './SheetLayout';
 
 const OPEN_INDEX = 0;
-const CLOSED_INDEX = -1;
-// The library requires a snap point before the content can be measured.
-const UNMEASURED_HEIGHT = 1;
 const ANIMATION = { duration: 250 };
 
-const SheetBackdrop = ({ style, ...backdropProps }) => {
-  const { colors } = useTheme();
-
-  return (
-    <BottomSheetBackdrop
-      {...backdropProps}
-      appearsOnIndex={OPEN_INDEX}
-      disappearsOnIndex={CLOSED_INDEX}
-      opacity={1}
-      accessibilityLabel="Close sheet"
-      style={[style, { backgroundColor: colors.backdrop }]}
-    />
-  );
-};
-
+// While the sheet opens, the second tap of a double tap would land on the backdrop and close it.
 const InertBackdrop = (backdropProps) => <SheetBackdrop {...backdropProps} pressBehavior="none" />;
 
 /**
- * Displays a bottom sheet, which opens when it mounts. Mount a new one for each opening: a
- * BottomSheetModal that is dismissed while closed never opens again.
+ * Displays a bottom sheet, which opens when it mounts.
  * @param {object} ref - Receives `close()`, which closes the sheet without asking.
  * @param {string} title
  * @param {ReactNode} [footer] - Stays visible below the scrolling children and above the keyboard.
@@ -64,30 +42,26 @@ const AppSheet = ({
   const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
   const setIsSheetOpen = useContext(SheetHostContext);
-  const modalRef = useRef(null);
-  const dismissRef = useRef(null);
-  const hasOpenedRef = useRef(false);
+  const sheetRef = useRef(null);
+  const [hasOpened, setHasOpened] = useState(false);
   const isClosingRef = useRef(false);
-  // The library reports no event for a sheet that closes before it has fully opened, which would
-  // leave it mounted off screen. Until then, a swipe, the backdrop and Back do nothing.
-  const [isFullyOpen, setIsFullyOpen] = useState(false);
-  const [snapPoints, setSnapPoints] = useState([UNMEASURED_HEIGHT]);
+  const [snapPoints, setSnapPoints] = useState([SHEET_HANDLE_HEIGHT]);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+
+  const needsConfirmation = () => hasChanges && !isClosingRef.current;
 
   const closeSheet = () => {
     isClosingRef.current = true;
-    dismissRef.current();
+    sheetRef.current?.forceClose();
     Keyboard.dismiss();
   };
 
-  const requestClose = () => {
-    if (hasChanges && !isClosingRef.current) {
-      Keyboard.dismiss();
-      setIsConfirmingDiscard(true);
-    } else {
-      closeSheet();
-    }
+  const requestConfirmation = () => {
+    Keyboard.dismiss();
+    setIsConfirmingDiscard(true);
   };
+
+  const requestClose = () => (needsConfirmation() ? requestConfirmation() : closeSheet());
 
   const { resumeNavigation, cancelNavigation } = useLeaveGuard({
     hasChanges,
@@ -95,20 +69,25 @@ const AppSheet = ({
   });
 
   const handleChangeIndex = (index) => {
-    setIsFullyOpen(index === OPEN_INDEX);
-    if (index === CLOSED_INDEX) {
-      // A swipe or the backdrop only moves the sheet off screen. It stays mounted, with its input.
-      requestClose();
-    } else if (!hasOpenedRef.current) {
-      hasOpenedRef.current = true;
+    if (index === OPEN_INDEX && !hasOpened) {
+      setHasOpened(true);
       onOpen?.();
+    }
+  };
+
+  // A swipe or the backdrop cannot be intercepted, so a sheet with changes returns afterwards.
+  const handleSheetOffScreen = () => {
+    if (needsConfirmation()) {
+      sheetRef.current.snapToIndex(OPEN_INDEX);
+      requestConfirmation();
+    } else {
+      onClose();
     }
   };
 
   const handleKeepEditing = () => {
     setIsConfirmingDiscard(false);
     cancelNavigation();
-    modalRef.current.snapToIndex(OPEN_INDEX);
   };
 
   const handleDiscardChanges = () => {
@@ -118,64 +97,56 @@ const AppSheet = ({
     resumeNavigation();
   };
 
-  const handleBackPress = useEffectEvent(() => {
-    if (isFullyOpen) {
-      requestClose();
-    }
-    return true;
-  });
-
   useImperativeHandle(ref, () => ({ close: closeSheet }));
 
   useEffect(() => {
     Toast.hide();
-    modalRef.current.present();
-    // A sheet whose screen is removed finishes closing after React has cleared `modalRef`.
-    dismissRef.current = modalRef.current.dismiss;
     setIsSheetOpen(true);
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
-    return () => {
-      subscription.remove();
-      setIsSheetOpen(false);
-    };
+    return () => setIsSheetOpen(false);
   }, [setIsSheetOpen]);
 
   return (
     <>
-      <BottomSheetModal
-        ref={modalRef}
-        snapPoints={snapPoints}
-        enableDynamicSizing={false}
-        enableDismissOnClose={false}
-        enablePanDownToClose={isFullyOpen}
-        topInset={top + spacing.sm}
-        animationConfigs={ANIMATION}
-        keyboardBlurBehavior="restore"
-        // By default the library merges the whole sheet into one VoiceOver element.
-        accessible={false}
-        accessibilityRole={null}
-        accessibilityLabel={null}
-        handleComponent={null}
-        backgroundComponent={null}
-        backdropComponent={isFullyOpen ? SheetBackdrop : InertBackdrop}
-        style={{ backgroundColor: colors.surface, borderRadius: radii.sheet }}
-        onChange={handleChangeIndex}
-        onDismiss={onClose}
-      >
-        <SheetLayout
-          title={title}
-          footer={footer}
-          onRequestClose={requestClose}
-          onMeasure={(height) => setSnapPoints([height])}
+      {/* BottomSheetModal would unmount its content, and so the input, when it is swiped away. */}
+      <Portal>
+        <BottomSheet
+          ref={sheetRef}
+          snapPoints={snapPoints}
+          enableDynamicSizing={false}
+          enablePanDownToClose={hasOpened}
+          topInset={top + spacing.sm}
+          animationConfigs={ANIMATION}
+          keyboardBlurBehavior="restore"
+          // By default the library merges the whole sheet into one VoiceOver element.
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          handleComponent={SheetHandle}
+          backgroundComponent={null}
+          backdropComponent={hasOpened ? SheetBackdrop : InertBackdrop}
+          style={[styles.sheet, { backgroundColor: colors.surface }]}
+          onChange={handleChangeIndex}
+          onClose={handleSheetOffScreen}
         >
-          {children}
-        </SheetLayout>
-      </BottomSheetModal>
+          <SheetLayout
+            title={title}
+            footer={footer}
+            onRequestClose={requestClose}
+            onMeasure={(height) => setSnapPoints([SHEET_HANDLE_HEIGHT + height])}
+          >
+            {children}
+          </SheetLayout>
+        </BottomSheet>
+      </Portal>
       {isConfirmingDiscard && (
         <DiscardChangesDialog onConfirm={handleDiscardChanges} onCancel={handleKeepEditing} />
       )}
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  sheet: { borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },
+});
 
 export default AppSheet;

@@ -1,4 +1,4 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { PortalProvider } from '@gorhom/portal';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SheetHostContext } from '../../context/SheetHostContext';
@@ -9,11 +9,11 @@ const SheetHost = ({ children }) => {
 
   return (
     <SheetHostContext value={setIsSheetOpen}>
-      <BottomSheetModalProvider>
+      <PortalProvider>
         <View collapsable={false} aria-hidden={isSheetOpen} style={styles.screens}>
           {children}
         </View>
-      </BottomSheetModalProvider>
+      </PortalProvider>
     </SheetHostContext>
   );
 };

@@ -1,8 +1,7 @@
 import { BottomSheetScrollView, BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { radii, spacing } from '../../config/theme';
-import { useTheme } from '../../hooks/useTheme';
+import { spacing } from '../../config/theme';
 import AppText from '../common/AppText';
 import IconButton from '../common/IconButton';
 import Row from '../common/Row';
@@ -17,7 +16,6 @@ import FormFooter from '../forms/FormFooter';
  * @param {function} onMeasure - Receives the height at which nothing needs to scroll.
  */
 const SheetLayout = ({ title, footer, onRequestClose, onMeasure, children }) => {
-  const { colors } = useTheme();
   const heightsRef = useRef({ header: null, content: null, footer: null });
 
   const recordHeight = (part, event) => {
@@ -36,15 +34,12 @@ const SheetLayout = ({ title, footer, onRequestClose, onMeasure, children }) => 
       onAccessibilityEscape={onRequestClose}
       style={styles.fill}
     >
-      <View style={styles.header} onLayout={(event) => recordHeight('header', event)}>
-        <View style={[styles.handle, { backgroundColor: colors.inputBorder }]} />
-        <Row>
-          <AppText variant="title" role="heading" style={styles.fill}>
-            {title}
-          </AppText>
-          <IconButton icon="close" label="Close" onPress={onRequestClose} />
-        </Row>
-      </View>
+      <Row style={styles.header} onLayout={(event) => recordHeight('header', event)}>
+        <AppText variant="title" role="heading" style={styles.fill}>
+          {title}
+        </AppText>
+        <IconButton icon="close" label="Close" onPress={onRequestClose} />
+      </Row>
       <FormContainer ScrollComponent={BottomSheetScrollView} InputComponent={BottomSheetTextInput}>
         <View style={styles.content} onLayout={(event) => recordHeight('content', event)}>
           {children}
@@ -57,8 +52,7 @@ const SheetLayout = ({ title, footer, onRequestClose, onMeasure, children }) => 
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  header: { paddingTop: spacing.sm, paddingLeft: spacing.lg, paddingRight: spacing.xs },
-  handle: { alignSelf: 'center', width: 40, height: 4, borderRadius: radii.round },
+  header: { paddingLeft: spacing.lg, paddingRight: spacing.xs },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
 });
 

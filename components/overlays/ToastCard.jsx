@@ -1,11 +1,13 @@
 import { StyleSheet, View } from 'react-native';
+import { darkColors } from '../../config/colors';
 import { shadows, sizes, spacing } from '../../config/theme';
-import { useTheme } from '../../hooks/useTheme';
+import { Appearance } from '../../domain/appearance';
 import AppButton from '../common/AppButton';
 import AppIcon from '../common/AppIcon';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
 import Row from '../common/Row';
+import ThemeProvider from '../common/ThemeProvider';
 
 const VARIANT_ICONS = {
   success: { name: 'checkmark-circle', color: 'successText' },
@@ -14,7 +16,8 @@ const VARIANT_ICONS = {
 };
 
 /**
- * Displays a floating message, with its children below it.
+ * Displays a floating message, with its children below it. It is dark in both themes, to stand
+ * out from the cards behind it.
  * @param {'success'|'info'|'error'} variant
  * @param {string} title
  * @param {string} [message]
@@ -22,29 +25,33 @@ const VARIANT_ICONS = {
  * @param {{label: string, onPress: function}} [action]
  */
 const ToastCard = ({ variant, title, message, icon, action, children }) => {
-  const { colors } = useTheme();
   const { name, color } = VARIANT_ICONS[variant];
 
   return (
-    <Card
-      style={[styles.card, { backgroundColor: colors.surfaceRaised, borderColor: colors.border }]}
-    >
-      <Row gap="md" style={styles.row}>
-        <AppIcon name={icon ?? name} size={24} color={color} />
-        <View accessible style={styles.texts}>
-          <AppText variant="subheading">{title}</AppText>
-          {message && (
-            <AppText variant="bodySmall" color="textMuted">
-              {message}
-            </AppText>
+    <ThemeProvider appearance={Appearance.DARK}>
+      <Card style={styles.card}>
+        <Row gap="md" style={styles.row}>
+          <AppIcon name={icon ?? name} size={24} color={color} />
+          <View accessible style={styles.texts}>
+            <AppText variant="subheading">{title}</AppText>
+            {message && (
+              <AppText variant="bodySmall" color="textMuted">
+                {message}
+              </AppText>
+            )}
+          </View>
+          {action && (
+            <AppButton
+              variant="text"
+              size="regular"
+              title={action.label}
+              onPress={action.onPress}
+            />
           )}
-        </View>
-        {action && (
-          <AppButton variant="text" size="regular" title={action.label} onPress={action.onPress} />
-        )}
-      </Row>
-      {children && <View style={styles.footer}>{children}</View>}
-    </Card>
+        </Row>
+        {children && <View style={styles.footer}>{children}</View>}
+      </Card>
+    </ThemeProvider>
   );
 };
 
@@ -56,6 +63,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
     borderWidth: 1,
+    borderColor: darkColors.border,
+    backgroundColor: darkColors.surfaceMuted,
     boxShadow: shadows.raised,
   },
   row: { minHeight: sizes.touchTarget },

@@ -1,14 +1,17 @@
 import { MIGRATIONS } from './migrations';
 import { runTransaction } from './runTransaction';
 
+// The default of 2 MB is smaller than the index that sorting 50,000 bites reads.
+const PAGE_CACHE_KIB = 16_000;
+
 export const getSchemaVersion = async (database) => {
   const row = await database.getFirstAsync('PRAGMA user_version');
   return row.user_version;
 };
 
-/** Enables foreign keys on the connection and applies the migrations that `database` lacks. */
+/** Configures the connection and applies the migrations that `database` lacks. */
 export const prepareDatabase = async (database) => {
-  await database.execAsync('PRAGMA foreign_keys = ON');
+  await database.execAsync(`PRAGMA foreign_keys = ON; PRAGMA cache_size = -${PAGE_CACHE_KIB}`);
   const storedVersion = await getSchemaVersion(database);
   if (storedVersion > MIGRATIONS.length) {
     throw new Error(

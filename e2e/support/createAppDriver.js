@@ -19,6 +19,7 @@ export const createAppDriver = (page) => {
     page,
     getControl,
     tapControl,
+    waitForOverlaysToClose,
     getText: (text) => page.getByText(text, { exact: true }).filter({ visible: true }),
     getLabel: (label) => page.getByLabel(label, { exact: true }).filter({ visible: true }),
 

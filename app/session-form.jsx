@@ -66,7 +66,7 @@ const SessionForm = ({ form, onSave, onSaved, children }) => {
 
 const styles = StyleSheet.create({
   form: { flex: 1 },
-  content: { gap: spacing.md, padding: spacing.md },
+  content: { gap: spacing.md, padding: spacing.lg },
 });
 
 export default SessionForm;

@@ -9,7 +9,7 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 
 export const radii = { control: 12, card: 16, sheet: 24, round: 999 };
 
-export const sizes = { touchTarget: 48, largeButton: 54, chip: 36, tabBar: 52 };
+export const sizes = { touchTarget: 48, largeButton: 54, chip: 36, tabBar: 54 };
 
 export const opacities = { pressed: 0.65, disabled: 0.4 };
 

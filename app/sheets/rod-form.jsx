@@ -53,12 +53,12 @@ const RodFormSheet = ({ session, rods, rod, deletionBlock, onClose }) => {
   };
   const footer = (
     <>
-      <ButtonPair secondary={deleteButton} primary={{ title: 'Save', onPress: handleSaveRod }} />
       {deletionBlock && (
         <AppText variant="caption" color="textMuted" style={styles.deletionBlock}>
           {deletionBlock}
         </AppText>
       )}
+      <ButtonPair secondary={deleteButton} primary={{ title: 'Save', onPress: handleSaveRod }} />
     </>
   );
 

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import LakeScene from '../../components/artwork/LakeScene';
 import AppButton from '../../components/common/AppButton';
 import MessageBlock from '../../components/common/MessageBlock';
@@ -12,14 +12,11 @@ import { radii, spacing } from '../../config/theme';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { useLogLinks } from '../../hooks/useLogLinks';
 
-const SCENE_HEIGHT_RATIO = 0.33;
-
 const queryLastSession = ({ historyService }) => historyService.getLastSession();
 
 /** The Session tab while no session is active. */
 const NoSessionScreen = () => {
   const navigation = useNavigation();
-  const { height } = useWindowDimensions();
   const { openSession } = useLogLinks();
   const lastSessionQuery = useDatabaseQuery(queryLastSession);
 
@@ -27,7 +24,7 @@ const NoSessionScreen = () => {
     <Screen hasDarkHeader>
       <LakeHeader onOpenSettings={() => navigation.navigate('Settings')} />
       <ScrollView bounces={false}>
-        <View style={[styles.scene, { height: height * SCENE_HEIGHT_RATIO }]}>
+        <View style={styles.scene}>
           <LakeScene anchor="top" />
         </View>
         <View style={styles.content}>
@@ -58,6 +55,7 @@ const NoSessionScreen = () => {
 
 const styles = StyleSheet.create({
   scene: {
+    aspectRatio: 1.36,
     overflow: 'hidden',
     borderBottomLeftRadius: radii.sheet,
     borderBottomRightRadius: radii.sheet,

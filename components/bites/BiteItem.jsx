@@ -10,7 +10,6 @@ import AppPressable from '../common/AppPressable';
 import AppText from '../common/AppText';
 import Badge from '../common/Badge';
 import Divider from '../common/Divider';
-import Row from '../common/Row';
 import SplitRow from '../common/SplitRow';
 import Weight from '../common/Weight';
 import Photo from './Photo';
@@ -41,7 +40,7 @@ const BiteItem = ({ bite, isFirst, isLast, onEdit, onViewPhoto }) => {
       ]}
     >
       {!isFirst && <Divider />}
-      <Row gap="md">
+      <View style={styles.row}>
         {hasPhoto && (
           <PhotoButton
             fileName={bite.photoFileName}
@@ -57,25 +56,27 @@ const BiteItem = ({ bite, isFirst, isLast, onEdit, onViewPhoto }) => {
           style={styles.content}
         >
           {!hasPhoto && <Photo fileName={null} style={styles.thumbnail} />}
-          <SplitRow
-            trailing={
-              bite.lost ? (
-                <Badge variant="danger" label="Lost" />
-              ) : (
-                <Weight grams={bite.weightGrams} />
-              )
-            }
-          >
-            <AppText variant="subheading" numberOfLines={2}>
-              {bite.species}
-            </AppText>
+          <View style={styles.texts}>
+            <SplitRow
+              trailing={
+                bite.lost ? (
+                  <Badge variant="danger" label="Lost" />
+                ) : (
+                  <Weight grams={bite.weightGrams} />
+                )
+              }
+            >
+              <AppText variant="subheading" numberOfLines={2}>
+                {bite.species}
+              </AppText>
+            </SplitRow>
             <AppText variant="detail" color="textMuted" numberOfLines={2}>
               {joinDetails([time, `Rod ${bite.rodNumber}`, bite.bait])}
             </AppText>
             {bite.comment !== '' && <AppText variant="detail">{bite.comment}</AppText>}
-          </SplitRow>
+          </View>
         </AppPressable>
-      </Row>
+      </View>
     </View>
   );
 };
@@ -85,14 +86,9 @@ const styles = StyleSheet.create({
   first: { borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
   last: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
   thumbnail: { width: 52, height: 52 },
-  content: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    minHeight: 76,
-    paddingVertical: spacing.md,
-  },
+  row: { flexDirection: 'row', gap: spacing.md, paddingVertical: spacing.md },
+  content: { flex: 1, flexDirection: 'row', gap: spacing.md },
+  texts: { flex: 1, alignSelf: 'center', gap: 2 },
 });
 
 export default memo(BiteItem);

@@ -36,7 +36,7 @@ const RestartOffer = ({ rodNumber, personalBestGrams, onAccept, onDecline }) => 
       <ToastCard variant={variant} icon={icon} title={title} message={message}>
         <ButtonPair
           size="regular"
-          secondary={{ title: 'Not now', variant: 'text', onPress: onDecline }}
+          secondary={{ title: 'Not now', variant: 'surface', onPress: onDecline }}
           primary={{ title: 'Restart timer', icon: 'refresh', onPress: onAccept }}
         />
       </ToastCard>

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import AppButton from './AppButton';
 
 /**
@@ -8,14 +9,18 @@ import AppButton from './AppButton';
  * @param {object} [secondary] - `AppButton` props.
  * @param {string} [size] - The size of both buttons.
  */
-const ButtonPair = ({ primary, secondary, size }) => (
-  <View style={styles.row}>
-    {secondary && (
-      <AppButton variant="neutral" size={size} style={styles.secondary} {...secondary} />
-    )}
-    <AppButton size={size} style={styles.primary} {...primary} />
-  </View>
-);
+const ButtonPair = ({ primary, secondary, size = 'large' }) => {
+  const buttonSize = useIsNarrowWindow() ? 'regular' : size;
+
+  return (
+    <View style={styles.row}>
+      {secondary && (
+        <AppButton variant="neutral" size={buttonSize} style={styles.secondary} {...secondary} />
+      )}
+      <AppButton size={buttonSize} style={styles.primary} {...primary} />
+    </View>
+  );
+};
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },

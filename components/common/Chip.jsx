@@ -27,7 +27,7 @@ const Chip = ({ label, icon, isSelected = false, role = 'button', ...pressablePr
     >
       <Row gap="xs" style={[styles.pill, { backgroundColor }]}>
         {icon && <AppIcon name={icon} size={16} color={contentColor} />}
-        <AppText variant="chip" color={contentColor} style={styles.label}>
+        <AppText variant="chip" color={contentColor} numberOfLines={1} style={styles.label}>
           {label}
         </AppText>
       </Row>
@@ -44,7 +44,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderRadius: radii.sheet,
   },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, maxWidth: 250 },
 });
 
 export default Chip;

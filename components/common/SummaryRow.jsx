@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import { formatQuantity } from '../../domain/text';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import AppText from './AppText';
 import Quantity from './Quantity';
 import Row from './Row';
@@ -17,12 +18,13 @@ const VARIANT_COLORS = {
  */
 const SummaryRow = ({ items, variant = 'card' }) => {
   const { value, caption } = VARIANT_COLORS[variant];
+  const numberVariant = useIsNarrowWindow() ? 'numberSmall' : 'number';
 
   return (
     <Row variant="spread" gap="md" style={styles.row}>
       {items.map(({ label, parts }) => (
         <View key={label} accessible role="group" aria-label={`${label}: ${formatQuantity(parts)}`}>
-          <Quantity parts={parts} variant="number" color={value} unitColor={caption} />
+          <Quantity parts={parts} variant={numberVariant} color={value} unitColor={caption} />
           <AppText variant="caption" color={caption}>
             {label}
           </AppText>

@@ -10,9 +10,10 @@ import PickerButton from './PickerButton';
  * @param {object} form - From `useValidatedForm`.
  * @param {string} name
  * @param {string} label - The accessible name.
+ * @param {string} placeholder
  * @param {string} [dependentName] - A field to validate again when this one changes.
  */
-const DateBoundField = ({ form, name, label, dependentName }) => {
+const DateBoundField = ({ form, name, label, placeholder, dependentName }) => {
   const { value, onChange, errorText, frameRef } = useFormField({ form, name, dependentName });
   const isBlank = value === null;
 
@@ -23,7 +24,7 @@ const DateBoundField = ({ form, name, label, dependentName }) => {
           mode="date"
           label={label}
           icon={isBlank ? 'calendar-outline' : null}
-          text={isBlank ? 'Any date' : formatCalendarDate(value)}
+          text={isBlank ? placeholder : formatCalendarDate(value)}
           value={value}
           hasError={Boolean(errorText)}
           onChange={onChange}

@@ -1,6 +1,7 @@
 import { formatRelativeDayAndTime } from '../../domain/time';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useFormField } from '../../hooks/useFormField';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useUnits } from '../../hooks/useUnits';
 import FieldFrame from './FieldFrame';
 import PickerButton from './PickerButton';
@@ -13,6 +14,7 @@ import PickerButton from './PickerButton';
  */
 const DateTimeField = ({ form, name, label }) => {
   const { clockFormat } = useUnits();
+  const isNarrow = useIsNarrowWindow();
   const { value, onChange, errorText, frameRef } = useFormField({ form, name });
   const text = useCurrentTime((now) => formatRelativeDayAndTime(value, now, clockFormat));
 
@@ -21,7 +23,7 @@ const DateTimeField = ({ form, name, label }) => {
       <PickerButton
         mode="datetime"
         label={label}
-        icon="time-outline"
+        icon={isNarrow ? null : 'time-outline'}
         text={text}
         value={value}
         hasError={Boolean(errorText)}

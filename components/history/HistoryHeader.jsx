@@ -3,6 +3,7 @@ import { sizes } from '../../config/theme';
 import { countActiveFilters, HistoryView } from '../../domain/history';
 import { formatInteger } from '../../domain/numbers';
 import { formatCount } from '../../domain/text';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import AppText from '../common/AppText';
 import Chip from '../common/Chip';
 import Row from '../common/Row';
@@ -30,6 +31,7 @@ const HistoryHeader = ({
   onOpenFilters,
   onOpenSort,
 }) => {
+  const isNarrow = useIsNarrowWindow();
   const hasSessions = counts?.totalCount > 0;
   const filterCount = countActiveFilters(filters);
 
@@ -52,13 +54,13 @@ const HistoryHeader = ({
       {hasSessions && (
         <Row variant="wrap">
           <Chip
-            icon="options-outline"
+            icon={isNarrow ? null : 'options-outline'}
             label={filterCount === 0 ? 'Filters' : `Filters · ${filterCount}`}
             isSelected={filterCount > 0}
             onPress={onOpenFilters}
           />
           <Chip
-            icon="swap-vertical"
+            icon={isNarrow ? null : 'swap-vertical'}
             label={SORT_OPTIONS[sort.field].directions[sort.direction].summary}
             onPress={onOpenSort}
           />

@@ -17,8 +17,14 @@ const RangeFilters = ({ form }) => {
     <>
       <FieldFrame label="Date range">
         <FieldColumns minColumnWidth={156}>
-          <DateBoundField form={form} name="fromDate" label="First date" dependentName="toDate" />
-          <DateBoundField form={form} name="toDate" label="Last date" />
+          <DateBoundField
+            form={form}
+            name="fromDate"
+            label="First date"
+            placeholder="From"
+            dependentName="toDate"
+          />
+          <DateBoundField form={form} name="toDate" label="Last date" placeholder="To" />
         </FieldColumns>
       </FieldFrame>
       <FieldFrame label="Total weight">

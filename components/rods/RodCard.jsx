@@ -3,8 +3,10 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { radii, shadows, spacing } from '../../config/theme';
 import { formatBait, formatDistanceAndInterval } from '../../domain/rods';
+import { joinDetails } from '../../domain/text';
 import { getTimerState, TimerState } from '../../domain/timer';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useTheme } from '../../hooks/useTheme';
 import { useUnits } from '../../hooks/useUnits';
 import AppText from '../common/AppText';
@@ -19,6 +21,9 @@ import TimerRing from './TimerRing';
 const COLOR_TRANSITION_MS = 300;
 // Below this width the countdown moves to its own line.
 const MIN_SETUP_WIDTH = 136;
+const BORDER_WIDTH = 2;
+
+const DetailText = (textProps) => <AppText variant="detail" color="textMuted" {...textProps} />;
 
 /**
  * Displays a rod of the active session. Other props are the handlers of `RodButtons`.
@@ -29,9 +34,11 @@ const MIN_SETUP_WIDTH = 136;
 const RodCard = ({ rod, drafts, onFinishDraft, ...buttonHandlers }) => {
   const { colors } = useTheme();
   const { distanceUnit } = useUnits();
+  const isNarrow = useIsNarrowWindow();
   const isMotionReduced = useReducedMotion();
   const timerState = useCurrentTime((now) => getTimerState(rod, now));
   const isDue = timerState === TimerState.DUE;
+  const distanceAndInterval = formatDistanceAndInterval(rod, distanceUnit);
 
   useEffect(() => {
     if (isDue) {
@@ -67,17 +74,12 @@ const RodCard = ({ rod, drafts, onFinishDraft, ...buttonHandlers }) => {
             <AppText variant="subheading" color={rod.bait ? 'text' : 'textMuted'} numberOfLines={2}>
               {formatBait(rod)}
             </AppText>
-            {rod.hook !== '' && (
-              <AppText variant="detail" color="textMuted" numberOfLines={1}>
-                {rod.hook}
-              </AppText>
-            )}
-            <AppText variant="detail" color="textMuted">
-              {formatDistanceAndInterval(rod, distanceUnit)}
-            </AppText>
+            {!isNarrow && rod.hook !== '' && <DetailText numberOfLines={1}>{rod.hook}</DetailText>}
+            {!isNarrow && <DetailText>{distanceAndInterval}</DetailText>}
           </View>
         </Row>
       </SplitRow>
+      {isNarrow && <DetailText>{joinDetails([rod.hook, distanceAndInterval])}</DetailText>}
       <RodButtons rod={rod} timerState={timerState} {...buttonHandlers} />
       {drafts.map((draft) => (
         <DraftItem key={draft.id} draft={draft} onPress={onFinishDraft} />
@@ -85,8 +87,6 @@ const RodCard = ({ rod, drafts, onFinishDraft, ...buttonHandlers }) => {
     </Animated.View>
   );
 };
-
-const BORDER_WIDTH = 2;
 
 const styles = StyleSheet.create({
   card: {

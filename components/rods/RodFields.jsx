@@ -18,6 +18,7 @@ const RodFields = ({ form, suggestions, isTimerStarted }) => (
       form={form}
       name="bait"
       label="Bait"
+      placeholder="Boilie, pop-up, sweetcorn…"
       isOptional
       suggestions={suggestions?.baits}
       onNext={() => form.setFocus('hook')}
@@ -26,6 +27,7 @@ const RodFields = ({ form, suggestions, isTimerStarted }) => (
       form={form}
       name="hook"
       label="Hook"
+      placeholder="Pattern and size"
       isOptional
       suggestions={suggestions?.hooks}
       onNext={() => form.setFocus('distance')}

@@ -39,7 +39,14 @@ const TabItem = ({ label, icon, isSelected, dueRodCount, onPress }) => {
 };
 
 const styles = StyleSheet.create({
-  tab: { flex: 1, alignItems: 'center', gap: 2, minHeight: sizes.tabBar, paddingTop: spacing.sm },
+  tab: {
+    flex: 1,
+    alignItems: 'center',
+    gap: 2,
+    minHeight: sizes.tabBar,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xs,
+  },
   badge: { position: 'absolute', top: 2, left: '50%', marginLeft: spacing.xs },
 });
 

@@ -11,6 +11,14 @@ import PhoneSafeAreaProvider from './PhoneSafeAreaProvider';
 // BottomSheetTextInput calls this React Native method on blur, and react-native-web lacks it.
 TextInput.State.currentlyFocusedInput ??= () => null;
 
+// A browser scrolls even a clipped view to reveal a focused element, which displaces a sheet.
+const resetClippedScroll = ({ target }) => {
+  if (target instanceof Element && getComputedStyle(target).overflowY === 'hidden') {
+    target.scrollTop = 0;
+  }
+};
+window.addEventListener('scroll', resetClippedScroll, { capture: true });
+
 const createFixtureAdapters = async (fixtureName) => {
   const adapters = await createBrowserAdapters(`fixture-${fixtureName}`);
   await loadFixture(fixtureName, adapters);

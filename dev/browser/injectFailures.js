@@ -36,9 +36,12 @@ const fillStorage = ({ openDatabase, backupFiles }) => ({
   backupFiles: { ...backupFiles, getAvailableBytes: async () => 0 },
 });
 
+const rejectQuery = () => Promise.reject(new Error('Cannot read rows: ?failure=query is set'));
+
 const failQueries = ({ openDatabase }) => ({
   openDatabase: overrideDatabaseOnInput(openDatabase, {
-    getAllAsync: () => Promise.reject(new Error('Cannot read rows: ?failure=query is set')),
+    getAllAsync: rejectQuery,
+    getFirstAsync: rejectQuery,
   }),
 });
 

@@ -56,7 +56,10 @@ test('a changed sheet keeps its input after a swipe and "Keep editing"', async (
   await app.tapControl('Edit rod 2');
   await app.typeText('Bait', 'Maize');
 
-  await page.getByRole('heading', { name: 'Rod 2' }).hover();
+  // Hovering waits until the sheet has stopped moving. Its handle is just above its content.
+  await page.getByRole('dialog').hover();
+  const contentBox = await page.getByRole('dialog').boundingBox();
+  await page.mouse.move(195, contentBox.y - 8);
   await page.mouse.down();
   await page.mouse.move(195, 830, { steps: 10 });
   await page.mouse.up();

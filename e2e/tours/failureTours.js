@@ -1,30 +1,105 @@
-/** Returns a tour that taps `controlNames` in order and inspects the one state that results. */
-const createTour = (name, search, controlNames) => ({
+/** Each state appears, with its `text`, after a launch with `search` and the `taps` in order. */
+const FAILURE_STATES = [
+  {
+    name: 'reminders-denied',
+    search: 'fixture=active&reminders=denied',
+    text: 'Reminders are off',
+  },
+  {
+    name: 'reminders-failing',
+    search: 'fixture=active&reminders=failing',
+    text: 'Could not set a reminder',
+  },
+  {
+    name: 'test-reminder',
+    search: 'reminders=denied',
+    taps: ['Settings', 'Send a test reminder'],
+    text: 'Reminders are off',
+  },
+  {
+    name: 'storage-full',
+    search: 'fixture=active&failure=storage-full',
+    taps: ['Edit rod 1', 'Save'],
+    text: 'Could not save – storage full',
+  },
+  {
+    name: 'backup-storage-full',
+    search: 'failure=storage-full',
+    taps: ['Settings', 'Back up'],
+    text: 'Could not save – storage full',
+  },
+  {
+    name: 'backup-progress',
+    search: 'fixture=active&failure=stalled-backup',
+    taps: ['Settings', 'Back up'],
+    text: 'Backing up…',
+  },
+  {
+    name: 'camera',
+    search: 'fixture=active&failure=photo-permission',
+    taps: ['Log bite on rod 1', 'Camera'],
+    text: 'Camera access is off',
+  },
+  {
+    name: 'history-loading',
+    search: 'failure=stalled-query',
+    taps: ['History'],
+    text: 'Loading your history',
+  },
+  {
+    name: 'stats-loading',
+    search: 'failure=stalled-query',
+    taps: ['Stats'],
+    text: 'Loading your stats',
+  },
+  {
+    name: 'detail-loading',
+    search: 'fixture=seasons&failure=stalled-query',
+    taps: [/ bites$/],
+    text: 'Loading this session',
+  },
+  {
+    name: 'history-query',
+    search: 'failure=query',
+    taps: ['History'],
+    text: 'Could not load your history',
+  },
+  {
+    name: 'stats-query',
+    search: 'failure=query',
+    taps: ['Stats'],
+    text: 'Could not load your stats',
+  },
+  {
+    name: 'session-form-query',
+    search: 'fixture=active&failure=query',
+    taps: ['Edit session'],
+    text: 'Could not load this session',
+  },
+  {
+    name: 'detail-query',
+    search: 'fixture=seasons&failure=query',
+    taps: [/ bites$/],
+    text: 'Could not load this session',
+  },
+  { name: 'database', search: 'failure=database', text: 'Could not open your log' },
+  {
+    name: 'render',
+    search: 'fixture=active&failure=render',
+    text: 'Something went wrong',
+    // React logs the error that a boundary catches.
+    allowsConsoleErrors: true,
+  },
+];
+
+export const failureTours = FAILURE_STATES.map(({ name, taps = [], text, ...tour }) => ({
+  ...tour,
   name: `failure-${name}`,
-  search,
   async visitStates(app, inspectState) {
-    for (const controlName of controlNames) {
+    for (const controlName of taps) {
       await app.tapControl(controlName);
     }
+    await app.getText(text).or(app.getLabel(text)).first().waitFor();
     await inspectState('result');
   },
-});
-
-export const failureTours = [
-  createTour('reminders-denied', 'fixture=active&reminders=denied', []),
-  createTour('reminders-failing', 'fixture=active&reminders=failing', []),
-  createTour('test-reminder', 'reminders=denied', ['Settings', 'Send a test reminder']),
-  createTour('storage-full', 'fixture=active&failure=storage-full', ['Edit rod 1', 'Save']),
-  createTour('backup-storage-full', 'failure=storage-full', ['Settings', 'Back up']),
-  createTour('backup-progress', 'fixture=active&failure=stalled-backup', ['Settings', 'Back up']),
-  createTour('camera', 'fixture=active&failure=photo-permission', ['Log bite on rod 1', 'Camera']),
-  createTour('history-loading', 'failure=stalled-query', ['History']),
-  createTour('stats-loading', 'failure=stalled-query', ['Stats']),
-  createTour('history-query', 'failure=query', ['History']),
-  createTour('stats-query', 'failure=query', ['Stats']),
-  createTour('session-form-query', 'fixture=active&failure=query', ['Edit session']),
-  createTour('detail-query', 'fixture=seasons&failure=query', [/ bites$/]),
-  createTour('database', 'failure=database', []),
-  // React logs the error that a boundary catches.
-  { ...createTour('render', 'fixture=active&failure=render', []), allowsConsoleErrors: true },
-];
+}));

@@ -1,6 +1,6 @@
 import { darkColors, lightColors } from '../../config/colors';
 
-const SURFACES = ['background', 'surface', 'surfaceMuted', 'surfaceRaised'];
+const SURFACES = ['background', 'surface', 'surfaceMuted'];
 const HEADER_GRADIENT = ['headerStart', 'headerEnd'];
 
 const BACKGROUNDS_BY_TEXT_TOKEN = {

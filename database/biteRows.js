@@ -5,6 +5,8 @@ export const BITE_COLUMNS = `
   weight_grams AS weightGrams, lost, photo_file_name AS photoFileName, comment, bait, hook,
   distance_cm AS distanceCm, (SELECT number FROM rods WHERE rods.id = rod_id) AS rodNumber`;
 
+export const LOCATION_COLUMN = '(SELECT location FROM sessions WHERE id = session_id) AS location';
+
 export const parseBiteRow = (row) => ({ ...row, lost: row.lost === 1 });
 
 export const buildBiteRow = (bite) => ({

@@ -1,5 +1,5 @@
 import { getTextKey } from '../domain/text';
-import { BITE_COLUMNS, buildBiteRow, parseBiteRow } from './biteRows';
+import { BITE_COLUMNS, buildBiteRow, LOCATION_COLUMN, parseBiteRow } from './biteRows';
 import { insertRow, updateRow } from './statements';
 
 /** Aggregates over a group of bites. A lost fish counts as a bite and in no weight. */
@@ -8,6 +8,9 @@ export const TOTAL_COLUMNS = `
   count(*) FILTER (WHERE lost = 0) AS landedCount,
   coalesce(sum(weight_grams) FILTER (WHERE lost = 0), 0) AS totalWeightGrams,
   max(weight_grams) FILTER (WHERE lost = 0) AS biggestWeightGrams`;
+
+/** Ranks landed fish for "biggest" and "personal best". A tie goes to the earliest. */
+export const HEAVIEST_FIRST = 'weight_grams DESC, caught_at, rowid';
 
 const buildKeyedBiteRow = (bite) => ({
   ...buildBiteRow(bite),
@@ -19,8 +22,7 @@ const buildKeyedBiteRow = (bite) => ({
 /** Returns the bite with the `location` of its session, or null. */
 export const findBite = async (database, biteId) => {
   const row = await database.getFirstAsync(
-    `SELECT ${BITE_COLUMNS}, (SELECT location FROM sessions WHERE id = session_id) AS location
-     FROM bites WHERE id = ?`,
+    `SELECT ${BITE_COLUMNS}, ${LOCATION_COLUMN} FROM bites WHERE id = ?`,
     [biteId],
   );
   return row && parseBiteRow(row);

@@ -1,18 +1,18 @@
 import { SortDirection, SortField } from '../domain/history';
+import { HEAVIEST_FIRST } from './bites';
 import { createPlaceholders } from './statements';
 
 // Correlated subqueries read only the bites_by_session index, and only for the sessions that the
-// outer query visits. JOIN with GROUP BY would aggregate every session for each page.
+// query visits. JOIN with GROUP BY would aggregate every session for each page.
 const SESSION_BITES = 'bites WHERE session_id = sessions.id';
 const BITE_COUNT = `(SELECT count(*) FROM ${SESSION_BITES})`;
 const TOTAL_WEIGHT = `(SELECT coalesce(sum(weight_grams), 0) FROM ${SESSION_BITES} AND lost = 0)`;
 const BIGGEST_WEIGHT = `(SELECT max(weight_grams) FROM ${SESSION_BITES} AND lost = 0)`;
 const COVER_PHOTO = `(
   SELECT photo_file_name FROM ${SESSION_BITES} AND photo_file_name IS NOT NULL
-  ORDER BY weight_grams DESC, caught_at LIMIT 1)`;
+  ORDER BY ${HEAVIEST_FIRST} LIMIT 1)`;
 
 const SORT_EXPRESSIONS = {
-  [SortField.DATE]: 'start_at',
   [SortField.NAME]: 'name_sort_key',
   [SortField.TOTAL_WEIGHT]: TOTAL_WEIGHT,
   [SortField.BITE_COUNT]: BITE_COUNT,
@@ -64,32 +64,26 @@ export const countCompletedSessions = async (database, criteria) => {
   return row.sessionCount;
 };
 
-/** Returns the ORDER BY terms for a query that selects `sort_value`. */
 const buildOrder = (sort) => {
   const direction = sort.direction === SortDirection.ASCENDING ? 'ASC' : 'DESC';
   const dateOrder = `start_at ${direction}, id ${direction}`;
   if (sort.field === SortField.DATE) {
-    // A repeated start_at term would stop SQLite from reading sessions_by_start in order.
     return dateOrder;
   }
   const nullOrder = sort.field === SortField.BIGGEST_FISH ? 'NULLS LAST' : '';
-  return `sort_value ${direction} ${nullOrder}, ${dateOrder}`;
+  return `${SORT_EXPRESSIONS[sort.field]} ${direction} ${nullOrder}, ${dateOrder}`;
 };
 
 /** Returns one page of the completed sessions that match `criteria`, with their totals. */
 export const listCompletedSessions = (database, { criteria, sort, limit, offset }) => {
   const condition = buildCondition(criteria);
-  const order = buildOrder(sort);
-  // The inner query selects the page, so the outer one computes totals for that page only.
+  // SQLite compiles a statement again once a bare LIMIT parameter is bound, at times to a worse plan.
   return database.getAllAsync(
     `SELECT id, name, location, start_at AS startAt, end_at AS endAt,
             ${BITE_COUNT} AS biteCount, ${TOTAL_WEIGHT} AS totalWeightGrams,
             ${COVER_PHOTO} AS coverPhotoFileName
-     FROM (
-       SELECT id, name, location, start_at, end_at, ${SORT_EXPRESSIONS[sort.field]} AS sort_value
-       FROM sessions WHERE ${condition.sql} ORDER BY ${order} LIMIT ? OFFSET ?
-     ) AS sessions
-     ORDER BY ${order}`,
+     FROM sessions WHERE ${condition.sql} ORDER BY ${buildOrder(sort)}
+     LIMIT CAST(? AS INTEGER) OFFSET ?`,
     [...condition.parameters, limit, offset],
   );
 };

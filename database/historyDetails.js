@@ -1,3 +1,4 @@
+import { HEAVIEST_FIRST } from './bites';
 import { createPlaceholders } from './statements';
 
 // What History's detailed view adds to a page of sessions. Each row has its `sessionId`.
@@ -23,7 +24,7 @@ export const listBiggestFishOfSessions = (database, sessionIds) =>
     `SELECT session_id AS sessionId, species, weight_grams AS weightGrams
      FROM sessions JOIN bites ON bites.rowid = (
        SELECT rowid FROM bites WHERE session_id = sessions.id AND lost = 0
-       ORDER BY weight_grams DESC, caught_at, rowid LIMIT 1
+       ORDER BY ${HEAVIEST_FIRST} LIMIT 1
      )
      WHERE sessions.id IN (${createPlaceholders(sessionIds)})`,
     sessionIds,

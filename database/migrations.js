@@ -74,7 +74,7 @@ export const MIGRATIONS = [
   CREATE INDEX bites_by_species ON bites (species_key, lost, weight_grams);
   CREATE INDEX bites_by_bait ON bites (bait_key, caught_at);
   CREATE INDEX bites_by_hook ON bites (hook_key, caught_at);
-  CREATE INDEX bites_with_photo ON bites (session_id, weight_grams DESC, caught_at, photo_file_name)
+  CREATE INDEX bites_with_photo ON bites (session_id, weight_grams DESC, caught_at)
     WHERE photo_file_name IS NOT NULL;
 
   CREATE TABLE bite_drafts (

@@ -1,4 +1,6 @@
-import { TOTAL_COLUMNS } from './bites';
+import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
+import { LOCATION_COLUMN } from './biteRows';
+import { HEAVIEST_FIRST, TOTAL_COLUMNS } from './bites';
 
 // A `range` is half-open: `{ startAt, endAt }`.
 
@@ -21,21 +23,24 @@ export const getRangeTotals = (database, range) =>
     [range.startAt, range.endAt],
   );
 
-/** Returns the id of the heaviest landed fish that meets `condition`. A tie goes to the earliest. */
-const findHeaviestBiteId = async (database, condition, parameters) => {
+/** Returns the heaviest landed fish in `range`, or null. */
+export const findBiggestFish = async (database, range) => {
+  // The last subquery reads only an index, so the other columns are computed for one row.
   const row = await database.getFirstAsync(
-    `SELECT id FROM bites WHERE lost = 0 AND ${condition}
-     ORDER BY weight_grams DESC, caught_at, rowid LIMIT 1`,
-    parameters,
+    `SELECT id, species, weight_grams AS weightGrams, caught_at AS caughtAt,
+            photo_file_name AS photoFileName, ${LOCATION_COLUMN},
+            rowid = (
+              SELECT rowid FROM bites WHERE species_key = fish.species_key AND lost = 0
+              ORDER BY ${HEAVIEST_FIRST} LIMIT 1
+            ) AS isPersonalBest
+     FROM bites AS fish WHERE rowid = (
+       SELECT rowid FROM bites WHERE caught_at >= ? AND caught_at < ? AND lost = 0
+       ORDER BY ${HEAVIEST_FIRST} LIMIT 1
+     )`,
+    [range.startAt, range.endAt],
   );
-  return row?.id ?? null;
+  return row && { ...row, isPersonalBest: row.isPersonalBest === 1 };
 };
-
-export const findBiggestFishId = (database, range) =>
-  findHeaviestBiteId(database, 'caught_at >= ? AND caught_at < ?', [range.startAt, range.endAt]);
-
-export const findPersonalBestId = (database, speciesKey) =>
-  findHeaviestBiteId(database, 'species_key = ?', [speciesKey]);
 
 /**
  * Returns `{ monthIndex, hour, biteCount }` for each local month and hour of day that has bites.
@@ -49,7 +54,8 @@ export const countBitesByMonthAndHour = (database, segments) =>
        FROM json_each(?)
      )
      SELECT monthIndex,
-            ((caught_at + utc_offset_ms) % 86400000 + 86400000) / 3600000 % 24 AS hour,
+            ((caught_at + utc_offset_ms) % ${millisecondsInDay} + ${millisecondsInDay})
+              / ${millisecondsInHour} % 24 AS hour,
             count(*) AS biteCount
      FROM segments CROSS JOIN bites ON caught_at >= start_at AND caught_at < end_at
      GROUP BY monthIndex, hour`,

@@ -2,7 +2,8 @@ import { addDays } from 'date-fns/addDays';
 import { startOfDay } from 'date-fns/startOfDay';
 import { getRoundingRange } from './weight';
 
-export const HISTORY_PAGE_SIZE = 20;
+// About one and a half screens of the list view.
+export const HISTORY_PAGE_SIZE = 10;
 
 export const HistoryView = Object.freeze({ LIST: 'list', DETAILED: 'detailed' });
 

@@ -1,9 +1,7 @@
-import { findBite } from '../database/bites';
 import {
   countBitesByMonthAndHour,
-  findBiggestFishId,
+  findBiggestFish,
   findLatestActivityBefore,
-  findPersonalBestId,
   getRangeTotals,
 } from '../database/stats';
 import {
@@ -20,7 +18,6 @@ import {
   splitYearIntoSegments,
 } from '../domain/periods';
 import { TacticDimension } from '../domain/stats';
-import { getTextKey } from '../domain/text';
 
 /** Queries over the bites of every session, the active one included. `year` may be ALL_TIME. */
 export const createStatsService = ({ database }) => {
@@ -36,16 +33,6 @@ export const createStatsService = ({ database }) => {
     return [...years].sort((first, second) => second - first);
   };
 
-  const getBiggestFish = async (range) => {
-    const biteId = await findBiggestFishId(database, range);
-    if (biteId === null) {
-      return null;
-    }
-    const bite = await findBite(database, biteId);
-    const personalBestId = await findPersonalBestId(database, getTextKey(bite.species));
-    return { ...bite, isPersonalBest: biteId === personalBestId };
-  };
-
   return {
     listYears,
 
@@ -54,7 +41,7 @@ export const createStatsService = ({ database }) => {
       const range = getYearRange(year);
       const [totals, biggestFish] = await Promise.all([
         getRangeTotals(database, range),
-        getBiggestFish(range),
+        findBiggestFish(database, range),
       ]);
       return { totals, biggestFish };
     },

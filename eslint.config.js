@@ -76,7 +76,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['**/*.config.js', '{plugins,scripts,test,e2e,benchmarks}/**'],
+    files: ['**/*.config.js', '{plugins,test,e2e,benchmarks}/**'],
     languageOptions: { globals: globals.node },
   },
   { files: ['test/**'], languageOptions: { globals: globals.jest } },

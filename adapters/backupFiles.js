@@ -59,12 +59,12 @@ const copyToDirectory = async (file, directory, preferredFileName, usedFileNames
 const createWorkspace = async (workspaceId) => {
   const workspaceDirectory = new Directory(getWorkspaceRoot(), workspaceId);
   await runDiskWrite(() => workspaceDirectory.create({ intermediates: true }));
-  const openDatabases = [];
+  const databaseHandles = [];
 
   const getFile = (fileName) => new File(workspaceDirectory, fileName);
 
   const closeDatabases = () =>
-    Promise.all(openDatabases.splice(0).map((database) => database.closeAsync()));
+    Promise.all(databaseHandles.splice(0).map((database) => database.closeAsync()));
 
   return {
     /** Opens or creates a SQLite file. It stays open until `saveFile` or `deleteFiles`. */
@@ -72,7 +72,7 @@ const createWorkspace = async (workspaceId) => {
       const database = await runDiskWrite(() =>
         openDatabaseAsync(fileName, {}, workspaceDirectory.uri),
       );
-      openDatabases.push(database);
+      databaseHandles.push(database);
       return database;
     },
 

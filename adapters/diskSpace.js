@@ -1,8 +1,10 @@
 import { Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
 import { StorageFullError } from '../domain/errors';
 
-// Android counts the blocks reserved for the system as available, so a full disk does not report 0.
-const FULL_DISK_THRESHOLD_BYTES = 200 * 1024 * 1024;
+// A write that did not fit can leave a little space. Android also counts the blocks reserved for the
+// system as available.
+const FULL_DISK_THRESHOLD_BYTES = Platform.select({ android: 200, ios: 25 }) * 1024 * 1024;
 
 /**
  * Returns the result of `write`, and converts its failure to StorageFullError when the disk is

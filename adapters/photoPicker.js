@@ -27,8 +27,10 @@ const pickOriginal = async (source) => {
     const { canceled, assets } = await launchPicker();
     return canceled ? null : assets[0].uri;
   } catch (error) {
-    // On Android 7 to 9 the picker itself requests the storage permission.
-    throw error.code === 'ERR_USER_REJECTED_PERMISSIONS' ? new PhotoPermissionError(source) : error;
+    // On Android 7 to 9 the picker itself requests the storage permission. On a nearly full disk,
+    // `runDiskWrite` has wrapped that denial.
+    const { code } = error.cause ?? error;
+    throw code === 'ERR_USER_REJECTED_PERMISSIONS' ? new PhotoPermissionError(source) : error;
   }
 };
 

@@ -4,10 +4,19 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import ThemeProvider from '../components/common/ThemeProvider';
 import SheetHost from '../components/overlays/SheetHost';
 import ToastHost from '../components/overlays/ToastHost';
+import FailureScreen from '../components/screens/FailureScreen';
 import RenderErrorBoundary from '../components/screens/RenderErrorBoundary';
 import { useAppStore } from '../hooks/useAppStore';
 import { useServices } from '../hooks/useServices';
 import RootNavigator from './root-navigator';
+
+const renderFailure = (onRetry) => (
+  <FailureScreen
+    title="Something went wrong"
+    message="Your log is saved and your timers are still running."
+    onRetry={onRetry}
+  />
+);
 
 /** Stacks the screens, sheets and toasts, and connects the app to the system's state. */
 const AppShell = () => {
@@ -31,7 +40,7 @@ const AppShell = () => {
   return (
     <GestureHandlerRootView>
       <ThemeProvider appearance={appearance}>
-        <RenderErrorBoundary>
+        <RenderErrorBoundary renderFallback={renderFailure}>
           <SheetHost>
             <RootNavigator />
           </SheetHost>

@@ -38,7 +38,7 @@ const EXPORT = {
  */
 const BackupActions = ({ lastBackupAt }) => {
   const { backupService, restoreService, exportService } = useServices();
-  const { dialog, runTransfer, showSuccess, showQuestion, closeDialog } = useTransferDialog();
+  const { dialog, runTransfer, showSuccess, showConfirmation, closeDialog } = useTransferDialog();
 
   const handleCreateBackup = async () => {
     const result = await runTransfer(BACKUP, backupService.createBackup);
@@ -75,7 +75,7 @@ const BackupActions = ({ lastBackupAt }) => {
   const handleOpenBackup = async () => {
     const backup = await runTransfer(VALIDATION, restoreService.openBackup);
     if (backup) {
-      showQuestion({
+      showConfirmation({
         icon: RESTORE.icon,
         title: 'Restore this backup?',
         ...describeBackupContents(backup.summary),

@@ -1,9 +1,11 @@
 import { useCallback, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import BackHeader from '../components/screens/BackHeader';
+import QueryPlaceholder from '../components/screens/QueryPlaceholder';
 import Screen from '../components/screens/Screen';
 import PreviousRodsCard from '../components/sessions/PreviousRodsCard';
 import { buildNewSessionDetails, createSessionForm } from '../domain/sessionForm';
+import { isSameText } from '../domain/text';
 import { useDatabaseQuery } from '../hooks/useDatabaseQuery';
 import { useServices } from '../hooks/useServices';
 import { useValidatedForm } from '../hooks/useValidatedForm';
@@ -18,10 +20,13 @@ const NewSessionScreen = ({ navigation, route }) => {
     createSessionForm(buildNewSessionDetails(initialLocation, Date.now()), null, units),
   );
   const location = useWatch({ control: form.control, name: 'location' });
-  const { data: previousRods = [] } = useDatabaseQuery(
+  const previousRodsQuery = useDatabaseQuery(
     useCallback(() => sessionService.listPreviousRods(location), [location, sessionService]),
   );
-  const [isReusingRods, setIsReusingRods] = useState(initialLocation !== '');
+  const previousRods = previousRodsQuery.data ?? [];
+  // The choice applies only to the location that it was made for.
+  const [reuseLocation, setReuseLocation] = useState(initialLocation);
+  const isReusingRods = isSameText(reuseLocation, location);
 
   return (
     <Screen>
@@ -34,7 +39,14 @@ const NewSessionScreen = ({ navigation, route }) => {
         onSaved={() => openSessionTab(navigation)}
       >
         {previousRods.length > 0 && (
-          <PreviousRodsCard rods={previousRods} value={isReusingRods} onChange={setIsReusingRods} />
+          <PreviousRodsCard
+            rods={previousRods}
+            value={isReusingRods}
+            onChange={(isChosen) => setReuseLocation(isChosen ? location : '')}
+          />
+        )}
+        {previousRodsQuery.error && (
+          <QueryPlaceholder query={previousRodsQuery} subject="your last rods" />
         )}
       </SessionForm>
     </Screen>

@@ -14,7 +14,7 @@ import { spacing } from '../config/theme';
 import { runCommand } from '../hooks/runCommand';
 import { showToast } from '../hooks/showToast';
 import { useAppStore } from '../hooks/useAppStore';
-import { useLogLinks } from '../hooks/useLogLinks';
+import { useNavigationActions } from '../hooks/useNavigationActions';
 import { useServices } from '../hooks/useServices';
 import { useSessionLog } from '../hooks/useSessionLog';
 import { useSessionSheet } from '../hooks/useSessionSheet';
@@ -26,7 +26,7 @@ const SessionDetail = ({ log }) => {
   const { bottom } = useSafeAreaInsets();
   const { sessionService } = useServices();
   const hasActiveSession = useAppStore((state) => state.activeSession !== null);
-  const { viewPhoto } = useLogLinks();
+  const { viewPhoto } = useNavigationActions();
   const [sheet, sheetActions] = useSessionSheet(session);
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
 

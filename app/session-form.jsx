@@ -1,4 +1,3 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import AppButton from '../components/common/AppButton';
@@ -8,6 +7,7 @@ import DiscardChangesDialog from '../components/overlays/DiscardChangesDialog';
 import SessionFields from '../components/sessions/SessionFields';
 import { spacing } from '../config/theme';
 import { useDatabaseQuery } from '../hooks/useDatabaseQuery';
+import { useRemovalGuard } from '../hooks/useRemovalGuard';
 
 const queryLocations = ({ suggestionService }) => suggestionService.listLocations();
 
@@ -18,17 +18,13 @@ const queryLocations = ({ suggestionService }) => suggestionService.listLocation
  * @param {function} onSaved - Leaves the screen.
  */
 const SessionForm = ({ form, onSave, onSaved, children }) => {
-  const navigation = useNavigation();
   const { data: locations } = useDatabaseQuery(queryLocations);
   const isSavedRef = useRef(false);
-  const [blockedAction, setBlockedAction] = useState(null);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
-  usePreventRemove(form.formState.isDirty, ({ data: { action } }) => {
-    if (isSavedRef.current) {
-      navigation.dispatch(action);
-    } else {
-      setBlockedAction(action);
-    }
+  const { resumeNavigation } = useRemovalGuard({
+    isGuarded: form.formState.isDirty,
+    onBlocked: (resume) => (isSavedRef.current ? resume() : setIsConfirmingDiscard(true)),
   });
 
   const handleSaveSession = () =>
@@ -39,8 +35,8 @@ const SessionForm = ({ form, onSave, onSaved, children }) => {
     });
 
   const handleDiscardChanges = () => {
-    setBlockedAction(null);
-    navigation.dispatch(blockedAction);
+    setIsConfirmingDiscard(false);
+    resumeNavigation();
   };
 
   return (
@@ -54,10 +50,10 @@ const SessionForm = ({ form, onSave, onSaved, children }) => {
       <FormFooter>
         <AppButton title="Save" onPress={handleSaveSession} />
       </FormFooter>
-      {blockedAction && (
+      {isConfirmingDiscard && (
         <DiscardChangesDialog
           onConfirm={handleDiscardChanges}
-          onCancel={() => setBlockedAction(null)}
+          onCancel={() => setIsConfirmingDiscard(false)}
         />
       )}
     </KeyboardAvoidingView>

@@ -13,16 +13,15 @@ import { runCommand } from '../hooks/runCommand';
 import { showToast } from '../hooks/showToast';
 import { useAppStore } from '../hooks/useAppStore';
 import { useServices } from '../hooks/useServices';
+import { useSettingsCommands } from '../hooks/useSettingsCommands';
 import BackupActions from './backup-actions';
 
 /** The Settings screen. */
 const SettingsScreen = ({ navigation }) => {
   const { bottom } = useSafeAreaInsets();
-  const { preferenceService, reminderService, system } = useServices();
+  const { reminderService } = useServices();
+  const { savePreference, openSystemSettings } = useSettingsCommands();
   const preferences = useAppStore((state) => state.preferences);
-
-  const handleChangePreference = (name, value) =>
-    runCommand(() => preferenceService.setPreference(name, value));
 
   const sendTestReminder = async () => {
     if (await reminderService.sendTestReminder()) {
@@ -36,10 +35,7 @@ const SettingsScreen = ({ navigation }) => {
         variant: 'error',
         icon: 'notifications-off',
         title: 'Reminders are off',
-        action: {
-          label: 'Open settings',
-          onPress: () => runCommand(() => system.openSettings(), 'Could not open settings'),
-        },
+        action: { label: 'Open settings', onPress: openSystemSettings },
       });
     }
   };
@@ -48,7 +44,7 @@ const SettingsScreen = ({ navigation }) => {
     <Screen>
       <BackHeader title="Settings" onBack={navigation.goBack} />
       <ScrollView contentContainerStyle={[styles.content, { paddingBottom: bottom + spacing.md }]}>
-        <PreferencesCard preferences={preferences} onChange={handleChangePreference} />
+        <PreferencesCard preferences={preferences} onChange={savePreference} />
         <ListCard>
           <ActionItem
             icon="notifications-outline"

@@ -1,4 +1,4 @@
 import { createContext } from 'react';
 
-/** What a field needs from its screen or sheet: `{ InputComponent, scrollToView }`. */
+/** What a field needs from its form: `{ InputComponent, scrollToView, setFocusedView }`. */
 export const FormContainerContext = createContext(null);

@@ -3,7 +3,7 @@ export const MAX_BACKUP_BITE_COUNT = 1_000_000;
 export const MAX_BACKUP_PHOTO_MEGABYTES = 20;
 export const MAX_BACKUP_PHOTO_BYTES = MAX_BACKUP_PHOTO_MEGABYTES * 1024 * 1024;
 
-// Wider than the years 1900 to 2100 that Android's date picker offers.
+// Wider, in every time zone, than the times that the forms accept.
 export const MIN_BACKUP_TIME = Date.UTC(1800, 0, 1);
 export const MAX_BACKUP_TIME = Date.UTC(2200, 0, 1);
 

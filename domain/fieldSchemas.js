@@ -1,13 +1,15 @@
 import { number, string } from 'yup';
-import { collapseWhitespace, countCodePoints } from './text';
+import { collapseWhitespace, countCodePoints, normalizeText } from './text';
 import { getEpochMinute } from './time';
 
 const MAX_LINE_LENGTH = 80;
+// Every time that a form accepts must lie within the range that a restore accepts.
+const MIN_YEAR = 1900;
 
 /** Returns the schema of trimmed text with at most `maxLength` code points. */
 export const createTextSchema = (maxLength) =>
   string()
-    .transform((text) => text.trim().normalize('NFC'))
+    .transform(normalizeText)
     .test(
       'max-length',
       `Use ${maxLength} characters or fewer`,
@@ -20,8 +22,10 @@ export const createLineSchema = (maxLength = MAX_LINE_LENGTH) =>
 
 /** Returns the schema of a time that is not in the future. `label` starts its error message. */
 export const createPastTimeSchema = (label) =>
-  number().test(
-    'not-future',
-    `${label} can’t be in the future`,
-    (time) => getEpochMinute(time) <= getEpochMinute(Date.now()),
-  );
+  number()
+    .min(new Date(MIN_YEAR, 0).getTime(), `${label} can’t be before ${MIN_YEAR}`)
+    .test(
+      'not-future',
+      `${label} can’t be in the future`,
+      (time) => getEpochMinute(time) <= getEpochMinute(Date.now()),
+    );

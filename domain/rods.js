@@ -12,7 +12,7 @@ export const getNextRodNumber = (rods) =>
   ROD_NUMBERS.find((number) => rods.every((rod) => rod.number !== number));
 
 /** Returns the fields of `rod` that the user enters. */
-export const getRodSetup = ({ bait, hook, distanceCm, intervalMin }) => ({
+const getRodSetup = ({ bait, hook, distanceCm, intervalMin }) => ({
   bait,
   hook,
   distanceCm,
@@ -34,7 +34,10 @@ export const formatDistanceAndInterval = (rod, distanceUnit) =>
   joinDetails([formatDistance(rod.distanceCm, distanceUnit), `every ${rod.intervalMin} min`]);
 
 /** Returns the explanation of why `rod` cannot be deleted, or null when it can. */
-export const describeRodDeletionBlock = (rod, bites, drafts) => {
+export const getDeleteDisabledReason = (rod, bites, drafts) => {
+  if (bites === undefined) {
+    return 'This rod can’t be deleted until its bites have loaded.';
+  }
   const biteCount = selectBitesOnRod(bites, rod).length;
   if (biteCount > 0) {
     return `This rod has ${formatCount(biteCount, 'bite')} logged, so it can’t be deleted.`;

@@ -21,6 +21,9 @@ const SORT_KEY_DIGIT_COUNT = 12;
 /** Trims `text` and replaces each run of whitespace with one space. */
 export const collapseWhitespace = (text) => text.trim().replace(/\s+/g, ' ');
 
+/** Returns `text` as it is stored: trimmed, with each accent composed into its letter. */
+export const normalizeText = (text) => text.trim().normalize('NFC');
+
 export const countCodePoints = (text) => [...text].length;
 
 /** Returns a key that is equal for texts that differ only in case, accents or spacing. */
@@ -41,15 +44,17 @@ export const isSameText = (firstText, secondText) =>
 /** Returns whether `text` contains `searchText`, ignoring case, accents and spacing. */
 export const containsText = (text, searchText) => getTextKey(text).includes(getTextKey(searchText));
 
-/** Returns "bite" for a `count` of 1 and "bites" for any other. */
-export const pluralizeNoun = (count, noun) => (count === 1 ? noun : `${noun}s`);
-
-/** Formats a count with its noun, such as "1 bite" or "1,200 bites". */
-export const formatCount = (count, noun) => `${formatInteger(count)} ${pluralizeNoun(count, noun)}`;
+/** Returns a count and its noun as the one `{ value, unit }` part of a quantity. */
+export const getCountParts = (count, noun) => [
+  { value: formatInteger(count), unit: count === 1 ? noun : `${noun}s` },
+];
 
 /** Joins `{ value, unit }` parts, such as "27 lb 5 oz". `unit` is optional. */
 export const formatQuantity = (parts) =>
   parts.map(({ value, unit }) => (unit ? `${value} ${unit}` : value)).join(' ');
+
+/** Formats a count with its noun, such as "1 bite" or "1,200 bites". */
+export const formatCount = (count, noun) => formatQuantity(getCountParts(count, noun));
 
 /** Joins the non-empty `details` with a middle dot. */
 export const joinDetails = (details) => details.filter(Boolean).join(' · ');

@@ -11,7 +11,7 @@ import { formatCount } from './text';
 import { formatDateRange } from './time';
 
 // Each function returns the content of a backup, restore or export dialog: a `message`, and
-// optionally a `title` and a table of `figures`.
+// optionally a `title` and a table of `summaryRows`.
 
 const PROBLEM_MESSAGES = {
   [BackupProblem.EMPTY]: 'That file is empty.',
@@ -25,12 +25,12 @@ const PROBLEM_MESSAGES = {
   [BackupProblem.PHOTO_TOO_LARGE]: `That backup holds a photo larger than ${MAX_BACKUP_PHOTO_MEGABYTES} MB.`,
 };
 
-const buildCountFigure = (label, count) => ({ label, value: formatInteger(count) });
+const buildCountRow = (label, count) => ({ label, value: formatInteger(count) });
 
-const buildContentFigures = ({ sessionCount, biteCount, photoCount }) => [
-  buildCountFigure('Sessions', sessionCount),
-  buildCountFigure('Bites', biteCount),
-  buildCountFigure('Photos', photoCount),
+const buildContentRows = ({ sessionCount, biteCount, photoCount }) => [
+  buildCountRow('Sessions', sessionCount),
+  buildCountRow('Bites', biteCount),
+  buildCountRow('Photos', photoCount),
 ];
 
 export const describeTransferError = (error) => {
@@ -44,24 +44,27 @@ export const describeTransferError = (error) => {
 };
 
 export const describeBackupResult = (result) => {
-  const figures = buildContentFigures(result);
+  const summaryRows = buildContentRows(result);
   if (result.missingPhotoCount > 0) {
-    figures.push(buildCountFigure('Photos missing from this phone', result.missingPhotoCount));
+    summaryRows.push(buildCountRow('Photos missing from this phone', result.missingPhotoCount));
   }
-  return { message: `Keep a copy of ${result.fileName} somewhere other than this phone.`, figures };
+  return {
+    message: `Keep a copy of ${result.fileName} somewhere other than this phone.`,
+    summaryRows,
+  };
 };
 
 export const describeBackupContents = (summary) => {
   const { sessionCount, newSessionCount, firstStartAt, lastStartAt } = summary;
-  const figures = buildContentFigures(summary);
+  const summaryRows = buildContentRows(summary);
   if (sessionCount > 0) {
-    figures.push({ label: 'Dates', value: formatDateRange(firstStartAt, lastStartAt) });
+    summaryRows.push({ label: 'Dates', value: formatDateRange(firstStartAt, lastStartAt) });
   }
   const effect =
     newSessionCount === 0
       ? 'It has no new sessions.'
       : `It adds ${formatCount(newSessionCount, 'session')}.`;
-  return { message: `${effect} Sessions already on this phone stay as they are.`, figures };
+  return { message: `${effect} Sessions already on this phone stay as they are.`, summaryRows };
 };
 
 export const describeRestoreResult = ({ addedCount, skippedCount, sessionsWithMoreBites }) => {
@@ -75,9 +78,9 @@ export const describeRestoreResult = ({ addedCount, skippedCount, sessionsWithMo
       : 'This phone already has every session in the backup.';
   return {
     message: [outcome, ...notes].join('\n\n'),
-    figures: [
-      buildCountFigure('Sessions added', addedCount),
-      buildCountFigure('Sessions skipped', skippedCount),
+    summaryRows: [
+      buildCountRow('Sessions added', addedCount),
+      buildCountRow('Sessions skipped', skippedCount),
     ],
   };
 };

@@ -9,13 +9,12 @@ const VARIANTS = [
   { name: '390x844-large-text', width: 390, height: 844, colorScheme: 'light', textScale: 2 },
 ];
 
-for (const { name, width, height, colorScheme, textScale } of VARIANTS) {
+for (const { name, width, height, colorScheme, textScale = 1 } of VARIANTS) {
   test.describe(name, () => {
-    test.use({ viewport: { width, height }, colorScheme });
+    test.use({ viewport: { width, height }, colorScheme, textScale });
 
-    declareTourTests(
-      (page, stateName) => page.screenshot({ path: `screenshots/${name}/${stateName}.png` }),
-      textScale,
+    declareTourTests((page, stateName) =>
+      page.screenshot({ path: `screenshots/${name}/${stateName}.png` }),
     );
   });
 }

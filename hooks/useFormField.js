@@ -1,10 +1,10 @@
-import { useContext, useImperativeHandle, useRef } from 'react';
+import { useContext, useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { FormContainerContext } from '../context/FormContainerContext';
 
 /**
  * Registers a field. When it is the first invalid one, the form scrolls to `frameRef` and focuses
- * `inputRef`.
+ * `inputRef`. A text input takes `focusHandlers`, which keep the field above the keyboard.
  * @param {string} [dependentName] - A field to validate again when this one changes.
  */
 export const useFormField = ({ form, name, dependentName }) => {
@@ -14,9 +14,10 @@ export const useFormField = ({ form, name, dependentName }) => {
     rules: { deps: dependentName },
   });
   const { value, onChange, ref } = field;
-  const { scrollToView } = useContext(FormContainerContext);
+  const { scrollToView, setFocusedView } = useContext(FormContainerContext);
   const frameRef = useRef(null);
   const inputRef = useRef(null);
+  const [isFocused, setIsFocused] = useState(false);
 
   useImperativeHandle(ref, () => ({
     focus() {
@@ -27,5 +28,15 @@ export const useFormField = ({ form, name, dependentName }) => {
     },
   }));
 
-  return { value, onChange, errorText: fieldState.error?.message, frameRef, inputRef };
+  useEffect(() => {
+    if (!isFocused) {
+      return undefined;
+    }
+    setFocusedView(frameRef.current);
+    return () => setFocusedView(null);
+  }, [isFocused, setFocusedView]);
+
+  const focusHandlers = { onFocus: () => setIsFocused(true), onBlur: () => setIsFocused(false) };
+  const errorText = fieldState.error?.message;
+  return { value, onChange, errorText, isFocused, focusHandlers, frameRef, inputRef };
 };

@@ -1,15 +1,16 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
 import { BackHandler } from 'react-native';
+import { useRemovalGuard } from './useRemovalGuard';
 
 /**
- * Calls `onLeave` on Android's Back button, and when navigation, such as that after a tap on a
- * reminder, hides the screen. While `hasChanges` is set, navigation that would remove the screen
- * also calls it, and then waits for `resumeNavigation` or `cancelNavigation`.
+ * Extends `useRemovalGuard` for a sheet. It also calls `onLeave` on Android's Back button, and when
+ * navigation, such as that after a tap on a reminder, hides the screen.
  */
 export const useLeaveGuard = ({ hasChanges, onLeave }) => {
   const navigation = useNavigation();
-  const blockedActionRef = useRef(null);
+  const route = useRoute();
+  const removalGuard = useRemovalGuard({ isGuarded: hasChanges, onBlocked: onLeave });
   const notifyLeave = useEffectEvent(onLeave);
 
   useEffect(() => navigation.addListener('blur', () => notifyLeave()), [navigation]);
@@ -22,20 +23,13 @@ export const useLeaveGuard = ({ hasChanges, onLeave }) => {
     return () => subscription.remove();
   }, []);
 
-  usePreventRemove(hasChanges, ({ data: { action } }) => {
-    blockedActionRef.current = action;
-    onLeave();
-  });
-
-  const resumeNavigation = () => {
-    if (blockedActionRef.current !== null) {
-      navigation.dispatch(blockedActionRef.current);
+  const cancelNavigation = () => {
+    removalGuard.cancelNavigation();
+    // A change of tab removes no screen, so it was not blocked and must be reversed.
+    if (!navigation.isFocused()) {
+      navigation.navigate(route.name);
     }
   };
 
-  const cancelNavigation = () => {
-    blockedActionRef.current = null;
-  };
-
-  return { resumeNavigation, cancelNavigation };
+  return { ...removalGuard, cancelNavigation };
 };

@@ -5,17 +5,24 @@ import { runCommand } from './runCommand';
 import { showToast } from './showToast';
 import { useServices } from './useServices';
 
-const DOUBLE_TAP_INTERVAL_MS = 500;
-
-const runTimerCommand = (command) => {
-  playTimerHaptic();
-  return runCommand(command);
-};
+const DOUBLE_TAP_INTERVAL_MS = 400;
 
 /** Returns the handlers of the timer buttons, with their haptics, error messages and Undo. */
 export const useTimerActions = () => {
   const { timerService } = useServices();
-  const lastStartRef = useRef(null);
+  const lastTapRef = useRef(null);
+
+  // Start turns into Recast and Pause into Resume, so a double tap would run a second command.
+  const runTimerCommand = (buttonId, command) => {
+    const now = Date.now();
+    const lastTap = lastTapRef.current;
+    if (lastTap?.buttonId === buttonId && Math.abs(now - lastTap.time) < DOUBLE_TAP_INTERVAL_MS) {
+      return;
+    }
+    lastTapRef.current = { buttonId, time: now };
+    playTimerHaptic();
+    runCommand(command);
+  };
 
   const offerUndo = (change) =>
     showToast({
@@ -24,33 +31,23 @@ export const useTimerActions = () => {
       title: `Rod ${change.rod.number} recast`,
       action: {
         label: 'Undo',
-        onPress: () => runTimerCommand(() => timerService.undoRecast(change)),
+        onPress: () => runTimerCommand('undo', () => timerService.undoRecast(change)),
       },
     });
 
-  const startRod = (rod) => {
-    const now = Date.now();
-    const lastStart = lastStartRef.current;
-    // The second tap of a double tap would replace the timer that Undo restores.
-    if (lastStart?.rodId === rod.id && Math.abs(now - lastStart.time) < DOUBLE_TAP_INTERVAL_MS) {
-      return;
+  const startWithUndo = async (rod) => {
+    const timerState = getTimerState(rod, Date.now());
+    const change = await timerService.startRod(rod.id);
+    if (change && [TimerState.RUNNING, TimerState.PAUSED].includes(timerState)) {
+      offerUndo(change);
     }
-    lastStartRef.current = { rodId: rod.id, time: now };
-
-    const hasTimeLeft = [TimerState.RUNNING, TimerState.PAUSED].includes(getTimerState(rod, now));
-    runTimerCommand(async () => {
-      const change = await timerService.startRod(rod.id);
-      if (change && hasTimeLeft) {
-        offerUndo(change);
-      }
-    });
   };
 
   return {
-    startRod,
-    pauseRod: (rod) => runTimerCommand(() => timerService.pauseRod(rod.id)),
-    resumeRod: (rod) => runTimerCommand(() => timerService.resumeRod(rod.id)),
-    pauseAllRods: () => runTimerCommand(timerService.pauseAllRods),
-    resumeAllRods: () => runTimerCommand(timerService.resumeAllRods),
+    startRod: (rod) => runTimerCommand(`start-${rod.id}`, () => startWithUndo(rod)),
+    pauseRod: (rod) => runTimerCommand(`pause-${rod.id}`, () => timerService.pauseRod(rod.id)),
+    resumeRod: (rod) => runTimerCommand(`pause-${rod.id}`, () => timerService.resumeRod(rod.id)),
+    pauseAllRods: () => runTimerCommand('pause-all', timerService.pauseAllRods),
+    resumeAllRods: () => runTimerCommand('pause-all', timerService.resumeAllRods),
   };
 };

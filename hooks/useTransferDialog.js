@@ -2,6 +2,7 @@ import { useRef, useState } from 'react';
 import { describeTransferError } from '../domain/transferMessages';
 import { playErrorHaptic, playSuccessHaptic } from './playHaptics';
 import { showToast } from './showToast';
+import { useRemovalGuard } from './useRemovalGuard';
 
 /**
  * Holds the props of the `TransferDialog` of a backup, restore or export, or null. Every step uses
@@ -11,14 +12,17 @@ export const useTransferDialog = () => {
   const [dialog, setDialog] = useState(null);
   const isRunningRef = useRef(false);
 
+  // A tap on a reminder would otherwise close the screen, and hide the outcome with it.
+  useRemovalGuard({ isGuarded: dialog !== null });
+
   const closeDialog = () => setDialog(null);
 
-  const showProgress = ({ icon, progressTitle }, { completedCount, totalCount }) =>
+  const showProgress = ({ icon, progressTitle }, percent) =>
     setDialog({
       icon,
       title: progressTitle,
       message: 'Keep Rodwatch open until this finishes.',
-      progress: totalCount === 0 ? 0 : completedCount / totalCount,
+      percent,
       actions: [],
       onDismiss: () => {
         // A running transfer cannot be interrupted, so Android's Back button does nothing.
@@ -51,7 +55,7 @@ export const useTransferDialog = () => {
     });
   };
 
-  const showQuestion = ({ confirmTitle, onConfirm, onCancel, ...content }) => {
+  const showConfirmation = ({ confirmTitle, onConfirm, onCancel, ...content }) => {
     const actions = [
       { title: confirmTitle, onPress: onConfirm },
       { title: 'Cancel', variant: 'neutral', onPress: onCancel },
@@ -69,7 +73,7 @@ export const useTransferDialog = () => {
     }
     isRunningRef.current = true;
     try {
-      const result = await task((progress) => showProgress(texts, progress));
+      const result = await task((percent) => showProgress(texts, percent));
       if (result === null) {
         showToast({ variant: 'info', title: texts.cancellationTitle });
       }
@@ -82,5 +86,5 @@ export const useTransferDialog = () => {
     }
   };
 
-  return { dialog, runTransfer, showSuccess, showQuestion, closeDialog };
+  return { dialog, runTransfer, showSuccess, showConfirmation, closeDialog };
 };

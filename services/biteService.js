@@ -1,6 +1,8 @@
 import { beatsPersonalBest, deleteBite, findBite, insertBite, updateBite } from '../database/bites';
 import { deleteDraft, insertDraft } from '../database/drafts';
+import { findRod, updateRod } from '../database/rods';
 import { buildNewBite } from '../domain/bites';
+import { pauseTimer } from '../domain/timer';
 
 /**
  * Commands for bites and drafts. A bite gets its id when its form opens and keeps it as a draft, so
@@ -11,7 +13,7 @@ export const createBiteService = ({
   store,
   writer,
   photoService,
-  timerService,
+  reminderService,
   createId,
 }) => {
   const commitWithPhoto = ({ pickedPhotoUri, ...bite }, writeRow) => {
@@ -36,14 +38,18 @@ export const createBiteService = ({
     await insertDraft(database, draft);
   };
 
-  /** Stores a draft, unless its session has ended or it has already been saved as a bite. */
-  const saveDraft = (draft) =>
-    writer.enqueue(async () => {
-      const isInActiveSession = store.getState().activeSession?.id === draft.sessionId;
-      if (isInActiveSession && (await findBite(database, draft.id)) === null) {
-        await commitWithPhoto(draft, writeDraftRow);
-      }
-    });
+  const writeDraftRowAndPauseRod = async (draft) => {
+    await writeDraftRow(draft);
+    await updateRod(database, pauseTimer(await findRod(database, draft.rodId), Date.now()));
+  };
+
+  /** Commits a draft, unless its session has ended or it has already been saved as a bite. */
+  const commitDraft = async (draft, writeRow) => {
+    const isInActiveSession = store.getState().activeSession?.id === draft.sessionId;
+    if (isInActiveSession && (await findBite(database, draft.id)) === null) {
+      await commitWithPhoto(draft, writeRow);
+    }
+  };
 
   return {
     /** Returns a bite with default values for the form. Nothing is stored. */
@@ -66,13 +72,14 @@ export const createBiteService = ({
         photoService.commitAndPrunePhotos(bite.sessionId, () => deleteBite(database, bite.id)),
       ),
 
-    saveDraft,
+    saveDraft: (draft) => writer.enqueue(() => commitDraft(draft, writeDraftRow)),
 
     /** Stores a draft and pauses its rod, which is out of the water. */
-    async postponeBite(draft) {
-      await saveDraft(draft);
-      await timerService.pauseRod(draft.rodId);
-    },
+    postponeBite: (draft) =>
+      writer.enqueue(async () => {
+        await commitDraft(draft, writeDraftRowAndPauseRod);
+        await reminderService.syncReminders();
+      }),
 
     discardDraft: (draft) =>
       writer.enqueue(() =>

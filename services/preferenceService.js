@@ -50,6 +50,9 @@ export const createPreferenceService = ({
     const locationKeys = lastFilters.locationKeys.filter((key) =>
       locations.some((location) => location.key === key),
     );
+    if (locationKeys.length === lastFilters.locationKeys.length) {
+      return;
+    }
     await setPreference('lastFilters', { ...lastFilters, locationKeys }).catch(() => {
       // The store has the pruned filters, and the next launch prunes the saved ones again.
     });

@@ -1,9 +1,6 @@
 const TOTAL_PERCENT = 100;
 
-/**
- * Calls `onProgress({ completedCount, totalCount })` with 0 of 100 at once, and again whenever the
- * completed steps reach a higher whole percentage.
- */
+/** Calls `onProgress(percent)` with 0 at once, and again at each higher whole percentage. */
 export const startProgress = (onProgress) => {
   let stepCount = 1;
   let completedStepCount = 0;
@@ -13,7 +10,7 @@ export const startProgress = (onProgress) => {
     const percent = Math.floor((completedStepCount * TOTAL_PERCENT) / stepCount);
     if (percent !== reportedPercent) {
       reportedPercent = percent;
-      onProgress({ completedCount: percent, totalCount: TOTAL_PERCENT });
+      onProgress(percent);
     }
   };
   reportPercent();

@@ -116,13 +116,15 @@ export const createRestoreService = ({
       const progress = startProgress(onProgress);
       const workspace = await workspaceService.createWorkspace();
       try {
-        const databases = await stageBackup(workspace, pickedFile, progress);
+        const databases = await stageBackup(workspace, pickedFile, progress).catch((error) => {
+          throw convertBackupError(error);
+        });
         const backup = { summary: await buildSummary(databases.stagingDatabase) };
         resourcesByBackup.set(backup, { workspace, ...databases });
         return backup;
       } catch (error) {
         await workspaceService.releaseWorkspace(workspace);
-        throw convertBackupError(error);
+        throw error;
       }
     },
 

@@ -32,5 +32,6 @@ export const createRodService = ({ database, writer, reminderService, createId }
     writer.enqueue(async () => {
       await writer.commit(() => deleteRod(database, rodId));
       await reminderService.cancelReminder(rodId);
+      await reminderService.syncReminders();
     }),
 });

@@ -73,19 +73,16 @@ export const createSessionService = ({
         if (session !== null) {
           await photoService.commitAndPrunePhotos(session.id, () => completeSession(session));
           await reminderService.cancelAllReminders(session.id);
+          await reminderService.syncReminders();
         }
       }),
 
-    /** Deletes a session with its rods, bites, photo files and reminders. */
+    /** Deletes a completed session with its rods, bites and photo files. */
     removeSession: (sessionId) =>
       writer.enqueue(async () => {
-        const wasActive = store.getState().activeSession?.id === sessionId;
         await photoService.commitAndPrunePhotos(sessionId, () =>
           deleteSession(database, sessionId),
         );
-        if (wasActive) {
-          await reminderService.cancelAllReminders(sessionId);
-        }
         await preferenceService.pruneLocationFilter();
       }),
 

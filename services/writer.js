@@ -30,8 +30,8 @@ export const createWriter = ({ database, store }) => {
   };
 
   /**
-   * Stores rods of the active session whose timer fields changed. No query reads those fields, so
-   * `revision` stays the same.
+   * Stores rods of the active session whose timer fields changed. Screens read timers from the
+   * store and never from a query, so `revision` stays the same.
    */
   const commitTimers = async (changedRods) => {
     await runTransaction(database, async () => {

@@ -20,10 +20,10 @@ const querySuggestions = ({ suggestionService }) => suggestionService.listBaitsA
  * @param {object} session
  * @param {object[]} rods - The rods of the session.
  * @param {object} [rod] - The rod to edit. Without it, the sheet adds one.
- * @param {?string} [deletionBlock] - Why `rod` cannot be deleted.
+ * @param {?string} [deleteDisabledReason] - Why `rod` cannot be deleted.
  * @param {function} onClose
  */
-const RodFormSheet = ({ session, rods, rod, deletionBlock, onClose }) => {
+const RodFormSheet = ({ session, rods, rod, deleteDisabledReason, onClose }) => {
   const { rodService } = useServices();
   const { data: suggestions } = useDatabaseQuery(querySuggestions);
   const form = useValidatedForm((units) => createRodForm(rod ?? getNextRodSetup(rods), units));
@@ -48,14 +48,14 @@ const RodFormSheet = ({ session, rods, rod, deletionBlock, onClose }) => {
   const deleteButton = rod && {
     title: 'Delete rod',
     variant: 'danger',
-    disabled: Boolean(deletionBlock),
+    disabled: Boolean(deleteDisabledReason),
     onPress: () => setIsConfirmingDelete(true),
   };
   const footer = (
     <>
-      {deletionBlock && (
-        <AppText variant="caption" color="textMuted" style={styles.deletionBlock}>
-          {deletionBlock}
+      {deleteDisabledReason && (
+        <AppText variant="caption" color="textMuted" style={styles.deleteDisabledReason}>
+          {deleteDisabledReason}
         </AppText>
       )}
       <ButtonPair secondary={deleteButton} primary={{ title: 'Save', onPress: handleSaveRod }} />
@@ -92,7 +92,7 @@ const RodFormSheet = ({ session, rods, rod, deletionBlock, onClose }) => {
 };
 
 const styles = StyleSheet.create({
-  deletionBlock: { textAlign: 'center' },
+  deleteDisabledReason: { textAlign: 'center' },
 });
 
 export default RodFormSheet;

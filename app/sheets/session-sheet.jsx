@@ -1,4 +1,4 @@
-import { describeRodDeletionBlock } from '../../domain/rods';
+import { getDeleteDisabledReason } from '../../domain/rods';
 import { SheetKind } from '../../hooks/useSessionSheet';
 import BiteFormSheet from './bite-form';
 import RodFormSheet from './rod-form';
@@ -8,12 +8,12 @@ import RodFormSheet from './rod-form';
  * @param {object} sheet
  * @param {object} session
  * @param {object[]} rods
- * @param {object[]} [bites]
+ * @param {object[]} [bites] - Undefined while loading.
  * @param {object[]} [drafts]
  * @param {function} [onBiteLogged] - See `BiteFormSheet`.
  * @param {function} onClose
  */
-const SessionSheet = ({ sheet, session, rods, bites = [], drafts = [], onBiteLogged, onClose }) => {
+const SessionSheet = ({ sheet, session, rods, bites, drafts = [], onBiteLogged, onClose }) => {
   const sharedProps = { session, rods, onClose };
 
   switch (sheet.kind) {
@@ -23,7 +23,7 @@ const SessionSheet = ({ sheet, session, rods, bites = [], drafts = [], onBiteLog
       return (
         <RodFormSheet
           rod={sheet.rod}
-          deletionBlock={describeRodDeletionBlock(sheet.rod, bites, drafts)}
+          deleteDisabledReason={getDeleteDisabledReason(sheet.rod, bites, drafts)}
           {...sharedProps}
         />
       );

@@ -9,7 +9,7 @@ import EndSessionDialog from '../../components/sessions/EndSessionDialog';
 import SessionButtons from '../../components/sessions/SessionButtons';
 import { runCommand } from '../../hooks/runCommand';
 import { useAppStore } from '../../hooks/useAppStore';
-import { useLogLinks } from '../../hooks/useLogLinks';
+import { useNavigationActions } from '../../hooks/useNavigationActions';
 import { useRestartOffer } from '../../hooks/useRestartOffer';
 import { useServices } from '../../hooks/useServices';
 import { useSessionLog } from '../../hooks/useSessionLog';
@@ -29,7 +29,7 @@ const ActiveSessionScreen = ({ session }) => {
   const drafts = useAppStore((state) => state.drafts);
   const logQuery = useSessionLog(session.id);
   const timerActions = useTimerActions();
-  const { openSession, viewPhoto } = useLogLinks();
+  const { openSession, viewPhoto } = useNavigationActions();
   const [sheet, sheetActions] = useSessionSheet(session);
   const { offer, offerRestart, dismissOffer } = useRestartOffer(rods);
   const [isConfirmingEnd, setIsConfirmingEnd] = useState(false);

@@ -6,11 +6,10 @@ import EmptyState from '../../components/screens/EmptyState';
 import QueryPlaceholder from '../../components/screens/QueryPlaceholder';
 import Screen from '../../components/screens/Screen';
 import { EMPTY_FILTERS } from '../../domain/history';
-import { runCommand } from '../../hooks/runCommand';
 import { useAppStore } from '../../hooks/useAppStore';
-import { useLogLinks } from '../../hooks/useLogLinks';
-import { useServices } from '../../hooks/useServices';
+import { useNavigationActions } from '../../hooks/useNavigationActions';
 import { useSessionPages } from '../../hooks/useSessionPages';
+import { useSettingsCommands } from '../../hooks/useSettingsCommands';
 import HistoryFiltersSheet from '../sheets/history-filters';
 import HistorySortSheet from '../sheets/history-sort';
 
@@ -23,18 +22,16 @@ const selectRequest = ({ preferences }) => ({
 
 /** The History tab. */
 const HistoryScreen = () => {
-  const { preferenceService } = useServices();
-  const { openSession, viewPhoto } = useLogLinks();
+  const { savePreference } = useSettingsCommands();
+  const { openSession, viewPhoto } = useNavigationActions();
   const request = useAppStore(useShallow(selectRequest));
   const query = useSessionPages(request);
   const [openSheetName, setOpenSheetName] = useState(null);
 
-  const savePreference = (name, value) =>
-    runCommand(() => preferenceService.setPreference(name, value));
   const saveFilters = (filters) => savePreference('lastFilters', filters);
   const closeSheet = () => setOpenSheetName(null);
 
-  const renderContent = () => {
+  const renderSessions = () => {
     if (!query.data) {
       return <QueryPlaceholder query={query} subject="your history" />;
     }
@@ -75,7 +72,7 @@ const HistoryScreen = () => {
         onOpenFilters={() => setOpenSheetName('filters')}
         onOpenSort={() => setOpenSheetName('sort')}
       />
-      {renderContent()}
+      {renderSessions()}
       {openSheetName === 'filters' && (
         <HistoryFiltersSheet
           filters={request.filters}

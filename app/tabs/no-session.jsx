@@ -10,14 +10,14 @@ import LakeHeader from '../../components/sessions/LakeHeader';
 import SessionCard from '../../components/sessions/SessionCard';
 import { radii, spacing } from '../../config/theme';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
-import { useLogLinks } from '../../hooks/useLogLinks';
+import { useNavigationActions } from '../../hooks/useNavigationActions';
 
 const queryLastSession = ({ historyService }) => historyService.getLastSession();
 
 /** The Session tab while no session is active. */
 const NoSessionScreen = () => {
   const navigation = useNavigation();
-  const { openSession } = useLogLinks();
+  const { openSession } = useNavigationActions();
   const lastSessionQuery = useDatabaseQuery(queryLastSession);
 
   return (

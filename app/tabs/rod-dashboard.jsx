@@ -5,9 +5,9 @@ import RodCard from '../../components/rods/RodCard';
 import { spacing } from '../../config/theme';
 import { selectBitesOnRod } from '../../domain/bites';
 import { ReminderStatus } from '../../domain/reminders';
-import { runCommand } from '../../hooks/runCommand';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useServices } from '../../hooks/useServices';
+import { useSettingsCommands } from '../../hooks/useSettingsCommands';
 
 /**
  * The reminder banner and the rod cards of the active session. Other props go to each `RodCard`.
@@ -16,7 +16,8 @@ import { useServices } from '../../hooks/useServices';
  * @param {function} onAddRod
  */
 const RodDashboard = ({ rods, drafts, onAddRod, ...cardHandlers }) => {
-  const { reminderService, system } = useServices();
+  const { reminderService } = useServices();
+  const { openSystemSettings } = useSettingsCommands();
   const reminderStatus = useAppStore((state) => state.reminderStatus);
 
   return (
@@ -24,7 +25,7 @@ const RodDashboard = ({ rods, drafts, onAddRod, ...cardHandlers }) => {
       {reminderStatus !== ReminderStatus.OK && (
         <ReminderBanner
           status={reminderStatus}
-          onOpenSettings={() => runCommand(() => system.openSettings(), 'Could not open settings')}
+          onOpenSettings={openSystemSettings}
           onRetry={reminderService.refreshReminders}
         />
       )}

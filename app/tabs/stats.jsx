@@ -13,7 +13,7 @@ import { ALL_TIME } from '../../domain/periods';
 import { buildHourBars, buildMonthBars, TacticDimension } from '../../domain/stats';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
-import { useLogLinks } from '../../hooks/useLogLinks';
+import { useNavigationActions } from '../../hooks/useNavigationActions';
 import { useUnits } from '../../hooks/useUnits';
 
 const queryYears = ({ statsService }) => statsService.listYears();
@@ -46,7 +46,7 @@ const useTactics = (year, dimension, distanceUnit) =>
 /** The Stats tab. */
 const StatsScreen = () => {
   const { clockFormat, distanceUnit } = useUnits();
-  const { viewPhoto } = useLogLinks();
+  const { viewPhoto } = useNavigationActions();
   const currentYear = useCurrentTime((now) => new Date(now).getFullYear());
   const yearsQuery = useDatabaseQuery(queryYears);
   const [chosenYear, setChosenYear] = useState(null);
@@ -66,11 +66,10 @@ const StatsScreen = () => {
     tacticsQuery.retry();
   };
 
-  const renderContent = () => {
-    if (!statsQuery.data) {
-      return (
-        <QueryPlaceholder query={{ ...statsQuery, retry: retryQueries }} subject="your stats" />
-      );
+  const renderYearStats = () => {
+    const error = statsQuery.error ?? yearsQuery.error;
+    if (error || !statsQuery.data) {
+      return <QueryPlaceholder query={{ error, retry: retryQueries }} subject="your stats" />;
     }
     const { year, totals, biggestFish, monthCounts, hourCounts } = statsQuery.data;
     if (totals.biteCount === 0) {
@@ -99,7 +98,7 @@ const StatsScreen = () => {
   return (
     <Screen>
       <StatsHeader years={years} selectedYear={selectedYear} onSelectYear={setChosenYear} />
-      {renderContent()}
+      {renderYearStats()}
     </Screen>
   );
 };

@@ -2,7 +2,7 @@ import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../config/theme';
 import { MAX_COMMENT_LENGTH } from '../../domain/biteForm';
-import { countCodePoints } from '../../domain/text';
+import { countCodePoints, normalizeText } from '../../domain/text';
 import AppText from '../common/AppText';
 import TextField from '../forms/TextField';
 
@@ -12,7 +12,7 @@ import TextField from '../forms/TextField';
  */
 const CommentField = ({ form }) => {
   const comment = useWatch({ control: form.control, name: 'comment' });
-  const length = countCodePoints(comment.trim());
+  const length = countCodePoints(normalizeText(comment));
 
   return (
     <TextField

@@ -11,8 +11,16 @@ import Row from './Row';
  * @param {string} label
  * @param {string} [icon] - An Ionicons name.
  * @param {boolean} [isSelected] - Also the checked state when `role` is "radio" or "checkbox".
+ * @param {boolean} [isTruncated] - Shortens a long label instead of wrapping it.
  */
-const Chip = ({ label, icon, isSelected = false, role = 'button', ...pressableProps }) => {
+const Chip = ({
+  label,
+  icon,
+  isSelected = false,
+  isTruncated = false,
+  role = 'button',
+  ...pressableProps
+}) => {
   const { colors } = useTheme();
   const backgroundColor = isSelected ? colors.primary : colors.surfaceMuted;
   const contentColor = isSelected ? 'onPrimary' : 'text';
@@ -27,7 +35,12 @@ const Chip = ({ label, icon, isSelected = false, role = 'button', ...pressablePr
     >
       <Row gap="xs" style={[styles.pill, { backgroundColor }]}>
         {icon && <AppIcon name={icon} size={16} color={contentColor} />}
-        <AppText variant="chip" color={contentColor} numberOfLines={1} style={styles.label}>
+        <AppText
+          variant="chip"
+          color={contentColor}
+          numberOfLines={isTruncated ? 1 : undefined}
+          style={[styles.label, isTruncated && styles.truncatedLabel]}
+        >
           {label}
         </AppText>
       </Row>
@@ -44,7 +57,8 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderRadius: radii.sheet,
   },
-  label: { flexShrink: 1, maxWidth: 250 },
+  label: { flexShrink: 1 },
+  truncatedLabel: { maxWidth: 250 },
 });
 
 export default Chip;

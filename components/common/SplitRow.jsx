@@ -11,15 +11,17 @@ const SplitRow = ({ trailing, minContentWidth = 110, children }) => {
   const { fontScale } = useWindowDimensions();
 
   return (
-    <Row variant="wrap" style={styles.flexible}>
-      <View style={[styles.flexible, { flexBasis: minContentWidth * fontScale }]}>{children}</View>
+    <Row variant="wrap" style={styles.row}>
+      <View style={[styles.content, { flexBasis: minContentWidth * fontScale }]}>{children}</View>
       <View style={styles.trailing}>{trailing}</View>
     </Row>
   );
 };
 
 const styles = StyleSheet.create({
-  flexible: { flexGrow: 1, flexShrink: 1, rowGap: 2 },
+  row: { flexGrow: 1, flexShrink: 1, rowGap: 2 },
+  // With flexShrink, Yoga would ignore the flexBasis of the only flexible child and never wrap.
+  content: { flexGrow: 1, maxWidth: '100%', rowGap: 2 },
   trailing: { alignItems: 'flex-end', marginLeft: 'auto', maxWidth: '100%' },
 });
 

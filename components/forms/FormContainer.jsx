@@ -1,7 +1,18 @@
-import { useMemo, useRef } from 'react';
+import { useCallback, useMemo, useRef } from 'react';
 import { ScrollView, TextInput, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import { FormContainerContext } from '../../context/FormContainerContext';
+import EmptyState from '../screens/EmptyState';
+import RenderErrorBoundary from '../screens/RenderErrorBoundary';
+
+const renderFailure = (onRetry) => (
+  <EmptyState
+    isError
+    title="Something went wrong"
+    message="What you entered is still here."
+    action={{ title: 'Try again', onPress: onRetry }}
+  />
+);
 
 /**
  * Scrolls the fields of a form. A sheet passes the scroll view and text input of its library.
@@ -11,22 +22,39 @@ import { FormContainerContext } from '../../context/FormContainerContext';
 const FormContainer = ({ ScrollComponent = ScrollView, InputComponent = TextInput, children }) => {
   const scrollRef = useRef(null);
   const contentRef = useRef(null);
+  const focusedViewRef = useRef(null);
+
+  const scrollToOffset = useCallback((y) => scrollRef.current?.scrollTo({ y: Math.max(0, y) }), []);
 
   const container = useMemo(
     () => ({
       InputComponent,
       scrollToView: (view) =>
-        view.measureLayout(contentRef.current, (x, y) =>
-          scrollRef.current?.scrollTo({ y: Math.max(0, y - spacing.lg) }),
-        ),
+        view.measureLayout(contentRef.current, (x, y) => scrollToOffset(y - spacing.lg)),
+      setFocusedView: (view) => {
+        focusedViewRef.current = view;
+      },
     }),
-    [InputComponent],
+    [InputComponent, scrollToOffset],
   );
 
+  // The keyboard shrinks the viewport, and iOS does not scroll to keep the focused field in it.
+  const revealFocusedView = ({ nativeEvent: { layout: viewport } }) =>
+    focusedViewRef.current?.measureLayout(contentRef.current, (x, y, width, height) =>
+      scrollToOffset(Math.min(y, y + height + spacing.sm - viewport.height)),
+    );
+
   return (
-    <ScrollComponent ref={scrollRef} keyboardShouldPersistTaps="handled">
+    <ScrollComponent
+      ref={scrollRef}
+      keyboardShouldPersistTaps="handled"
+      onLayout={revealFocusedView}
+    >
       <View ref={contentRef} collapsable={false}>
-        <FormContainerContext value={container}>{children}</FormContainerContext>
+        {/* The form state is above this boundary, so a render error loses no input. */}
+        <RenderErrorBoundary renderFallback={renderFailure}>
+          <FormContainerContext value={container}>{children}</FormContainerContext>
+        </RenderErrorBoundary>
       </View>
     </ScrollComponent>
   );

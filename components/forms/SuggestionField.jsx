@@ -28,6 +28,7 @@ const SuggestionField = ({ form, name, label, suggestions = [], ...textFieldProp
                 key={suggestion}
                 role="radio"
                 label={suggestion}
+                isTruncated
                 isSelected={isSameText(suggestion, text)}
                 onPress={() => form.changeValues({ [name]: suggestion })}
               />

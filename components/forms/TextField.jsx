@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useFormField } from '../../hooks/useFormField';
 import AppTextInput from './AppTextInput';
 import FieldFrame from './FieldFrame';
@@ -27,12 +26,13 @@ const TextField = ({
   children,
   ...inputProps
 }) => {
-  const { value, onChange, errorText, frameRef, inputRef } = useFormField({
-    form,
-    name,
-    dependentName,
-  });
-  const [isFocused, setIsFocused] = useState(false);
+  const { value, onChange, errorText, isFocused, focusHandlers, frameRef, inputRef } = useFormField(
+    {
+      form,
+      name,
+      dependentName,
+    },
+  );
   const nextKeyProps = onNext && {
     returnKeyType: 'next',
     submitBehavior: 'submit',
@@ -52,8 +52,7 @@ const TextField = ({
           label={label}
           value={value}
           onChangeText={onChange}
-          onFocus={() => setIsFocused(true)}
-          onBlur={() => setIsFocused(false)}
+          {...focusHandlers}
           {...nextKeyProps}
           {...inputProps}
         />

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { fonts, typography } from '../../config/theme';
 import { WeightUnit } from '../../domain/weight';
@@ -31,20 +31,20 @@ const WeightField = ({
   dependentName,
 }) => {
   const { weightUnit } = useUnits();
-  const { value, onChange, errorText, frameRef, inputRef } = useFormField({
-    form,
-    name,
-    dependentName,
-  });
+  const { value, onChange, errorText, isFocused, focusHandlers, frameRef, inputRef } = useFormField(
+    {
+      form,
+      name,
+      dependentName,
+    },
+  );
   const ouncesInputRef = useRef(null);
-  const [isFocused, setIsFocused] = useState(false);
   const isProminent = variant === 'prominent';
 
   const getInputProps = (part) => ({
     value: value[part],
     onChangeText: (text) => onChange({ ...value, [part]: text }),
-    onFocus: () => setIsFocused(true),
-    onBlur: () => setIsFocused(false),
+    ...focusHandlers,
     style: isProminent && styles.prominent,
   });
 

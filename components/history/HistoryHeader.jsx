@@ -33,7 +33,7 @@ const HistoryHeader = ({
 }) => {
   const isNarrow = useIsNarrowWindow();
   const hasSessions = counts?.totalCount > 0;
-  const filterCount = countActiveFilters(filters);
+  const activeFilterCount = countActiveFilters(filters);
 
   return (
     <SurfaceHeader>
@@ -55,8 +55,8 @@ const HistoryHeader = ({
         <Row variant="wrap">
           <Chip
             icon={isNarrow ? null : 'options-outline'}
-            label={filterCount === 0 ? 'Filters' : `Filters · ${filterCount}`}
-            isSelected={filterCount > 0}
+            label={activeFilterCount === 0 ? 'Filters' : `Filters · ${activeFilterCount}`}
+            isSelected={activeFilterCount > 0}
             onPress={onOpenFilters}
           />
           <Chip
@@ -65,7 +65,7 @@ const HistoryHeader = ({
             onPress={onOpenSort}
           />
           <AppText variant="detail" color="textMuted" aria-live="polite" style={styles.count}>
-            {filterCount === 0
+            {activeFilterCount === 0
               ? formatCount(counts.totalCount, 'session')
               : `${formatInteger(counts.matchCount)} of ${formatInteger(counts.totalCount)}`}
           </AppText>

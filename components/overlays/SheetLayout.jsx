@@ -30,12 +30,13 @@ const SheetLayout = ({ title, footer, onRequestClose, onMeasure, children }) => 
     <View
       role="dialog"
       aria-modal
+      accessibilityViewIsModal
       aria-label={title}
       onAccessibilityEscape={onRequestClose}
-      style={styles.fill}
+      style={styles.layout}
     >
       <Row style={styles.header} onLayout={(event) => recordHeight('header', event)}>
-        <AppText variant="title" role="heading" style={styles.fill}>
+        <AppText variant="title" role="heading" style={styles.title}>
           {title}
         </AppText>
         <IconButton icon="close" label="Close" onPress={onRequestClose} />
@@ -51,7 +52,9 @@ const SheetLayout = ({ title, footer, onRequestClose, onMeasure, children }) => 
 };
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
+  // The sheet opens from a height of 0, at which Yoga would measure the header and footer too short.
+  layout: { flex: 1, minHeight: 200 },
+  title: { flex: 1 },
   header: { paddingLeft: spacing.lg, paddingRight: spacing.xs },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
 });

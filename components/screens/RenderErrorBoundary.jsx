@@ -1,7 +1,9 @@
 import { Component } from 'react';
-import FailureScreen from './FailureScreen';
 
-/** Displays a failure screen when a descendant throws while rendering. */
+/**
+ * Replaces its children when one of them throws while rendering.
+ * @param {function} renderFallback - Receives a function that renders the children again.
+ */
 class RenderErrorBoundary extends Component {
   state = { hasError: false };
 
@@ -13,13 +15,7 @@ class RenderErrorBoundary extends Component {
     if (!this.state.hasError) {
       return this.props.children;
     }
-    return (
-      <FailureScreen
-        title="Something went wrong"
-        message="Your log is saved and your timers are still running."
-        onRetry={() => this.setState({ hasError: false })}
-      />
-    );
+    return this.props.renderFallback(() => this.setState({ hasError: false }));
   }
 }
 

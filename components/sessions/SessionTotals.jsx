@@ -1,5 +1,4 @@
-import { formatInteger } from '../../domain/numbers';
-import { pluralizeNoun } from '../../domain/text';
+import { getCountParts } from '../../domain/text';
 import { getWeightParts } from '../../domain/weight';
 import { useUnits } from '../../hooks/useUnits';
 import SummaryRow from '../common/SummaryRow';
@@ -16,7 +15,7 @@ const SessionTotals = ({ totals, variant }) => {
   const items = [
     {
       label: `${landedCount} landed · ${biteCount - landedCount} lost`,
-      parts: [{ value: formatInteger(biteCount), unit: pluralizeNoun(biteCount, 'bite') }],
+      parts: getCountParts(biteCount, 'bite'),
     },
     { label: 'Total weight', parts: getWeightParts(totalWeightGrams, weightUnit) },
     {

@@ -1,11 +1,12 @@
 import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { spacing, typography } from '../../config/theme';
+import { spacing } from '../../config/theme';
 import { selectBitesOnRod } from '../../domain/bites';
 import { formatCount } from '../../domain/text';
 import { formatClockTime, formatWeekday } from '../../domain/time';
 import { listMidnights } from '../../domain/timeline';
 import { useUnits } from '../../hooks/useUnits';
+import ChartLabel, { CHART_LABEL_HEIGHT } from '../charts/ChartLabel';
 import TimelineChart, { getTimelineX } from '../charts/TimelineChart';
 import AppIcon from '../common/AppIcon';
 import AppText from '../common/AppText';
@@ -46,23 +47,11 @@ const TimelineCard = ({ log }) => {
       </SectionHeading>
       <View accessible role="img" aria-label={describeTimeline(log)}>
         {midnights.length > 0 && (
-          <View
-            style={{ marginLeft: labelWidth, minHeight: typography.caption.lineHeight * fontScale }}
-          >
+          <View style={{ marginLeft: labelWidth, minHeight: CHART_LABEL_HEIGHT * fontScale }}>
             {midnights.map((midnight) => (
-              <Caption
-                key={midnight}
-                style={[
-                  styles.dayLabel,
-                  {
-                    left: getTimelineX(midnight, session),
-                    width: labelWidth,
-                    marginLeft: -labelWidth / 2,
-                  },
-                ]}
-              >
+              <ChartLabel key={midnight} x={getTimelineX(midnight, session)}>
                 {formatWeekday(midnight)}
-              </Caption>
+              </ChartLabel>
             ))}
           </View>
         )}
@@ -86,7 +75,6 @@ const TimelineCard = ({ log }) => {
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
   legendLabel: { marginRight: spacing.xs },
-  dayLabel: { position: 'absolute', textAlign: 'center' },
   laneLabel: { paddingVertical: 5 },
 });
 

@@ -10,10 +10,10 @@ import AppDialog from '../overlays/AppDialog';
 /**
  * Displays one step of a backup, restore or export. Other props go to `AppDialog`.
  * @param {string} title
- * @param {number} [progress] - From 0 to 1, while the transfer runs.
- * @param {{label: string, value: string}[]} [figures]
+ * @param {number} [percent] - The progress, while the transfer runs.
+ * @param {{label: string, value: string}[]} [summaryRows]
  */
-const TransferDialog = ({ title, progress, figures, ...dialogProps }) => {
+const TransferDialog = ({ title, percent, summaryRows, ...dialogProps }) => {
   const { colors } = useTheme();
 
   useEffect(() => {
@@ -22,20 +22,20 @@ const TransferDialog = ({ title, progress, figures, ...dialogProps }) => {
 
   return (
     <AppDialog title={title} {...dialogProps}>
-      {progress !== undefined && (
+      {percent !== undefined && (
         <ProgressBar
-          fraction={progress}
+          fraction={percent / 100}
           accessible
           role="progressbar"
           aria-label="Progress"
           aria-valuemin={0}
           aria-valuemax={100}
-          aria-valuenow={Math.round(progress * 100)}
+          aria-valuenow={percent}
         />
       )}
-      {figures && (
-        <View style={[styles.figures, { backgroundColor: colors.surfaceMuted }]}>
-          {figures.map(({ label, value }) => (
+      {summaryRows && (
+        <View style={[styles.summaryRows, { backgroundColor: colors.surfaceMuted }]}>
+          {summaryRows.map(({ label, value }) => (
             <Row
               key={label}
               variant="spread"
@@ -58,7 +58,7 @@ const TransferDialog = ({ title, progress, figures, ...dialogProps }) => {
 };
 
 const styles = StyleSheet.create({
-  figures: { gap: spacing.sm, padding: spacing.md, borderRadius: radii.control },
+  summaryRows: { gap: spacing.sm, padding: spacing.md, borderRadius: radii.control },
   value: { flexShrink: 1 },
 });
 

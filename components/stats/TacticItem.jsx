@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import { formatInteger } from '../../domain/numbers';
-import { joinDetails, pluralizeNoun } from '../../domain/text';
+import { joinDetails, getCountParts } from '../../domain/text';
 import { formatWeight } from '../../domain/weight';
 import { useUnits } from '../../hooks/useUnits';
 import AppText from '../common/AppText';
@@ -29,7 +29,7 @@ const describeLandedFish = ({ landedCount, totalWeightGrams, biggestWeightGrams 
 const TacticItem = ({ name, tactic, maxBiteCount }) => {
   const { weightUnit } = useUnits();
   const { biteCount } = tactic;
-  const countParts = [{ value: formatInteger(biteCount), unit: pluralizeNoun(biteCount, 'bite') }];
+  const countParts = getCountParts(biteCount, 'bite');
 
   return (
     <View accessible style={styles.item}>

@@ -45,14 +45,31 @@ const failQueries = ({ openDatabase }) => ({
   }),
 });
 
+// Matches the queries of the last session, a session's bite log and "What worked".
+const SECTION_QUERY_PATTERN = /coverPhotoFileName|FROM bites WHERE session_id = \?|GROUP BY key/;
+
+const failSectionQueries = ({ openDatabase }) => ({
+  async openDatabase() {
+    const database = await openDatabase();
+    const selectRows = database.getAllAsync.bind(database);
+    database.getAllAsync = (sql, parameters = []) =>
+      SECTION_QUERY_PATTERN.test(sql) ? rejectQuery() : selectRows(sql, parameters);
+    return database;
+  },
+});
+
 const createPendingPromise = () => new Promise(() => {});
 
 const stallQueries = ({ openDatabase }) => ({
   openDatabase: overrideDatabaseOnInput(openDatabase, { getAllAsync: createPendingPromise }),
 });
 
-const stallBackup = ({ photoStorage }) => ({
-  photoStorage: { ...photoStorage, readPhoto: createPendingPromise },
+const stallTransfer = ({ photoStorage }) => ({
+  photoStorage: {
+    ...photoStorage,
+    readPhoto: createPendingPromise,
+    writePhoto: createPendingPromise,
+  },
 });
 
 const failRendering = ({ photoStorage }) => ({
@@ -77,8 +94,9 @@ const FAILURES = [
   { parameter: 'failure', value: 'database', createOverrides: failDatabaseOpen },
   { parameter: 'failure', value: 'storage-full', createOverrides: fillStorage },
   { parameter: 'failure', value: 'query', createOverrides: failQueries },
+  { parameter: 'failure', value: 'section-query', createOverrides: failSectionQueries },
   { parameter: 'failure', value: 'stalled-query', createOverrides: stallQueries },
-  { parameter: 'failure', value: 'stalled-backup', createOverrides: stallBackup },
+  { parameter: 'failure', value: 'stalled-transfer', createOverrides: stallTransfer },
   { parameter: 'failure', value: 'render', createOverrides: failRendering },
   { parameter: 'failure', value: 'photo-permission', createOverrides: denyPhotos },
 ];

@@ -1,7 +1,7 @@
 const CONTROL_ROLES = ['button', 'checkbox', 'radio', 'switch', 'tab'];
 
-/** Returns the actions of a user on the app in `page`. */
-export const createAppDriver = (page) => {
+/** Returns the actions of a user on the app in `page`, at a simulated system `textScale`. */
+export const createAppDriver = (page, textScale = 1) => {
   /** Locates a control by its accessible name. The last match is in the top sheet or dialog. */
   const getControl = (name) =>
     CONTROL_ROLES.map((role) => page.getByRole(role, { name, exact: true }))
@@ -25,7 +25,7 @@ export const createAppDriver = (page) => {
 
     /** Opens the app with a query string, such as "fixture=active". */
     async launchApp(search = '') {
-      await page.goto(`/?${search}`);
+      await page.goto(`/?${search}&textScale=${textScale}`);
       await waitForLaunch();
     },
 

@@ -9,8 +9,9 @@ export { expect };
 /** Adds `app`, an app driver. A console error or a request to another origin fails the test. */
 export const test = baseTest.extend({
   allowsConsoleErrors: [false, { option: true }],
+  textScale: [1, { option: true }],
 
-  app: async ({ page, baseURL, allowsConsoleErrors }, provideFixture) => {
+  app: async ({ page, baseURL, allowsConsoleErrors, textScale }, provideFixture) => {
     const consoleErrors = [];
     const externalUrls = [];
     page.on('pageerror', (error) => consoleErrors.push(error.message));
@@ -27,7 +28,7 @@ export const test = baseTest.extend({
     });
     await page.clock.install({ time: START_TIME });
 
-    await provideFixture(createAppDriver(page));
+    await provideFixture(createAppDriver(page, textScale));
 
     expect(externalUrls).toEqual([]);
     if (!allowsConsoleErrors) {

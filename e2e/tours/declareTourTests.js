@@ -13,15 +13,14 @@ const ANIMATION_TIMEOUT_MS = 700;
 /**
  * Declares one test for each tour.
  * @param {function} inspectState - Called with the page and the state's name in every state.
- * @param {number} [textScale] - The simulated system text size.
  */
-export const declareTourTests = (inspectState, textScale = 1) => {
+export const declareTourTests = (inspectState) => {
   for (const { name, search, visitStates, allowsConsoleErrors = false } of TOURS) {
     test.describe(() => {
       test.use({ allowsConsoleErrors });
 
       test(name, async ({ app, page }) => {
-        await app.launchApp(`${search}&textScale=${textScale}`);
+        await app.launchApp(search);
         await visitStates(app, async (stateName) => {
           await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
           await inspectState(page, `${name}--${stateName}`);

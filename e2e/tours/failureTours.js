@@ -30,7 +30,7 @@ const FAILURE_STATES = [
   },
   {
     name: 'backup-progress',
-    search: 'fixture=active&failure=stalled-backup',
+    search: 'fixture=active&failure=stalled-transfer',
     taps: ['Settings', 'Back up'],
     text: 'Backing up…',
   },
@@ -82,6 +82,46 @@ const FAILURE_STATES = [
     taps: [/ bites$/],
     text: 'Could not load this session',
   },
+  {
+    name: 'write',
+    search: 'fixture=active&failure=query',
+    taps: ['Edit rod 1', 'Save'],
+    text: 'Could not save',
+  },
+  {
+    name: 'photo-query',
+    search: 'fixture=active&failure=query',
+    taps: [/^View photo/],
+    text: 'Could not load this photo',
+  },
+  {
+    name: 'previous-rods-query',
+    search: 'failure=query',
+    taps: ['New session'],
+    text: 'Could not load your last rods',
+  },
+  {
+    name: 'export',
+    search: 'failure=query',
+    taps: ['Settings', 'Export bites'],
+    text: 'Could not export',
+  },
+  {
+    name: 'last-session-query',
+    search: 'failure=section-query',
+    text: 'Could not load your last session',
+  },
+  {
+    name: 'bite-log-query',
+    search: 'fixture=active&failure=section-query',
+    text: 'Could not load the bite log',
+  },
+  {
+    name: 'tactics-query',
+    search: 'fixture=active&failure=section-query',
+    taps: ['Stats'],
+    text: 'Could not load what worked',
+  },
   { name: 'database', search: 'failure=database', text: 'Could not open your log' },
   {
     name: 'render',
@@ -99,7 +139,7 @@ export const failureTours = FAILURE_STATES.map(({ name, taps = [], text, ...tour
     for (const controlName of taps) {
       await app.tapControl(controlName);
     }
-    await app.getText(text).or(app.getLabel(text)).first().waitFor();
+    await app.getText(text).or(app.getLabel(text)).first().scrollIntoViewIfNeeded();
     await inspectState('result');
   },
 }));

@@ -54,6 +54,11 @@ export const reviewTours = [
       await inspectState('bottom');
       await app.tapControl('Fish here again');
       await inspectState('fish-here-again');
+      await app.tapControl('Back');
+      await app.tapControl('Delete session');
+      await app.tapControl('Delete');
+      await app.getText('Session deleted').waitFor();
+      await inspectState('deleted-toast');
     },
   },
   {

@@ -1,4 +1,4 @@
-import { describeRodDeletionBlock, getNextRodNumber, getNextRodSetup } from '../../domain/rods';
+import { getDeleteDisabledReason, getNextRodNumber, getNextRodSetup } from '../../domain/rods';
 import { buildBite, buildRod } from '../helpers/factories';
 
 describe('getNextRodNumber', () => {
@@ -31,22 +31,22 @@ describe('getNextRodSetup', () => {
   });
 });
 
-describe('describeRodDeletionBlock', () => {
+describe('getDeleteDisabledReason', () => {
   const rod = buildRod({ id: 'rod-1' });
 
   it('names the bite count when the rod has a bite', () => {
-    expect(describeRodDeletionBlock(rod, [buildBite({ rodId: 'rod-1' })], [])).toBe(
+    expect(getDeleteDisabledReason(rod, [buildBite({ rodId: 'rod-1' })], [])).toBe(
       'This rod has 1 bite logged, so it can’t be deleted.',
     );
   });
 
   it('names the unfinished bite when the rod has a draft', () => {
-    expect(describeRodDeletionBlock(rod, [], [buildBite({ rodId: 'rod-1' })])).toBe(
+    expect(getDeleteDisabledReason(rod, [], [buildBite({ rodId: 'rod-1' })])).toBe(
       'This rod has an unfinished bite, so it can’t be deleted.',
     );
   });
 
   it('returns null when only another rod has a bite', () => {
-    expect(describeRodDeletionBlock(rod, [buildBite({ rodId: 'rod-2' })], [])).toBeNull();
+    expect(getDeleteDisabledReason(rod, [buildBite({ rodId: 'rod-2' })], [])).toBeNull();
   });
 });

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 
 /** Returns stable functions that open a session or a photo, so that list rows stay memoized. */
-export const useLogLinks = () => {
+export const useNavigationActions = () => {
   const navigation = useNavigation();
 
   return useMemo(

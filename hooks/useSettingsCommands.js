@@ -1,0 +1,12 @@
+import { runCommand } from './runCommand';
+import { useServices } from './useServices';
+
+/** Returns `savePreference(name, value)` and `openSystemSettings()`, which display their errors. */
+export const useSettingsCommands = () => {
+  const { preferenceService, system } = useServices();
+
+  return {
+    savePreference: (name, value) => runCommand(() => preferenceService.setPreference(name, value)),
+    openSystemSettings: () => runCommand(() => system.openSettings(), 'Could not open settings'),
+  };
+};

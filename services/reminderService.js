@@ -81,7 +81,7 @@ export const createReminderService = ({ reminders, store, writer }) => {
 
       if (permission === ReminderPermission.DENIED && isPermissionExpected) {
         store.setState({ reminderStatus: ReminderStatus.DENIED });
-      } else if (results.some((result) => result.status === 'rejected')) {
+      } else if (hasFailedCancellation || results.some((result) => result.status === 'rejected')) {
         store.setState({ reminderStatus: ReminderStatus.FAILED });
       } else {
         store.setState({ reminderStatus: ReminderStatus.OK });

@@ -142,6 +142,13 @@ describe('pickPhoto failures', () => {
     await expect(photoPicker.pickPhoto('camera')).rejects.toThrow(PhotoPermissionError);
   });
 
+  it('throws PhotoPermissionError when the permission is rejected on a nearly full disk', async () => {
+    picker.launchCameraAsync.mockRejectedValue({ code: 'ERR_USER_REJECTED_PERMISSIONS' });
+    getAvailableDiskSpace.mockReturnValue(1_000_000);
+
+    await expect(photoPicker.pickPhoto('camera')).rejects.toThrow(PhotoPermissionError);
+  });
+
   it('throws StorageFullError when the picker fails on a full disk', async () => {
     picker.launchImageLibraryAsync.mockRejectedValue(new Error('Failed to write a file'));
     getAvailableDiskSpace.mockReturnValue(0);

@@ -42,6 +42,14 @@ describe('logging a bite', () => {
     expect(screen.queryByText('Weight required')).toBeNull();
   });
 
+  it('counts a letter and its accent as one character when they are decomposed', async () => {
+    await tapControl('Log bite on rod 1');
+
+    await typeText('Comment', 'E\u0301tang');
+
+    expect(screen.getByText('5/280')).toBeOnTheScreen();
+  });
+
   it('focuses the first invalid field when two are invalid', async () => {
     await tapControl('Log bite on rod 1');
     await typeText('Weight', '12');

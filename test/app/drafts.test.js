@@ -30,6 +30,16 @@ describe('an unfinished bite', () => {
     expect(screen.getByLabelText('Catch photo')).toBeOnTheScreen();
   });
 
+  it('leaves its rod due when the rod was due before "Finish later"', async () => {
+    await renderWithActiveSession({ rods: [{ intervalMin: 45 }] });
+    await tapControl('Start rod 1');
+    await advanceTime({ minutes: 46 });
+
+    await tapControls(['Log bite on rod 1', 'Finish later']);
+
+    expect(getRodCard(1).getByText('Recast due')).toBeOnTheScreen();
+  });
+
   it('requires a weight when it is saved', async () => {
     await renderWithActiveSession(SESSION_WITH_DRAFT);
 

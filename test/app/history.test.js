@@ -46,6 +46,14 @@ describe('the list', () => {
     expect(screen.getByLabelText('Biggest fish: Tench, 3.00 kg')).toBeOnTheScreen();
   });
 
+  it('counts the matching and all sessions when a filter is set', async () => {
+    await openHistory(TRIPS);
+
+    await tapControls(['Filters', 'Lock Cut', 'Show 2 sessions']);
+
+    expect(screen.getByText('2 of 3')).toBeOnTheScreen();
+  });
+
   it('restores the view, filters and sort when the app restarts', async () => {
     const adapters = await openHistory(TRIPS);
     await tapControls(['Filters', 'Lock Cut', 'Show 2 sessions']);
@@ -70,22 +78,27 @@ describe('paging', () => {
     await flushUpdates();
   };
 
+  it('loads 10 sessions when History opens', async () => {
+    await openHistory(FORTY_TRIPS);
+
+    expect(listLoadedNames()).toHaveLength(10);
+  });
+
   it('appends the next page when the end of the list is reached', async () => {
     await openHistory(FORTY_TRIPS);
-    expect(listLoadedNames().at(-1)).toBe('Trip 20');
 
     await scrollToEnd();
 
-    expect(listLoadedNames().slice(19, 21)).toEqual(['Trip 20', 'Trip 21']);
+    expect(listLoadedNames().slice(9, 11)).toEqual(['Trip 10', 'Trip 11']);
   });
 
-  it('keeps the loaded pages when a session is deleted', async () => {
+  it('keeps two pages loaded when a session is deleted', async () => {
     await openHistory(FORTY_TRIPS);
     await scrollToEnd();
 
     await tapControls(['Trip 2', 'Delete session', 'Delete']);
 
-    expect(listLoadedNames()).toHaveLength(39);
+    expect(listLoadedNames()).toHaveLength(20);
   });
 });
 
@@ -97,6 +110,16 @@ describe('the filter sheet', () => {
     await pickTime('First date', '2026-06-01 12:00');
 
     expect(getControl('Show 2 sessions')).toBeOnTheScreen();
+  });
+
+  it('matches every session again when the first date is cleared', async () => {
+    await openHistory(TRIPS);
+    await tapControl('Filters');
+    await pickTime('First date', '2026-06-01 12:00');
+
+    await tapControl('Clear first date');
+
+    expect(getControl('Show 3 sessions')).toBeOnTheScreen();
   });
 
   it.each([
@@ -140,9 +163,14 @@ describe('the empty states', () => {
   const seedPhotoFilter = () =>
     seedPreferences({ lastFilters: { ...EMPTY_FILTERS, hasPhotos: true } });
 
-  it('replaces "No matches" with every session when the filters are cleared', async () => {
+  it('shows "No matches" when the filters hide every session', async () => {
     await openHistory(TRIPS, await seedPhotoFilter());
+
     expect(screen.getByText('No matches')).toBeOnTheScreen();
+  });
+
+  it('lists every session when "Clear filters" is tapped', async () => {
+    await openHistory(TRIPS, await seedPhotoFilter());
 
     await tapControl('Clear filters');
 

@@ -67,6 +67,15 @@ describe('picking a photo', () => {
     expect(photoPicker.listCachedUris()).toEqual([]);
   });
 
+  it.each(['Save', 'Finish later'])('disables "%s" when a pick is pending', async (controlName) => {
+    const { photoPicker } = await openNewBite();
+    suspendCalls(photoPicker, 'pickPhoto');
+
+    await tapControl('Library');
+
+    expect(getControl(controlName)).toBeDisabled();
+  });
+
   it('deletes the picked file when the form closes before it is resized', async () => {
     const { photoPicker } = await openNewBite();
     const resumePicker = suspendCalls(photoPicker, 'pickPhoto');
@@ -96,6 +105,24 @@ describe('"Fish lost" on a bite with a photo', () => {
     await tapControls(['Fish lost', 'Fish lost']);
 
     expect(screen.getByLabelText('Catch photo')).toBeOnTheScreen();
+  });
+});
+
+describe('"Remove photo"', () => {
+  it('removes the preview when the photo was just picked', async () => {
+    await renderWithActiveSession();
+
+    await tapControls(['Log bite on rod 1', 'Library', 'Remove photo']);
+
+    expect(screen.queryByLabelText('Catch photo')).toBeNull();
+  });
+
+  it('deletes the stored file when the bite is saved', async () => {
+    const { photoStorage } = await renderWithActiveSession(SESSION_WITH_PHOTO);
+
+    await tapControls(['Tench', 'Remove photo', 'Save']);
+
+    expect(await photoStorage.listPhotos()).toEqual([]);
   });
 });
 

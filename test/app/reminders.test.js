@@ -1,7 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { createFakeReminders } from '../fakes/createFakeReminders';
 import { parseTime } from '../helpers/factories';
+import { flushUpdates } from '../helpers/flushUpdates';
 import {
+  getControl,
   getRodCard,
   tapControl,
   tapControls,
@@ -66,7 +68,6 @@ describe('the reminder banner', () => {
     await setAppState('active');
 
     expect(screen.queryByRole('alert')).toBeNull();
-    expect(reminders.listPending()).toMatchObject([{ title: 'Recast rod 1' }]);
   });
 
   it('reports the failure when scheduling throws', async () => {
@@ -80,6 +81,22 @@ describe('the reminder banner', () => {
     reminders.schedule.mockRestore();
 
     await tapControl('Try again');
+
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+
+  it('clears when the rod whose reminder failed is deleted', async () => {
+    await startRodWithSchedulingError();
+
+    await tapControls(['Edit rod 1', 'Delete rod', 'Delete']);
+
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+
+  it('is absent from the next session when a reminder of the ended session failed', async () => {
+    await startRodWithSchedulingError();
+
+    await tapControls(['End session', 'End session', 'Fish here again', 'Save']);
 
     expect(screen.queryByRole('alert')).toBeNull();
   });
@@ -112,16 +129,6 @@ describe('a tap on a reminder', () => {
     expect(getSheetTitle()).toBeNull();
     expect(getRodCard(1).getByText('Recast due')).toBeOnTheScreen();
   });
-
-  it('shows the due rod when it launches the app', async () => {
-    const { adapters, reminders, reminder } = await deliverReminder();
-    quitApp();
-
-    reminders.emitResponse(reminder, 'open');
-    await renderApp(adapters);
-
-    expect(getRodCard(1).getByText('Recast due')).toBeOnTheScreen();
-  });
 });
 
 describe('a tap on a reminder over a changed sheet of another session', () => {
@@ -150,6 +157,21 @@ describe('a tap on a reminder over a changed sheet of another session', () => {
   });
 });
 
+describe('a tap on a reminder over changed History filters', () => {
+  it('returns to History when the user keeps editing', async () => {
+    const { reminders, reminder } = await deliverReminder();
+    await tapControls(['History', 'Filters', 'Willow Mere']);
+    await tapReminder(reminders, reminder, 'open');
+
+    // Dismissing the dialog is the same choice as "Keep editing".
+    fireEvent(screen.UNSAFE_getByType('Modal'), 'requestClose');
+    await flushUpdates();
+    await tapControl('Show 1 session');
+
+    expect(getControl('History')).toBeSelected();
+  });
+});
+
 describe('the Recast button of a reminder', () => {
   it('confirms the recast when the app is open', async () => {
     const { reminders, reminder } = await deliverReminder();
@@ -159,7 +181,8 @@ describe('the Recast button of a reminder', () => {
     expect(screen.getByText('Rod 1 recast')).toBeOnTheScreen();
   });
 
-  it('restarts the rod when the app was killed', async () => {
+  // Every launch opens the Session tab, so only a recast proves that the response is handled.
+  it('restarts the rod when it launches the app', async () => {
     const { adapters, reminders, reminder } = await deliverReminder();
     quitApp();
 

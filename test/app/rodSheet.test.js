@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { failStatements } from '../helpers/failStatements';
 import { flushUpdates } from '../helpers/flushUpdates';
 import {
   doubleTapControl,
@@ -8,7 +9,14 @@ import {
   tapControls,
   typeText,
 } from '../helpers/interactions';
-import { pressSystemBack, renderWithActiveSession, renderWithSessions } from '../helpers/renderApp';
+import {
+  createAppAdapters,
+  pressSystemBack,
+  renderApp,
+  renderWithActiveSession,
+  renderWithSessions,
+} from '../helpers/renderApp';
+import { seedActiveSession } from '../helpers/seedSession';
 import { getSheetTitle, swipeSheetDown, tapBackdrop } from '../helpers/sheets';
 
 describe('adding a rod', () => {
@@ -50,6 +58,24 @@ describe('adding a rod', () => {
   });
 });
 
+describe('the note on a new interval', () => {
+  const NOTE = 'A new interval starts with the next recast.';
+
+  beforeEach(() => renderWithActiveSession());
+
+  it('appears when the timer has started', async () => {
+    await tapControls(['Start rod 1', 'Edit rod 1']);
+
+    expect(screen.getByText(NOTE)).toBeOnTheScreen();
+  });
+
+  it('is absent when the rod is idle', async () => {
+    await tapControl('Edit rod 1');
+
+    expect(screen.queryByText(NOTE)).toBeNull();
+  });
+});
+
 describe('deleting a rod', () => {
   it('removes its card when the deletion is confirmed', async () => {
     await renderWithActiveSession({ rods: [{}] });
@@ -69,6 +95,20 @@ describe('deleting a rod', () => {
 
     expect(getControl('Delete rod')).toBeDisabled();
     expect(screen.getByText(`This rod has ${reason}, so it can’t be deleted.`)).toBeOnTheScreen();
+  });
+
+  it('is disabled with an explanation when the bites have not loaded', async () => {
+    const adapters = await createAppAdapters();
+    await seedActiveSession(adapters);
+    await failStatements(adapters, 'FROM bites WHERE session_id');
+    await renderApp(adapters);
+
+    await tapControl('Edit rod 1');
+
+    expect(getControl('Delete rod')).toBeDisabled();
+    expect(
+      screen.getByText('This rod can’t be deleted until its bites have loaded.'),
+    ).toBeOnTheScreen();
   });
 });
 

@@ -37,10 +37,17 @@ describe('a new session', () => {
     expect(screen.getByRole('heading', { name: 'Birthday trip' })).toBeOnTheScreen();
   });
 
+  it('shows "Location required" when it is saved without a location', async () => {
+    await renderWithSessions([]);
+
+    await tapControls(['New session', 'Save']);
+
+    expect(screen.getByText('Location required')).toBeOnTheScreen();
+  });
+
   it('clears "Location required" when a suggestion is tapped', async () => {
     await renderWithSessions([{ location: 'Willow Mere' }]);
     await tapControls(['New session', 'Save']);
-    expect(screen.getByText('Location required')).toBeOnTheScreen();
 
     await tapControl('Willow Mere');
 
@@ -61,6 +68,27 @@ describe('a new session', () => {
     await doubleTapControl('Save');
 
     expect(statements.filter((sql) => sql.includes('INSERT INTO sessions'))).toHaveLength(1);
+  });
+});
+
+describe('the switch that reuses rods', () => {
+  const SWITCH_NAME = 'Use rods from last time here';
+
+  beforeEach(async () => {
+    await renderWithSessions([{ location: 'Willow Mere' }, { location: 'Lock Cut' }]);
+    await tapControls(['New session', 'Willow Mere', SWITCH_NAME]);
+  });
+
+  it('turns off when another location is entered', async () => {
+    await typeText('Location', 'Lock Cut');
+
+    expect(getControl(SWITCH_NAME)).not.toBeChecked();
+  });
+
+  it('stays on when only the spelling of the location changes', async () => {
+    await typeText('Location', 'willow mere');
+
+    expect(getControl(SWITCH_NAME)).toBeChecked();
   });
 });
 

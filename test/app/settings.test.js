@@ -84,24 +84,38 @@ describe('the Settings screen', () => {
     return adapters;
   };
 
-  it('uses the dark theme in the app and the system controls when "Dark" is chosen', async () => {
-    const { system } = await openSettings();
-    jest.spyOn(system, 'setAppearance');
+  it('uses the dark theme when "Dark" is chosen', async () => {
+    await openSettings();
 
     await tapControl('Dark');
 
     expect(screen.getByRole('heading', { name: 'Settings' })).toHaveStyle({
       color: darkColors.text,
     });
+  });
+
+  it('sets the appearance of the system controls when "Dark" is chosen', async () => {
+    const { system } = await openSettings();
+    jest.spyOn(system, 'setAppearance');
+
+    await tapControl('Dark');
+
     expect(system.setAppearance).toHaveBeenCalledWith('dark');
   });
 
-  it('confirms the test reminder when it is scheduled', async () => {
+  it('schedules the test reminder when its row is tapped', async () => {
     const { reminders } = await openSettings();
 
     await tapControl('Send a test reminder');
 
     expect(reminders.listPending()).toMatchObject([{ title: 'Test reminder' }]);
+  });
+
+  it('confirms the test reminder when it is scheduled', async () => {
+    await openSettings();
+
+    await tapControl('Send a test reminder');
+
     expect(screen.getByText('Lock your phone. It arrives in 10 seconds.')).toBeOnTheScreen();
   });
 

@@ -56,6 +56,50 @@ describe('the state of a rod', () => {
   });
 });
 
+describe('the session header', () => {
+  it('shows the elapsed time when the clock advances', async () => {
+    await renderWithActiveSession({ startAt: parseTime('2026-10-10 04:00') });
+
+    await advanceTime({ minutes: 5 });
+
+    expect(screen.getByText('2 h 5 min')).toBeOnTheScreen();
+  });
+});
+
+describe.each([
+  ['Pause rod 1', 'Resume rod 1'],
+  ['Pause all', 'Resume all'],
+])('a second tap after "%s" has become "%s"', (pauseName, resumeName) => {
+  beforeEach(async () => {
+    await renderWithActiveSession({ rods: [RUNNING_ROD] });
+    await tapControl(pauseName);
+  });
+
+  it('leaves the rod paused when it follows after 0.2 seconds', async () => {
+    await advanceTime({ seconds: 0.2 });
+
+    await tapControl(resumeName);
+
+    expect(getRodCard(1).getByText('Paused')).toBeOnTheScreen();
+  });
+
+  it('resumes the rod when it follows after 0.5 seconds', async () => {
+    await advanceTime({ seconds: 0.5 });
+
+    await tapControl(resumeName);
+
+    expect(getRodCard(1).getByText('Running')).toBeOnTheScreen();
+  });
+});
+
+describe('Pause all', () => {
+  it('is disabled when no rod is running', async () => {
+    await renderWithActiveSession({ rods: [{}, DUE_ROD] });
+
+    expect(getControl('Pause all')).toBeDisabled();
+  });
+});
+
 describe('Resume all', () => {
   it('resumes every paused rod when none is running', async () => {
     await renderWithActiveSession({ rods: [PAUSED_ROD, PAUSED_ROD, {}] });

@@ -59,9 +59,13 @@ describe('createRodForm', () => {
     expect(getFormResult(form).distanceCm).toBe(100);
   });
 
-  it('reports only the longer text when the bait has 80 characters and the hook 81', () => {
-    const edits = { bait: 'x'.repeat(80), hook: 'x'.repeat(81) };
+  it.each(['bait', 'hook'])('accepts the %s when it has 80 characters', (fieldName) => {
+    expect(getFormErrors(createForm('m'), { [fieldName]: 'x'.repeat(80) })).toEqual({});
+  });
 
-    expect(getFormErrors(createForm('m'), edits)).toEqual({ hook: 'Use 80 characters or fewer' });
+  it.each(['bait', 'hook'])('rejects the %s when it has 81 characters', (fieldName) => {
+    expect(getFormErrors(createForm('m'), { [fieldName]: 'x'.repeat(81) })).toEqual({
+      [fieldName]: 'Use 80 characters or fewer',
+    });
   });
 });

@@ -63,6 +63,7 @@ describe('the location field', () => {
 describe('the time fields', () => {
   it.each([
     ['Start can’t be in the future', 'startAt', '2026-10-10 06:01', NEW_FORM],
+    ['Start can’t be before 1900', 'startAt', '1899-12-31 23:59', NEW_FORM],
     ['End can’t be in the future', 'endAt', '2026-10-10 06:01', FORM_WITHOUT_BITES],
     ['End can’t be before the start', 'endAt', '2026-10-09 09:59', FORM_WITHOUT_BITES],
     [
@@ -78,6 +79,7 @@ describe('the time fields', () => {
 
   it.each([
     ['startAt', 'now', '2026-10-10 06:00:59', NEW_FORM],
+    ['startAt', 'the start of 1900', '1900-01-01 00:00', NEW_FORM],
     ['endAt', 'the start', '2026-10-09 10:00', FORM_WITHOUT_BITES],
     ['startAt', 'the first bite', '2026-10-09 12:00:30', FORM_WITH_BITES],
     ['endAt', 'the last bite', '2026-10-09 18:00', FORM_WITH_BITES],

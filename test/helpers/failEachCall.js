@@ -1,6 +1,6 @@
 import { readLog } from './backups';
+import { DATABASE_METHODS } from './databaseMethods';
 
-const DATABASE_METHODS = ['execAsync', 'runAsync', 'getAllAsync', 'getFirstAsync'];
 const PHOTO_METHODS = ['getPhotoSize', 'readPhoto', 'writePhoto'];
 const BACKUP_FILE_METHODS = ['getAvailableBytes', 'copyDatabase', 'createWorkspace'];
 

@@ -43,3 +43,17 @@ export const launchWithActiveSession = (overrides) => seedAndLaunch(seedActiveSe
 
 /** Launches a phone with a completed session. Also returns its `session`, `rods` and `bites`. */
 export const launchWithCompletedSession = (overrides) => seedAndLaunch(seedSession, overrides);
+
+/**
+ * Launches a phone with an active session and starts its first rod, by default "rod-1" with an
+ * interval of 45 minutes. Options other than the notification `permission` describe the session.
+ */
+export const launchWithRunningRod = async ({ permission = 'granted', ...overrides } = {}) => {
+  const app = await launchWithActiveSession({
+    rods: [{ id: 'rod-1', intervalMin: 45 }],
+    ...overrides,
+  });
+  app.adapters.reminders.setPermission(permission);
+  await app.timerService.startRod(app.rods[0].id);
+  return app;
+};

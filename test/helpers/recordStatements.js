@@ -1,4 +1,4 @@
-const DATABASE_METHODS = ['execAsync', 'runAsync', 'getAllAsync', 'getFirstAsync'];
+import { DATABASE_METHODS } from './databaseMethods';
 
 /** Returns an array that receives the SQL of each later call to the database of `adapters`. */
 export const recordStatements = async (adapters) => {

@@ -1,7 +1,7 @@
 import { createServices } from '../../services/createServices';
+import { DATABASE_METHODS } from './databaseMethods';
 import { flushPromises } from './launchServices';
 
-const DATABASE_METHODS = ['execAsync', 'runAsync', 'getAllAsync', 'getFirstAsync'];
 const REMINDER_METHODS = ['schedule', 'cancel', 'cancelAll', 'getPermission', 'requestPermission'];
 
 /**

@@ -1,7 +1,9 @@
+import { failStatements } from '../helpers/failStatements';
 import {
   installFakeClock,
   launchServices,
   launchWithActiveSession,
+  launchWithRunningRod,
 } from '../helpers/launchServices';
 
 /** Launches an active session and adds `newBite`, an unsaved Common carp on rod 1. */
@@ -161,7 +163,15 @@ describe('saveDraft', () => {
 });
 
 describe('postponeBite', () => {
-  it('stores a draft and pauses only its rod when two rods are running', async () => {
+  it('stores a draft when the bite is new', async () => {
+    const { biteService, store, newBite } = await launchWithNewBite();
+
+    await biteService.postponeBite(newBite);
+
+    expect(store.getState().drafts).toMatchObject([{ rodNumber: 1 }]);
+  });
+
+  it('pauses only its rod when two rods are running', async () => {
     const { biteService, timerService, store, rods, newBite } = await launchWithNewBite({
       rods: [{}, {}],
     });
@@ -170,10 +180,20 @@ describe('postponeBite', () => {
 
     await biteService.postponeBite(newBite);
 
-    expect(store.getState()).toMatchObject({
-      drafts: [{ rodNumber: 1 }],
-      rods: [{ timerState: 'paused' }, { timerState: 'running' }],
-    });
+    expect(store.getState().rods).toMatchObject([
+      { timerState: 'paused' },
+      { timerState: 'running' },
+    ]);
+  });
+
+  it('stores no draft when its rod cannot be paused', async () => {
+    const { biteService, adapters, database, session, rods } = await launchWithRunningRod();
+    await failStatements(adapters, 'UPDATE rods');
+    const newBite = biteService.createBite(session, rods[0]);
+
+    await expect(biteService.postponeBite(newBite)).rejects.toThrow('disk I/O error');
+
+    expect(await database.getAllAsync('SELECT * FROM bite_drafts')).toEqual([]);
   });
 });
 

@@ -4,7 +4,7 @@ import {
   flushPromises,
   installFakeClock,
   launchServices,
-  launchWithActiveSession,
+  launchWithRunningRod,
   launchWithSessions,
 } from '../helpers/launchServices';
 
@@ -41,16 +41,10 @@ describe('readPreferences', () => {
 });
 
 describe('setPreference for distanceUnit', () => {
-  const launchWithRunningRod = async () => {
-    const app = await launchWithActiveSession({
-      rods: [{ bait: 'Maize', distanceCm: 8500, intervalMin: 45 }],
-    });
-    await app.timerService.startRod(app.rods[0].id);
-    return app;
-  };
+  const SESSION = { rods: [{ bait: 'Maize', distanceCm: 8500, intervalMin: 45 }] };
 
   it('rewrites the reminder body when a rod is running', async () => {
-    const { preferenceService, adapters } = await launchWithRunningRod();
+    const { preferenceService, adapters } = await launchWithRunningRod(SESSION);
 
     await preferenceService.setPreference('distanceUnit', 'yd');
 
@@ -60,7 +54,7 @@ describe('setPreference for distanceUnit', () => {
   it.each([new StorageFullError('No space left'), new Error('I/O error')])(
     'rejects and keeps the reminder in the displayed unit when the write fails with %p',
     async (error) => {
-      const { preferenceService, store, adapters } = await launchWithRunningRod();
+      const { preferenceService, store, adapters } = await launchWithRunningRod(SESSION);
       jest.spyOn(adapters.preferenceStorage, 'setItem').mockRejectedValue(error);
 
       await expect(preferenceService.setPreference('distanceUnit', 'yd')).rejects.toBe(error);
@@ -100,5 +94,18 @@ describe('pruneLocationFilter', () => {
     const { store } = await launchServices(adapters);
 
     expect(getPreferences(store).lastFilters.locationKeys).toEqual(['willow mere']);
+  });
+
+  // A new filters object makes History discard its loaded pages.
+  it('keeps the same filters object when every location still exists', async () => {
+    const { preferenceService, store } = await launchWithSessions([
+      { location: 'Birch Pool' },
+      { location: 'Willow Mere' },
+    ]);
+    await preferenceService.setPreference('lastFilters', FILTERS);
+
+    await preferenceService.pruneLocationFilter();
+
+    expect(getPreferences(store).lastFilters).toBe(FILTERS);
   });
 });

@@ -6,16 +6,14 @@ import {
   launchServices,
   launchWithActiveSession,
   launchWithCompletedSession,
+  launchWithRunningRod,
 } from '../helpers/launchServices';
 
-/** Launches at 06:00 with rod-1 (45 min) running until 06:45, and rod-2 (10 min) and rod-3 idle. */
-const launchWithRunningRod = async () => {
-  const app = await launchWithActiveSession({
-    rods: [{ id: 'rod-1', intervalMin: 45 }, { id: 'rod-2', intervalMin: 10 }, { id: 'rod-3' }],
-  });
-  await app.timerService.startRod('rod-1');
-  return app;
-};
+const THREE_RODS = [
+  { id: 'rod-1', intervalMin: 45 },
+  { id: 'rod-2', intervalMin: 10 },
+  { id: 'rod-3' },
+];
 
 const getFirstRod = (store) => store.getState().rods[0];
 const listTimerStates = (store) => store.getState().rods.map((rod) => rod.timerState);
@@ -41,7 +39,7 @@ describe('startRod', () => {
   });
 
   it('keeps the other deadlines when a second rod starts', async () => {
-    const { timerService, store } = await launchWithRunningRod();
+    const { timerService, store } = await launchWithRunningRod({ rods: THREE_RODS });
     advanceMinutes(5);
 
     await timerService.startRod('rod-2');
@@ -130,7 +128,7 @@ describe('resumeRod', () => {
 
 describe('pauseAllRods', () => {
   it('pauses only the running rods when another is idle', async () => {
-    const { timerService, store } = await launchWithRunningRod();
+    const { timerService, store } = await launchWithRunningRod({ rods: THREE_RODS });
     await timerService.startRod('rod-2');
 
     await timerService.pauseAllRods();
@@ -139,7 +137,7 @@ describe('pauseAllRods', () => {
   });
 
   it('skips a rod when it is due', async () => {
-    const { timerService, store } = await launchWithRunningRod();
+    const { timerService, store } = await launchWithRunningRod({ rods: THREE_RODS });
     await timerService.startRod('rod-2');
     advanceMinutes(10);
 
@@ -151,7 +149,7 @@ describe('pauseAllRods', () => {
 
 describe('resumeAllRods', () => {
   it('resumes only the paused rods when another is idle', async () => {
-    const { timerService, store } = await launchWithRunningRod();
+    const { timerService, store } = await launchWithRunningRod({ rods: THREE_RODS });
     await timerService.startRod('rod-2');
     await timerService.pauseAllRods();
 

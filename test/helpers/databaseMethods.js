@@ -1,0 +1,2 @@
+/** The methods through which the app runs SQL. */
+export const DATABASE_METHODS = ['execAsync', 'runAsync', 'getAllAsync', 'getFirstAsync'];

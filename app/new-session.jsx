@@ -46,7 +46,7 @@ const NewSessionScreen = ({ navigation, route }) => {
           />
         )}
         {previousRodsQuery.error && (
-          <QueryPlaceholder query={previousRodsQuery} subject="your last rods" />
+          <QueryPlaceholder variant="section" query={previousRodsQuery} subject="your last rods" />
         )}
       </SessionForm>
     </Screen>

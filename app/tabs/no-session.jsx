@@ -45,7 +45,11 @@ const NoSessionScreen = () => {
             </View>
           )}
           {lastSessionQuery.error && (
-            <QueryPlaceholder query={lastSessionQuery} subject="your last session" />
+            <QueryPlaceholder
+              variant="section"
+              query={lastSessionQuery}
+              subject="your last session"
+            />
           )}
         </View>
       </ScrollView>

@@ -6,6 +6,7 @@ import { formatDistance } from '../../domain/distance';
 import { joinDetails } from '../../domain/text';
 import { useUnits } from '../../hooks/useUnits';
 import AppText from '../common/AppText';
+import PinchZoom from '../common/PinchZoom';
 import Weight from '../common/Weight';
 import EmptyState from '../screens/EmptyState';
 import Photo from './Photo';
@@ -24,12 +25,14 @@ const CatchPhoto = ({ bite }) => {
         {isMissing ? (
           <EmptyState title="Photo missing" message="Its file is no longer on this phone." />
         ) : (
-          <Photo
-            fileName={bite.photoFileName}
-            contentFit="contain"
-            onMissing={() => setIsMissing(true)}
-            style={styles.photo}
-          />
+          <PinchZoom>
+            <Photo
+              fileName={bite.photoFileName}
+              contentFit="contain"
+              onMissing={() => setIsMissing(true)}
+              style={styles.photo}
+            />
+          </PinchZoom>
         )}
       </View>
       <ScrollView tabIndex={0} style={styles.details} contentContainerStyle={styles.detailsContent}>

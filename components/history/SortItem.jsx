@@ -1,8 +1,10 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import AppText from '../common/AppText';
 import Row from '../common/Row';
 import SegmentedControl from '../common/SegmentedControl';
 import { SORT_OPTIONS } from './sortOptions';
+
+const MIN_NAME_WIDTH = 110;
 
 /**
  * Displays one sort field with its two directions.
@@ -11,6 +13,7 @@ import { SORT_OPTIONS } from './sortOptions';
  * @param {function} onChange - Receives the new order.
  */
 const SortItem = ({ field, sort, onChange }) => {
+  const { fontScale } = useWindowDimensions();
   const { name, directions } = SORT_OPTIONS[field];
   const options = Object.entries(directions).map(([direction, { label, summary }]) => ({
     value: direction,
@@ -19,8 +22,10 @@ const SortItem = ({ field, sort, onChange }) => {
   }));
 
   return (
-    <Row variant="spread">
-      <AppText variant="subheading">{name}</AppText>
+    <Row variant="wrap">
+      <AppText variant="subheading" style={{ minWidth: MIN_NAME_WIDTH * fontScale }}>
+        {name}
+      </AppText>
       <SegmentedControl
         label={name}
         options={options}
@@ -33,7 +38,7 @@ const SortItem = ({ field, sort, onChange }) => {
 };
 
 const styles = StyleSheet.create({
-  directions: { minWidth: '60%' },
+  directions: { flexGrow: 1, flexBasis: '55%' },
 });
 
 export default SortItem;

@@ -105,43 +105,41 @@ const AppSheet = ({
     return () => setIsSheetOpen(false);
   }, [setIsSheetOpen]);
 
+  // BottomSheetModal would unmount its content, and so the input, when it is swiped away.
   return (
-    <>
-      {/* BottomSheetModal would unmount its content, and so the input, when it is swiped away. */}
-      <Portal>
-        <BottomSheet
-          ref={sheetRef}
-          snapPoints={snapPoints}
-          enableDynamicSizing={false}
-          enablePanDownToClose={hasOpened}
-          topInset={top + spacing.sm}
-          animationConfigs={ANIMATION}
-          keyboardBlurBehavior="restore"
-          // By default the library merges the whole sheet into one VoiceOver element.
-          accessible={false}
-          accessibilityRole={null}
-          accessibilityLabel={null}
-          handleComponent={SheetHandle}
-          backgroundComponent={null}
-          backdropComponent={hasOpened ? SheetBackdrop : InertBackdrop}
-          style={[styles.sheet, { backgroundColor: colors.surface }]}
-          onChange={handleChangeIndex}
-          onClose={handleSheetOffScreen}
+    <Portal>
+      <BottomSheet
+        ref={sheetRef}
+        snapPoints={snapPoints}
+        enableDynamicSizing={false}
+        enablePanDownToClose={hasOpened}
+        topInset={top + spacing.sm}
+        animationConfigs={ANIMATION}
+        keyboardBlurBehavior="restore"
+        // By default the library merges the whole sheet into one VoiceOver element.
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        handleComponent={SheetHandle}
+        backgroundComponent={null}
+        backdropComponent={hasOpened ? SheetBackdrop : InertBackdrop}
+        style={[styles.sheet, { backgroundColor: colors.surface }]}
+        onChange={handleChangeIndex}
+        onClose={handleSheetOffScreen}
+      >
+        <SheetLayout
+          title={title}
+          footer={footer}
+          onRequestClose={requestClose}
+          onMeasure={(height) => setSnapPoints([SHEET_HANDLE_HEIGHT + height])}
         >
-          <SheetLayout
-            title={title}
-            footer={footer}
-            onRequestClose={requestClose}
-            onMeasure={(height) => setSnapPoints([SHEET_HANDLE_HEIGHT + height])}
-          >
-            {children}
-          </SheetLayout>
-        </BottomSheet>
-      </Portal>
+          {children}
+        </SheetLayout>
+      </BottomSheet>
       {isConfirmingDiscard && (
         <DiscardChangesDialog onConfirm={handleDiscardChanges} onCancel={handleKeepEditing} />
       )}
-    </>
+    </Portal>
   );
 };
 

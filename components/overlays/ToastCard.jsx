@@ -7,6 +7,7 @@ import AppIcon from '../common/AppIcon';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
 import Row from '../common/Row';
+import SplitRow from '../common/SplitRow';
 import ThemeProvider from '../common/ThemeProvider';
 
 const VARIANT_ICONS = {
@@ -32,22 +33,28 @@ const ToastCard = ({ variant, title, message, icon, action, children }) => {
       <Card style={styles.card}>
         <Row gap="md" style={styles.row}>
           <AppIcon name={icon ?? name} size={24} color={color} />
-          <View accessible style={styles.texts}>
-            <AppText variant="subheading">{title}</AppText>
-            {message && (
-              <AppText variant="bodySmall" color="textMuted">
-                {message}
-              </AppText>
-            )}
-          </View>
-          {action && (
-            <AppButton
-              variant="text"
-              size="regular"
-              title={action.label}
-              onPress={action.onPress}
-            />
-          )}
+          <SplitRow
+            minContentWidth={100}
+            trailing={
+              action && (
+                <AppButton
+                  variant="text"
+                  size="compact"
+                  title={action.label}
+                  onPress={action.onPress}
+                />
+              )
+            }
+          >
+            <View accessible style={styles.texts}>
+              <AppText variant="subheading">{title}</AppText>
+              {message && (
+                <AppText variant="bodySmall" color="textMuted">
+                  {message}
+                </AppText>
+              )}
+            </View>
+          </SplitRow>
         </Row>
         {children && <View style={styles.footer}>{children}</View>}
       </Card>
@@ -68,7 +75,7 @@ const styles = StyleSheet.create({
     boxShadow: shadows.raised,
   },
   row: { minHeight: sizes.touchTarget },
-  texts: { flex: 1, gap: 2, paddingVertical: spacing.sm },
+  texts: { gap: 2, paddingVertical: spacing.sm },
   footer: { paddingBottom: spacing.sm },
 });
 

@@ -1,7 +1,10 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { TimerState } from '../../domain/timer';
 import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import AppButton from '../common/AppButton';
+
+// Wider than any label, so the buttons keep their positions when a label changes.
+const MIN_BUTTON_WIDTH = 66;
 
 const RECAST_BUTTON = { title: 'Recast', icon: 'refresh', variant: 'tonal' };
 
@@ -15,12 +18,13 @@ const START_BUTTONS = {
 // Dropping the icons keeps all four buttons on one line in a narrow window.
 const RodButton = ({ icon, ...buttonProps }) => {
   const isNarrow = useIsNarrowWindow();
+  const { fontScale } = useWindowDimensions();
 
   return (
     <AppButton
       size="compact"
       icon={isNarrow ? null : icon}
-      style={isNarrow ? styles.narrowButton : styles.button}
+      style={{ flexGrow: 1, flexBasis: MIN_BUTTON_WIDTH * fontScale }}
       {...buttonProps}
     />
   );
@@ -83,11 +87,8 @@ const RodButtons = ({ rod, timerState, onStart, onPause, onResume, onLogBite, on
   );
 };
 
-// No width depends on a label at the default text size, so buttons stay put when a state changes.
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  button: { flexGrow: 1, flexBasis: 0 },
-  narrowButton: { flexGrow: 1, minWidth: 66 },
 });
 
 export default RodButtons;

@@ -18,7 +18,7 @@ const RodFields = ({ form, suggestions, isTimerStarted }) => (
       form={form}
       name="bait"
       label="Bait"
-      placeholder="Boilie, pop-up, sweetcorn…"
+      placeholder="Boilie, corn, nuts…"
       isOptional
       suggestions={suggestions?.baits}
       onNext={() => form.setFocus('hook')}

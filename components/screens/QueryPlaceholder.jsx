@@ -1,24 +1,28 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { spacing } from '../../config/theme';
 import { useTheme } from '../../hooks/useTheme';
+import NoticeCard from '../common/NoticeCard';
 import EmptyState from './EmptyState';
 
 /**
  * Stands in for content whose query has no data: a spinner, or the error with a retry button.
  * @param {object} query - The result of `useDatabaseQuery`.
  * @param {string} subject - Completes "Could not load", such as "your history".
+ * @param {'screen'|'section'} [variant] - How much of the screen the content occupies.
  */
-const QueryPlaceholder = ({ query, subject }) => {
+const QueryPlaceholder = ({ query, subject, variant = 'screen' }) => {
   const { colors } = useTheme();
 
   if (query.error) {
-    return (
-      <EmptyState
-        isError
-        title={`Could not load ${subject}`}
-        message="Nothing in your log has changed."
-        action={{ title: 'Try again', onPress: query.retry }}
-      />
+    const content = {
+      title: `Could not load ${subject}`,
+      message: 'Nothing in your log has changed.',
+      action: { title: 'Try again', onPress: query.retry },
+    };
+    return variant === 'screen' ? (
+      <EmptyState isError {...content} />
+    ) : (
+      <NoticeCard icon="alert" {...content} />
     );
   }
   return (

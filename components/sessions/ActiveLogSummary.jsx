@@ -12,7 +12,7 @@ import SessionTotals from './SessionTotals';
  */
 const ActiveLogSummary = ({ logQuery }) => {
   if (!logQuery.data) {
-    return <QueryPlaceholder query={logQuery} subject="the bite log" />;
+    return <QueryPlaceholder variant="section" query={logQuery} subject="the bite log" />;
   }
   const { totals } = logQuery.data;
 

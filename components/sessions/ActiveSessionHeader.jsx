@@ -28,7 +28,7 @@ const ActiveSessionHeader = ({ session, onEdit, onOpenSettings, children }) => {
     <HeaderBackground style={[styles.header, { paddingTop: top + spacing.xs }]}>
       <View style={styles.titleRow}>
         <View style={styles.texts}>
-          <AppText variant="title" color="onHeader" role="heading" numberOfLines={1}>
+          <AppText variant="title" color="onHeader" role="heading" numberOfLines={2}>
             {session.name}
           </AppText>
           <Row variant="wrap" gap="md">

@@ -23,7 +23,7 @@ const SessionFields = ({ form, locationSuggestions }) => {
         name="location"
         label="Location"
         icon="location-outline"
-        placeholder="Lake, river or swim"
+        placeholder="Lake or river"
         autoCapitalize="words"
         suggestions={locationSuggestions}
         onNext={() => form.setFocus('name')}

@@ -63,7 +63,7 @@ const TacticsCard = ({ query, selectedDimension, onSelectDimension }) => (
     {query.data ? (
       <TacticList key={query.data.dimension} {...query.data} />
     ) : (
-      <QueryPlaceholder query={query} subject="what worked" />
+      <QueryPlaceholder variant="section" query={query} subject="what worked" />
     )}
   </Card>
 );

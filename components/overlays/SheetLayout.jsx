@@ -3,6 +3,7 @@ import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import AppText from '../common/AppText';
+import Divider from '../common/Divider';
 import IconButton from '../common/IconButton';
 import Row from '../common/Row';
 import FormContainer from '../forms/FormContainer';
@@ -46,7 +47,10 @@ const SheetLayout = ({ title, footer, onRequestClose, onMeasure, children }) => 
           {children}
         </View>
       </FormContainer>
-      <FormFooter onLayout={(event) => recordHeight('footer', event)}>{footer}</FormFooter>
+      <View onLayout={(event) => recordHeight('footer', event)}>
+        {footer && <Divider />}
+        <FormFooter>{footer}</FormFooter>
+      </View>
     </View>
   );
 };
@@ -56,7 +60,12 @@ const styles = StyleSheet.create({
   layout: { flex: 1, minHeight: 200 },
   title: { flex: 1 },
   header: { paddingLeft: spacing.lg, paddingRight: spacing.xs },
-  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+  content: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.md,
+  },
 });
 
 export default SheetLayout;

@@ -70,7 +70,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
     borderWidth: 1,
-    borderColor: darkColors.border,
+    borderColor: darkColors.inputBorder,
     backgroundColor: darkColors.surfaceMuted,
     boxShadow: shadows.raised,
   },

@@ -12,7 +12,11 @@ import SessionTotals from './SessionTotals';
  */
 const ActiveLogSummary = ({ logQuery }) => {
   if (!logQuery.data) {
-    return <QueryPlaceholder variant="section" query={logQuery} subject="the bite log" />;
+    return (
+      <View style={styles.summary}>
+        <QueryPlaceholder variant="section" query={logQuery} subject="the bite log" />
+      </View>
+    );
   }
   const { totals } = logQuery.data;
 

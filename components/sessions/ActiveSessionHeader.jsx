@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../config/theme';
 import { formatMinutes, getElapsedMinutes } from '../../domain/time';
@@ -23,12 +23,18 @@ const ElapsedTime = ({ startAt }) => {
  */
 const ActiveSessionHeader = ({ session, onEdit, onOpenSettings, children }) => {
   const { top } = useSafeAreaInsets();
+  const { fontScale } = useWindowDimensions();
 
   return (
     <HeaderBackground style={[styles.header, { paddingTop: top + spacing.xs }]}>
       <View style={styles.titleRow}>
         <View style={styles.texts}>
-          <AppText variant="title" color="onHeader" role="heading" numberOfLines={2}>
+          <AppText
+            variant="title"
+            color="onHeader"
+            role="heading"
+            numberOfLines={fontScale > 1 ? 2 : 1}
+          >
             {session.name}
           </AppText>
           <Row variant="wrap" gap="md">

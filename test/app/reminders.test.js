@@ -1,7 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createFakeReminders } from '../fakes/createFakeReminders';
 import { parseTime } from '../helpers/factories';
-import { flushUpdates } from '../helpers/flushUpdates';
 import {
   getControl,
   getRodCard,
@@ -163,10 +162,7 @@ describe('a tap on a reminder over changed History filters', () => {
     await tapControls(['History', 'Filters', 'Willow Mere']);
     await tapReminder(reminders, reminder, 'open');
 
-    // Dismissing the dialog is the same choice as "Keep editing".
-    fireEvent(screen.UNSAFE_getByType('Modal'), 'requestClose');
-    await flushUpdates();
-    await tapControl('Show 1 session');
+    await tapControls(['Keep editing', 'Show 1 session']);
 
     expect(getControl('History')).toBeSelected();
   });

@@ -10,7 +10,7 @@ import QueryPlaceholder from '../components/screens/QueryPlaceholder';
 import Screen from '../components/screens/Screen';
 import SessionOverview from '../components/sessions/SessionOverview';
 import SessionToolbar from '../components/sessions/SessionToolbar';
-import { spacing } from '../config/theme';
+import { spacing, typography } from '../config/theme';
 import { runCommand } from '../hooks/runCommand';
 import { showToast } from '../hooks/showToast';
 import { useAppStore } from '../hooks/useAppStore';
@@ -20,7 +20,7 @@ import { useSessionLog } from '../hooks/useSessionLog';
 import { useSessionSheet } from '../hooks/useSessionSheet';
 import SessionSheet from './sheets/session-sheet';
 
-const SessionDetail = ({ log }) => {
+const SessionDetail = ({ log, onScroll }) => {
   const { session, rods, bites } = log;
   const navigation = useNavigation();
   const { bottom } = useSafeAreaInsets();
@@ -72,6 +72,7 @@ const SessionDetail = ({ log }) => {
         onViewPhoto={viewPhoto}
         // A bounce would open a gap between the toolbar and the summary.
         bounces={false}
+        onScroll={onScroll}
         ListHeaderComponent={<SessionOverview log={log} onAddBite={sheetActions.logBite} />}
         ListFooterComponent={footer}
       />
@@ -102,15 +103,20 @@ const SessionDetail = ({ log }) => {
 const SessionDetailScreen = ({ navigation, route }) => {
   const { sessionId } = route.params;
   const logQuery = useSessionLog(sessionId);
+  const [isNameScrolledAway, setIsNameScrolledAway] = useState(false);
+
+  const handleScrollLog = ({ nativeEvent }) =>
+    setIsNameScrolledAway(nativeEvent.contentOffset.y > typography.headline.lineHeight);
 
   return (
     <Screen hasDarkHeader>
       <SessionToolbar
+        title={isNameScrolledAway ? logQuery.data?.session.name : null}
         onBack={navigation.goBack}
         onEdit={() => navigation.navigate('EditSession', { sessionId })}
       />
       {logQuery.data ? (
-        <SessionDetail log={logQuery.data} />
+        <SessionDetail log={logQuery.data} onScroll={handleScrollLog} />
       ) : (
         <QueryPlaceholder query={logQuery} subject="this session" />
       )}

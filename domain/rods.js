@@ -1,7 +1,9 @@
 import { selectBitesOnRod } from './bites';
 import { formatDistance } from './distance';
 import { formatCount, joinDetails } from './text';
+import { formatMinutes } from './time';
 
+const MIN_MINUTES_SHOWN_AS_HOURS = 120;
 const ROD_NUMBERS = [1, 2, 3, 4];
 const FIRST_ROD_SETUP = { bait: '', hook: '', distanceCm: null, intervalMin: 60 };
 
@@ -29,9 +31,15 @@ export const getNextRodSetup = (rods) => {
 /** Returns the bait of `rod`, or a caption that stands in for it. */
 export const formatBait = (rod) => rod.bait || 'No bait noted';
 
-/** Formats as "85 m · every 45 min". */
+const formatInterval = (minutes) =>
+  minutes < MIN_MINUTES_SHOWN_AS_HOURS ? `${minutes} min` : formatMinutes(minutes);
+
+/** Formats as "85 m · every 45 min" or "85 m · every 4 h". */
 export const formatDistanceAndInterval = (rod, distanceUnit) =>
-  joinDetails([formatDistance(rod.distanceCm, distanceUnit), `every ${rod.intervalMin} min`]);
+  joinDetails([
+    formatDistance(rod.distanceCm, distanceUnit),
+    `every ${formatInterval(rod.intervalMin)}`,
+  ]);
 
 /** Returns the explanation of why `rod` cannot be deleted, or null when it can. */
 export const getDeleteDisabledReason = (rod, bites, drafts) => {

@@ -7,8 +7,11 @@ import { useServices } from './useServices';
 
 const DOUBLE_TAP_INTERVAL_MS = 400;
 
-/** Returns the handlers of the timer buttons, with their haptics, error messages and Undo. */
-export const useTimerActions = () => {
+/**
+ * Returns the handlers of the timer buttons, with their haptics, error messages and Undo.
+ * @param {number} toastMargin - Space that the Undo toast leaves free below it.
+ */
+export const useTimerActions = ({ toastMargin }) => {
   const { timerService } = useServices();
   const lastTapRef = useRef(null);
 
@@ -28,6 +31,7 @@ export const useTimerActions = () => {
     showToast({
       variant: 'info',
       icon: 'refresh',
+      marginBottom: toastMargin,
       title: `Rod ${change.rod.number} recast`,
       action: {
         label: 'Undo',

@@ -3,6 +3,7 @@ import BiteFields from '../../components/bites/BiteFields';
 import CommentField from '../../components/bites/CommentField';
 import PhotoField from '../../components/bites/PhotoField';
 import TackleFields from '../../components/bites/TackleFields';
+import AppButton from '../../components/common/AppButton';
 import ButtonPair from '../../components/common/ButtonPair';
 import AppSheet from '../../components/overlays/AppSheet';
 import DeleteDialog from '../../components/overlays/DeleteDialog';
@@ -71,7 +72,8 @@ const BiteFormSheet = ({ kind, bite, session, rods, onBiteLogged, onClose }) => 
 
   const handleFinishLater = () =>
     form.submitForm(async (draft) => {
-      await biteService.postponeBite(draft);
+      // A draft has already paused its rod, which may be back in the water.
+      await (isNew ? biteService.postponeBite(draft) : biteService.saveDraft(draft));
       sheetRef.current?.close();
     }, form.definition.draftSchema);
 
@@ -109,15 +111,21 @@ const BiteFormSheet = ({ kind, bite, session, rods, onBiteLogged, onClose }) => 
     disabled: isPicking,
     onPress: handleSaveBite,
   };
+  const footer = (
+    <>
+      {kind === SheetKind.DRAFT_BITE && form.formState.isDirty && (
+        <AppButton variant="neutral" size="regular" {...postponeButton} />
+      )}
+      <ButtonPair secondary={isNew ? postponeButton : removeButton} primary={saveButton} />
+    </>
+  );
 
   return (
     <>
       <AppSheet
         ref={sheetRef}
         title={title}
-        footer={
-          <ButtonPair secondary={isNew ? postponeButton : removeButton} primary={saveButton} />
-        }
+        footer={footer}
         hasChanges={form.formState.isDirty || hasCameraDraft}
         onOpen={isSaved ? undefined : () => form.setFocus('weight')}
         onDiscard={handleDiscardChanges}
@@ -136,7 +144,11 @@ const BiteFormSheet = ({ kind, bite, session, rods, onBiteLogged, onClose }) => 
       {isConfirmingRemoval && (
         <DeleteDialog
           title={`${removeVerb} this bite?`}
-          message="Its photo, if it has one, goes too. This can’t be undone."
+          message={
+            bite.photoFileName
+              ? 'Its photo is deleted too. This can’t be undone.'
+              : 'This can’t be undone.'
+          }
           confirmTitle={`${removeVerb} bite`}
           cancelTitle="Keep bite"
           onConfirm={handleRemoveBite}

@@ -28,10 +28,11 @@ const ActiveSessionScreen = ({ session }) => {
   const rods = useAppStore((state) => state.rods);
   const drafts = useAppStore((state) => state.drafts);
   const logQuery = useSessionLog(session.id);
-  const timerActions = useTimerActions();
   const { openSession, viewPhoto } = useNavigationActions();
   const [sheet, sheetActions] = useSessionSheet(session);
-  const { offer, offerRestart, dismissOffer } = useRestartOffer(rods);
+  const { offer, offerRestart, declineOffer } = useRestartOffer(rods);
+  const [offerHeight, setOfferHeight] = useState(0);
+  const timerActions = useTimerActions({ toastMargin: offer ? offerHeight : 0 });
   const [isConfirmingEnd, setIsConfirmingEnd] = useState(false);
   const bites = logQuery.data?.bites;
 
@@ -88,7 +89,8 @@ const ActiveSessionScreen = ({ session }) => {
           rodNumber={offer.rod.number}
           personalBestGrams={offer.personalBestGrams}
           onAccept={() => timerActions.startRod(offer.rod)}
-          onDecline={dismissOffer}
+          onDecline={declineOffer}
+          onLayout={(event) => setOfferHeight(event.nativeEvent.layout.height)}
         />
       )}
       {sheet && (

@@ -24,7 +24,11 @@ const CommentField = ({ form }) => {
       submitBehavior="blurAndSubmit"
       style={styles.input}
     >
-      <AppText variant="caption" color={length > MAX_COMMENT_LENGTH ? 'dangerText' : 'textMuted'}>
+      <AppText
+        style={styles.counter}
+        variant="caption"
+        color={length > MAX_COMMENT_LENGTH ? 'dangerText' : 'textMuted'}
+      >
         {`${length}/${MAX_COMMENT_LENGTH}`}
       </AppText>
     </TextField>
@@ -34,6 +38,7 @@ const CommentField = ({ form }) => {
 const styles = StyleSheet.create({
   // iOS aligns multiline text to the top, so padding centers a single line.
   input: { paddingVertical: spacing.md + 2 },
+  counter: { alignSelf: 'flex-end', marginBottom: spacing.lg },
 });
 
 export default CommentField;

@@ -7,14 +7,14 @@ import ButtonPair from '../common/ButtonPair';
 import ToastCard from '../overlays/ToastCard';
 
 /**
- * Confirms a new bite and offers to restart its rod. Unlike a toast it has no timeout, since
- * returning a fish and casting again takes minutes.
+ * Confirms a new bite and offers to restart its rod.
  * @param {number} rodNumber
  * @param {?number} personalBestGrams - The weight when the bite is a new personal best.
  * @param {function} onAccept
  * @param {function} onDecline
+ * @param {function} onLayout
  */
-const RestartOffer = ({ rodNumber, personalBestGrams, onAccept, onDecline }) => {
+const RestartOffer = ({ rodNumber, personalBestGrams, onAccept, onDecline, onLayout }) => {
   const { weightUnit } = useUnits();
   const question = `Restart the timer for rod ${rodNumber}?`;
   const { variant, icon, title, message } =
@@ -32,7 +32,7 @@ const RestartOffer = ({ rodNumber, personalBestGrams, onAccept, onDecline }) => 
   }, [title, message]);
 
   return (
-    <View style={styles.offer}>
+    <View style={styles.offer} onLayout={onLayout}>
       <ToastCard variant={variant} icon={icon} title={title} message={message}>
         <ButtonPair
           size="regular"

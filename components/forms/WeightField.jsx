@@ -39,13 +39,14 @@ const WeightField = ({
     },
   );
   const ouncesInputRef = useRef(null);
+  const isMetric = weightUnit === WeightUnit.KILOGRAMS;
   const isProminent = variant === 'prominent';
 
   const getInputProps = (part) => ({
     value: value[part],
     onChangeText: (text) => onChange({ ...value, [part]: text }),
     ...focusHandlers,
-    style: isProminent && styles.prominent,
+    style: [isProminent && styles.prominent, !isMetric && styles.besideUnit],
   });
 
   return (
@@ -56,7 +57,7 @@ const WeightField = ({
       errorText={errorText}
     >
       <InputBox isFocused={isFocused} hasError={Boolean(errorText)}>
-        {weightUnit === WeightUnit.KILOGRAMS ? (
+        {isMetric ? (
           <AppTextInput
             ref={inputRef}
             label={label}
@@ -94,6 +95,7 @@ const WeightField = ({
 
 const styles = StyleSheet.create({
   inputs: { flex: 1 },
+  besideUnit: { textAlign: 'right' },
   prominent: { fontFamily: fonts.bold, fontSize: typography.number.fontSize },
 });
 

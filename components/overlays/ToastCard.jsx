@@ -24,13 +24,14 @@ const VARIANT_ICONS = {
  * @param {string} [message]
  * @param {string} [icon] - An Ionicons name that replaces the variant's icon.
  * @param {{label: string, onPress: function}} [action]
+ * @param {number} [marginBottom]
  */
-const ToastCard = ({ variant, title, message, icon, action, children }) => {
+const ToastCard = ({ variant, title, message, icon, action, marginBottom, children }) => {
   const { name, color } = VARIANT_ICONS[variant];
 
   return (
     <ThemeProvider appearance={Appearance.DARK}>
-      <Card style={styles.card}>
+      <Card style={[styles.card, { marginBottom }]}>
         <Row gap="md" style={styles.row}>
           <AppIcon name={icon ?? name} size={24} color={color} />
           <SplitRow

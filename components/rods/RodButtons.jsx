@@ -5,6 +5,7 @@ import AppButton from '../common/AppButton';
 
 // Wider than any label, so the buttons keep their positions when a label changes.
 const MIN_BUTTON_WIDTH = 66;
+const MIN_WINDOW_WIDTH_WITH_ICONS = 375;
 
 const RECAST_BUTTON = { title: 'Recast', icon: 'refresh', variant: 'tonal' };
 
@@ -17,7 +18,7 @@ const START_BUTTONS = {
 
 // Dropping the icons keeps all four buttons on one line in a narrow window.
 const RodButton = ({ icon, ...buttonProps }) => {
-  const isNarrow = useIsNarrowWindow();
+  const isNarrow = useIsNarrowWindow(MIN_WINDOW_WIDTH_WITH_ICONS);
   const { fontScale } = useWindowDimensions();
 
   return (

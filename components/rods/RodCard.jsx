@@ -38,6 +38,7 @@ const RodCard = ({ rod, drafts, onFinishDraft, ...buttonHandlers }) => {
   const isMotionReduced = useReducedMotion();
   const timerState = useCurrentTime((now) => getTimerState(rod, now));
   const isDue = timerState === TimerState.DUE;
+  const hasHookLine = !isNarrow && rod.hook !== '';
   const distanceAndInterval = formatDistanceAndInterval(rod, distanceUnit);
 
   useEffect(() => {
@@ -71,10 +72,14 @@ const RodCard = ({ rod, drafts, onFinishDraft, ...buttonHandlers }) => {
         <Row>
           <TimerRing rod={rod} timerState={timerState} />
           <View accessible style={styles.setupTexts}>
-            <AppText variant="subheading" color={rod.bait ? 'text' : 'textMuted'} numberOfLines={2}>
+            <AppText
+              variant="subheading"
+              color={rod.bait ? 'text' : 'textMuted'}
+              numberOfLines={hasHookLine ? 1 : 2}
+            >
               {formatBait(rod)}
             </AppText>
-            {!isNarrow && rod.hook !== '' && <DetailText numberOfLines={1}>{rod.hook}</DetailText>}
+            {hasHookLine && <DetailText numberOfLines={1}>{rod.hook}</DetailText>}
             {!isNarrow && <DetailText>{distanceAndInterval}</DetailText>}
           </View>
         </Row>

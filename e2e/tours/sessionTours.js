@@ -64,8 +64,10 @@ export const sessionTours = [
       await app.tapControl('Fish lost');
       await app.closeOverlay('Save');
       await inspectState('restart-offer');
-      await app.tapControl('Restart timer');
+      await app.tapControl('Recast rod 3');
       await inspectState('undo-toast');
+      await app.tapControl('Undo');
+      await app.tapControl('Not now');
       await app.tapControl('Pause all');
       await app.scrollDown(3000);
       await inspectState('bite-log');
@@ -83,10 +85,12 @@ export const sessionTours = [
       await app.closeOverlay('Close');
       await app.tapControl(/^Finish bite from/);
       await inspectState('draft-form');
+      await app.typeText(/^Weight(, pounds)?$/, '32');
+      await inspectState('changed-draft-form');
       await app.tapControl('Discard');
       await inspectState('discard-draft');
       await app.tapControl('Keep bite');
-      await app.closeOverlay('Close');
+      await app.closeOverlay('Finish later');
       await inspectState('drafts');
       await app.scrollDown(5000);
       await inspectState('bite-log');

@@ -102,6 +102,15 @@ describe('the restart offer', () => {
     expect(queryControl('Restart timer')).toBeNull();
   });
 
+  it('ends when ten minutes have passed', async () => {
+    await logLandedFish('9');
+
+    await advanceTime({ minutes: 10 });
+    await advanceTime({ seconds: 1 });
+
+    expect(queryControl('Restart timer')).toBeNull();
+  });
+
   it('congratulates the angler when the fish beats an earlier one', async () => {
     await logLandedFish('14.5');
 
@@ -113,6 +122,18 @@ describe('the restart offer', () => {
 
     expect(screen.getByText('Bite saved')).toBeOnTheScreen();
     expect(queryControl('Restart timer')).toBeNull();
+  });
+});
+
+describe('the restart offers of a double take', () => {
+  it('offers the first rod when the offer for the second has been accepted', async () => {
+    await renderWithActiveSession({ rods: [{}, {}] });
+    await tapControls(['Log bite on rod 1', 'Fish lost', 'Save']);
+    await tapControls(['Log bite on rod 2', 'Fish lost', 'Save']);
+
+    await tapControl('Restart timer');
+
+    expect(screen.getByText('Restart the timer for rod 1?')).toBeOnTheScreen();
   });
 });
 

@@ -30,6 +30,22 @@ describe('an unfinished bite', () => {
     expect(screen.getByLabelText('Catch photo')).toBeOnTheScreen();
   });
 
+  it('keeps a photo that is added later when it is postponed again', async () => {
+    await renderWithActiveSession(SESSION_WITH_DRAFT);
+
+    await tapControls([DRAFT_CONTROL, 'Camera', 'Finish later', DRAFT_CONTROL]);
+
+    expect(screen.getByLabelText('Catch photo')).toBeOnTheScreen();
+  });
+
+  it('leaves a restarted rod running when it is postponed again', async () => {
+    await renderWithActiveSession(SESSION_WITH_DRAFT);
+
+    await tapControls(['Start rod 1', DRAFT_CONTROL, 'Mirror carp', 'Finish later']);
+
+    expect(getRodCard(1).getByText('Running')).toBeOnTheScreen();
+  });
+
   it('leaves its rod due when the rod was due before "Finish later"', async () => {
     await renderWithActiveSession({ rods: [{ intervalMin: 45 }] });
     await tapControl('Start rod 1');

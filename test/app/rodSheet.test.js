@@ -45,7 +45,7 @@ describe('adding a rod', () => {
 
     expect(getRodCard(1).getByText('Maize')).toBeOnTheScreen();
     expect(getRodCard(1).getByText('Chod 4')).toBeOnTheScreen();
-    expect(getRodCard(1).getByText('70 m · every 120 min')).toBeOnTheScreen();
+    expect(getRodCard(1).getByText('70 m · every 2 h')).toBeOnTheScreen();
   });
 
   it('adds one rod when Save is tapped twice', async () => {

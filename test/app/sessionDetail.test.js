@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { parseTime } from '../helpers/factories';
 import {
   getControl,
@@ -24,6 +24,16 @@ describe('the detail of a completed session', () => {
   beforeEach(async () => {
     await renderWithSessions([MAY_TRIP]);
     await tapControl('May trip');
+  });
+
+  it('repeats the name in the toolbar when the heading has scrolled away', () => {
+    const size = { width: 390, height: 844 };
+
+    fireEvent.scroll(screen.getByText('Bite log'), {
+      nativeEvent: { contentOffset: { x: 0, y: 200 }, contentSize: size, layoutMeasurement: size },
+    });
+
+    expect(screen.getAllByText('May trip')).toHaveLength(2);
   });
 
   it('shows the location, dates and duration when it opens', () => {

@@ -1,4 +1,9 @@
-import { getDeleteDisabledReason, getNextRodNumber, getNextRodSetup } from '../../domain/rods';
+import {
+  getDeleteDisabledReason,
+  getNextRodNumber,
+  formatDistanceAndInterval,
+  getNextRodSetup,
+} from '../../domain/rods';
 import { buildBite, buildRod } from '../helpers/factories';
 
 describe('getNextRodNumber', () => {
@@ -48,5 +53,15 @@ describe('getDeleteDisabledReason', () => {
 
   it('returns null when only another rod has a bite', () => {
     expect(getDeleteDisabledReason(rod, [buildBite({ rodId: 'rod-2' })], [])).toBeNull();
+  });
+});
+
+describe('formatDistanceAndInterval', () => {
+  it.each([
+    [90, '85 m · every 90 min'],
+    [120, '85 m · every 2 h'],
+    [150, '85 m · every 2 h 30 min'],
+  ])('formats an interval of %i minutes as "%s"', (intervalMin, expected) => {
+    expect(formatDistanceAndInterval({ distanceCm: 8500, intervalMin }, 'm')).toBe(expected);
   });
 });

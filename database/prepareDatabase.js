@@ -1,6 +1,8 @@
 import { MIGRATIONS } from './migrations';
 import { runTransaction } from './runTransaction';
 
+// A scan needs a quarter of the reads that the default needs. It applies only to a new database.
+const PAGE_SIZE_BYTES = 16_384;
 // The default of 2 MB is smaller than the index that sorting 50,000 bites reads.
 const PAGE_CACHE_KIB = 16_000;
 
@@ -11,7 +13,9 @@ export const getSchemaVersion = async (database) => {
 
 /** Configures the connection and applies the migrations that `database` lacks. */
 export const prepareDatabase = async (database) => {
-  await database.execAsync(`PRAGMA foreign_keys = ON; PRAGMA cache_size = -${PAGE_CACHE_KIB}`);
+  await database.execAsync(`PRAGMA foreign_keys = ON;
+     PRAGMA page_size = ${PAGE_SIZE_BYTES};
+     PRAGMA cache_size = -${PAGE_CACHE_KIB};`);
   const storedVersion = await getSchemaVersion(database);
   if (storedVersion > MIGRATIONS.length) {
     throw new Error(

@@ -53,8 +53,10 @@ test('a due reminder appears as a toast that recasts the rod', async ({ app, pag
 
 test('a changed sheet keeps its input after a swipe and "Keep editing"', async ({ app, page }) => {
   await app.launchApp('fixture=active');
-  await app.tapControl('Edit rod 2');
-  await app.typeText('Bait', 'Maize');
+  await app.tapControl('Log bite on rod 2');
+  // A sheet ignores a swipe until it has opened, which is when this one focuses its weight field.
+  await expect(app.getLabel('Weight')).toBeFocused();
+  await app.tapControl('Mirror carp');
 
   // Hovering waits until the sheet has stopped moving. Its handle is just above its content.
   await page.getByRole('dialog').hover();
@@ -65,8 +67,8 @@ test('a changed sheet keeps its input after a swipe and "Keep editing"', async (
   await page.mouse.up();
   await app.tapControl('Keep editing');
 
-  await expect(app.getLabel('Bait')).toBeInViewport();
-  await expect(app.getLabel('Bait')).toHaveValue('Maize');
+  await expect(app.getLabel('Species')).toBeInViewport();
+  await expect(app.getLabel('Species')).toHaveValue('Mirror carp');
 });
 
 test('a fixture leaves the data that was entered by hand unchanged', async ({ app }) => {

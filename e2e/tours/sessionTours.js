@@ -35,6 +35,7 @@ export const sessionTours = [
       await app.getText('Running').waitFor();
       await inspectState('one-rod-running');
       await app.page.clock.fastForward('15:00');
+      await app.getControl('Recast').waitFor();
       await inspectState('reminder-toast');
     },
   },
@@ -65,8 +66,8 @@ export const sessionTours = [
       await app.closeOverlay('Save');
       await inspectState('restart-offer');
       await app.tapControl('Recast rod 3');
+      await app.getControl('Undo').waitFor();
       await inspectState('undo-toast');
-      await app.tapControl('Undo');
       await app.tapControl('Not now');
       await app.tapControl('Pause all');
       await app.scrollDown(3000);

@@ -9,9 +9,10 @@ const REMOVAL_DELAY_MS = 250;
 
 /**
  * Queues the offers to restart a rod after a bite, one for each rod. Returns the first as `offer`,
- * `{ rod, personalBestGrams }`. It ends on `declineOffer`, on timeout, or when its timer changes.
+ * `{ rod, personalBestGrams }`. It ends on `declineOffer`, on timeout, when its timer changes, or when
+ * its bite is `editedBiteId`, since an edit can invalidate the personal best.
  */
-export const useRestartOffer = (rods) => {
+export const useRestartOffer = (rods, editedBiteId) => {
   const [offers, setOffers] = useState([]);
   const [declinedOffer, setDeclinedOffer] = useState(null);
   const [offer] = offers;
@@ -22,7 +23,8 @@ export const useRestartOffer = (rods) => {
       return false;
     }
     const hasTimerChanged = findRod(offer.rod.id)?.endsAt !== offer.rod.endsAt;
-    return offer === declinedOffer || hasTimerChanged || now >= offer.expiresAt;
+    const isDismissed = offer === declinedOffer || offer.biteId === editedBiteId;
+    return isDismissed || hasTimerChanged || now >= offer.expiresAt;
   });
 
   useEffect(() => {
@@ -36,6 +38,7 @@ export const useRestartOffer = (rods) => {
 
   const offerRestart = (bite, { isNewPersonalBest }) => {
     const newOffer = {
+      biteId: bite.id,
       rod: findRod(bite.rodId),
       personalBestGrams: isNewPersonalBest ? bite.weightGrams : null,
       expiresAt: Date.now() + OFFER_TIMEOUT_MS,

@@ -13,7 +13,7 @@ import { useNavigationActions } from '../../hooks/useNavigationActions';
 import { useRestartOffer } from '../../hooks/useRestartOffer';
 import { useServices } from '../../hooks/useServices';
 import { useSessionLog } from '../../hooks/useSessionLog';
-import { useSessionSheet } from '../../hooks/useSessionSheet';
+import { SheetKind, useSessionSheet } from '../../hooks/useSessionSheet';
 import { useTimerActions } from '../../hooks/useTimerActions';
 import SessionSheet from '../sheets/session-sheet';
 import RodDashboard from './rod-dashboard';
@@ -30,7 +30,8 @@ const ActiveSessionScreen = ({ session }) => {
   const logQuery = useSessionLog(session.id);
   const { openSession, viewPhoto } = useNavigationActions();
   const [sheet, sheetActions] = useSessionSheet(session);
-  const { offer, offerRestart, declineOffer } = useRestartOffer(rods);
+  const editedBiteId = sheet?.kind === SheetKind.SAVED_BITE ? sheet.bite.id : null;
+  const { offer, offerRestart, declineOffer } = useRestartOffer(rods, editedBiteId);
   const [offerHeight, setOfferHeight] = useState(0);
   const timerActions = useTimerActions({ toastMargin: offer ? offerHeight : 0 });
   const [isConfirmingEnd, setIsConfirmingEnd] = useState(false);

@@ -117,6 +117,15 @@ describe('the restart offer', () => {
     expect(screen.getByText('New personal best: 14.50 kg')).toBeOnTheScreen();
   });
 
+  it('withdraws the congratulation when that fish is opened for correction', async () => {
+    await logLandedFish('41.5');
+
+    await tapControl('Common carp, 41.50 kg, 06:00, rod 1');
+    await tapControl('Close');
+
+    expect(screen.queryByText('New personal best: 41.50 kg')).toBeNull();
+  });
+
   it('is not made when a saved bite is edited', async () => {
     await tapControls(['Common carp', 'Save']);
 

@@ -44,14 +44,16 @@ const AppSheet = ({
   const setIsSheetOpen = useContext(SheetHostContext);
   const sheetRef = useRef(null);
   const [hasOpened, setHasOpened] = useState(false);
-  const isClosingRef = useRef(false);
+  const closeTimeoutRef = useRef(null);
   const [snapPoints, setSnapPoints] = useState([SHEET_HANDLE_HEIGHT]);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
-  const needsConfirmation = () => hasChanges && !isClosingRef.current;
+  const needsConfirmation = () => hasChanges && closeTimeoutRef.current === null;
 
   const closeSheet = () => {
-    isClosingRef.current = true;
+    // The library omits its onClose when the sheet has not begun to open, and when a swipe or the
+    // keyboard interrupts the closing animation.
+    closeTimeoutRef.current ??= setTimeout(onClose, ANIMATION.duration);
     sheetRef.current?.forceClose();
     Keyboard.dismiss();
   };
@@ -104,6 +106,8 @@ const AppSheet = ({
     setIsSheetOpen(true);
     return () => setIsSheetOpen(false);
   }, [setIsSheetOpen]);
+
+  useEffect(() => () => clearTimeout(closeTimeoutRef.current), []);
 
   // BottomSheetModal would unmount its content, and so the input, when it is swiped away.
   return (

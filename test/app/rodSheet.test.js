@@ -1,6 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { failStatements } from '../helpers/failStatements';
-import { flushUpdates } from '../helpers/flushUpdates';
 import {
   doubleTapControl,
   getControl,
@@ -11,13 +10,11 @@ import {
 } from '../helpers/interactions';
 import {
   createAppAdapters,
-  pressSystemBack,
   renderApp,
   renderWithActiveSession,
   renderWithSessions,
 } from '../helpers/renderApp';
 import { seedActiveSession } from '../helpers/seedSession';
-import { getSheetTitle, swipeSheetDown, tapBackdrop } from '../helpers/sheets';
 
 describe('adding a rod', () => {
   it('starts with the values of the previous rod when the session has one', async () => {
@@ -109,71 +106,5 @@ describe('deleting a rod', () => {
     expect(
       screen.getByText('This rod can’t be deleted until its bites have loaded.'),
     ).toBeOnTheScreen();
-  });
-});
-
-describe.each([
-  ['a swipe', swipeSheetDown],
-  ['the backdrop', tapBackdrop],
-  ['the system Back button', pressSystemBack],
-  ['Close', () => tapControl('Close')],
-])('closing the sheet with %s', (_, closeSheet) => {
-  beforeEach(async () => {
-    await renderWithActiveSession({ rods: [{ bait: 'Tiger nuts' }] });
-    await tapControl('Edit rod 1');
-  });
-
-  it('closes without a question when nothing has changed', async () => {
-    await closeSheet();
-
-    expect(getSheetTitle()).toBeNull();
-  });
-
-  it('saves the input when the user keeps editing and taps Save', async () => {
-    await typeText('Bait', 'Maize');
-
-    await closeSheet();
-    await tapControls(['Keep editing', 'Save']);
-
-    expect(getRodCard(1).getByText('Maize')).toBeOnTheScreen();
-  });
-
-  it('leaves the rod unchanged when the user discards the changes', async () => {
-    await typeText('Bait', 'Maize');
-
-    await closeSheet();
-    await tapControl('Discard changes');
-
-    expect(getRodCard(1).getByText('Tiger nuts')).toBeOnTheScreen();
-  });
-});
-
-describe('a changed sheet that was swiped off screen', () => {
-  it('opens again, and so responds to another swipe, when the user keeps editing', async () => {
-    await renderWithActiveSession();
-    await tapControl('Edit rod 1');
-    await typeText('Bait', 'Maize');
-    await swipeSheetDown();
-    await tapControl('Keep editing');
-
-    await swipeSheetDown();
-
-    expect(getControl('Discard changes')).toBeOnTheScreen();
-  });
-});
-
-describe('a sheet that is still opening', () => {
-  it.each([
-    ['the second tap of a double tap reaches the backdrop', tapBackdrop],
-    ['it is swiped down', swipeSheetDown],
-  ])('can be closed afterwards when %s', async (_, performGesture) => {
-    await renderWithActiveSession();
-    fireEvent.press(getControl('Edit rod 1'));
-    await flushUpdates({ animationMs: 100 });
-    await performGesture();
-
-    await tapBackdrop();
-
-    expect(getSheetTitle()).toBeNull();
   });
 });

@@ -3,6 +3,7 @@ import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 import { flushUpdates } from './flushUpdates';
 
 const SWIPE_DOWN_EVENTS = [{ translationY: 0 }, { translationY: 600, velocityY: 2000 }];
+const SWIPE_UP_EVENTS = [{ translationY: 0 }, { translationY: -20, velocityY: -200 }];
 
 const querySheet = () =>
   screen.UNSAFE_queryAllByType('View').find((view) => view.props.role === 'dialog');
@@ -29,3 +30,6 @@ export const tapBackdrop = () =>
 
 export const swipeSheetDown = () =>
   performGesture(querySheet(), 'PanGestureHandler', SWIPE_DOWN_EVENTS);
+
+export const swipeSheetUp = () =>
+  performGesture(querySheet(), 'PanGestureHandler', SWIPE_UP_EVENTS);

@@ -18,10 +18,10 @@ export const countLogRows = (database) =>
 export const countLogBatches = ({ sessionCount, rodCount, biteCount }) =>
   countBatches(sessionCount) + countBatches(rodCount) + countBatches(biteCount);
 
-/** Returns `{ firstStartAt, lastStartAt }`. Both are null without sessions. */
-export const getStartTimeRange = (database) =>
+/** Returns `{ firstStartAt, lastEndAt }`. Both are null without sessions. */
+export const getLogTimeRange = (database) =>
   database.getFirstAsync(
-    'SELECT min(start_at) AS firstStartAt, max(start_at) AS lastStartAt FROM sessions',
+    'SELECT min(start_at) AS firstStartAt, max(end_at) AS lastEndAt FROM sessions',
   );
 
 /** Returns the size of the database file in bytes, according to its header. */

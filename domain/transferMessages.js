@@ -55,10 +55,10 @@ export const describeBackupResult = (result) => {
 };
 
 export const describeBackupContents = (summary) => {
-  const { sessionCount, newSessionCount, firstStartAt, lastStartAt } = summary;
+  const { sessionCount, newSessionCount, firstStartAt, lastEndAt } = summary;
   const summaryRows = buildContentRows(summary);
   if (sessionCount > 0) {
-    summaryRows.push({ label: 'Dates', value: formatDateRange(firstStartAt, lastStartAt) });
+    summaryRows.push({ label: 'Dates', value: formatDateRange(firstStartAt, lastEndAt) });
   }
   const effect =
     newSessionCount === 0

@@ -6,7 +6,7 @@ import {
   countLogRows,
   forEachPhotoBatch,
   getDatabaseSize,
-  getStartTimeRange,
+  getLogTimeRange,
   replacePhotoFileNames,
 } from '../database/log';
 import { deleteStagedSessions, listExistingSessions } from '../database/staging';
@@ -38,10 +38,10 @@ export const createRestoreService = ({
 
   const buildSummary = async (stagingDatabase) => {
     const { sessionCount, biteCount, photoCount } = await countLogRows(stagingDatabase);
-    const { firstStartAt, lastStartAt } = await getStartTimeRange(stagingDatabase);
+    const { firstStartAt, lastEndAt } = await getLogTimeRange(stagingDatabase);
     const skippedSessions = await listSkippedSessions(stagingDatabase);
     const newSessionCount = sessionCount - skippedSessions.length;
-    return { sessionCount, biteCount, photoCount, newSessionCount, firstStartAt, lastStartAt };
+    return { sessionCount, biteCount, photoCount, newSessionCount, firstStartAt, lastEndAt };
   };
 
   const estimateRequiredBytes = async ({ backupDatabase, stagingDatabase }) => {

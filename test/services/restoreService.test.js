@@ -20,7 +20,7 @@ describe('openBackup', () => {
   it('summarizes the content of the backup', async () => {
     const bytes = await backUpSessions([
       { id: 'spring', startAt: parseTime('2025-04-05 08:00'), bites: [{}, {}] },
-      { id: 'autumn', startAt: parseTime('2026-10-02 17:00'), bites: [{ photoFileName: 'a.jpg' }] },
+      { id: 'autumn', endAt: parseTime('2026-10-10 04:30'), bites: [{ photoFileName: 'a.jpg' }] },
     ]);
     const app = await launchWithSessions([{ id: 'spring' }]);
 
@@ -32,7 +32,7 @@ describe('openBackup', () => {
       photoCount: 1,
       newSessionCount: 1,
       firstStartAt: parseTime('2025-04-05 08:00'),
-      lastStartAt: parseTime('2026-10-02 17:00'),
+      lastEndAt: parseTime('2026-10-10 04:30'),
     });
   });
 
@@ -41,7 +41,7 @@ describe('openBackup', () => {
 
     const backup = await openBackupBytes(app, await backUpSessions([]));
 
-    expect(backup.summary).toMatchObject({ firstStartAt: null, lastStartAt: null });
+    expect(backup.summary).toMatchObject({ firstStartAt: null, lastEndAt: null });
   });
 
   it('returns null when the picker is cancelled', async () => {

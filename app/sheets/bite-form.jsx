@@ -126,7 +126,7 @@ const BiteFormSheet = ({ kind, bite, session, rods, onBiteLogged, onClose }) => 
         ref={sheetRef}
         title={title}
         footer={footer}
-        hasChanges={form.formState.isDirty || hasCameraDraft}
+        hasChanges={form.formState.isDirty || hasCameraDraft || isPicking}
         onOpen={isSaved ? undefined : () => form.setFocus('weight')}
         onDiscard={handleDiscardChanges}
         onClose={onClose}

@@ -76,10 +76,21 @@ describe('picking a photo', () => {
     expect(getControl(controlName)).toBeDisabled();
   });
 
-  it('deletes the picked file when the form closes before it is resized', async () => {
+  it('keeps a photo that is being resized when the user taps Close and keeps editing', async () => {
     const { photoPicker } = await openNewBite();
     const resumePicker = suspendCalls(photoPicker, 'pickPhoto');
-    await tapControls(['Library', 'Close']);
+    await tapControls(['Library', 'Close', 'Keep editing']);
+
+    resumePicker();
+    await flushUpdates();
+
+    expect(screen.getByLabelText('Catch photo')).toBeOnTheScreen();
+  });
+
+  it('deletes the picked file when the form is discarded before it is resized', async () => {
+    const { photoPicker } = await openNewBite();
+    const resumePicker = suspendCalls(photoPicker, 'pickPhoto');
+    await tapControls(['Library', 'Close', 'Discard changes']);
 
     resumePicker();
     await flushUpdates();

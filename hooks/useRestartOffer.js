@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { MS_PER_MINUTE } from '../domain/time';
 import { useCurrentTime } from './useCurrentTime';
 
@@ -9,10 +9,10 @@ const REMOVAL_DELAY_MS = 250;
 
 /**
  * Queues the offers to restart a rod after a bite, one for each rod. Returns the first as `offer`,
- * `{ rod, personalBestGrams }`. It ends on `declineOffer`, on timeout, when its timer changes, or when
- * its bite is `editedBiteId`, since an edit can invalidate the personal best.
+ * `{ rod, personalBestGrams }`. It ends on `declineOffer`, on timeout, or when its timer changes.
+ * `withdrawOffer(biteId)` removes the offer of that bite from anywhere in the queue.
  */
-export const useRestartOffer = (rods, editedBiteId) => {
+export const useRestartOffer = (rods) => {
   const [offers, setOffers] = useState([]);
   const [declinedOffer, setDeclinedOffer] = useState(null);
   const [offer] = offers;
@@ -23,8 +23,7 @@ export const useRestartOffer = (rods, editedBiteId) => {
       return false;
     }
     const hasTimerChanged = findRod(offer.rod.id)?.endsAt !== offer.rod.endsAt;
-    const isDismissed = offer === declinedOffer || offer.biteId === editedBiteId;
-    return isDismissed || hasTimerChanged || now >= offer.expiresAt;
+    return offer === declinedOffer || hasTimerChanged || now >= offer.expiresAt;
   });
 
   useEffect(() => {
@@ -46,5 +45,10 @@ export const useRestartOffer = (rods, editedBiteId) => {
     setOffers((queue) => [newOffer, ...queue.filter((entry) => entry.rod.id !== bite.rodId)]);
   };
 
-  return { offer, offerRestart, declineOffer: () => setDeclinedOffer(offer) };
+  const withdrawOffer = useCallback(
+    (biteId) => setOffers((queue) => queue.filter((entry) => entry.biteId !== biteId)),
+    [],
+  );
+
+  return { offer, offerRestart, withdrawOffer, declineOffer: () => setDeclinedOffer(offer) };
 };

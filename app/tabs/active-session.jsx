@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import BiteLog from '../../components/bites/BiteLog';
 import RestartOffer from '../../components/bites/RestartOffer';
 import Screen from '../../components/screens/Screen';
@@ -13,7 +13,7 @@ import { useNavigationActions } from '../../hooks/useNavigationActions';
 import { useRestartOffer } from '../../hooks/useRestartOffer';
 import { useServices } from '../../hooks/useServices';
 import { useSessionLog } from '../../hooks/useSessionLog';
-import { SheetKind, useSessionSheet } from '../../hooks/useSessionSheet';
+import { useSessionSheet } from '../../hooks/useSessionSheet';
 import { useTimerActions } from '../../hooks/useTimerActions';
 import SessionSheet from '../sheets/session-sheet';
 import RodDashboard from './rod-dashboard';
@@ -30,8 +30,7 @@ const ActiveSessionScreen = ({ session }) => {
   const logQuery = useSessionLog(session.id);
   const { openSession, viewPhoto } = useNavigationActions();
   const [sheet, sheetActions] = useSessionSheet(session);
-  const editedBiteId = sheet?.kind === SheetKind.SAVED_BITE ? sheet.bite.id : null;
-  const { offer, offerRestart, declineOffer } = useRestartOffer(rods, editedBiteId);
+  const { offer, offerRestart, withdrawOffer, declineOffer } = useRestartOffer(rods);
   const [offerHeight, setOfferHeight] = useState(0);
   const timerActions = useTimerActions({ toastMargin: offer ? offerHeight : 0 });
   const [isConfirmingEnd, setIsConfirmingEnd] = useState(false);
@@ -43,6 +42,15 @@ const ActiveSessionScreen = ({ session }) => {
       openSession(session.id);
     }
   };
+
+  const handleEditBite = useCallback(
+    (bite) => {
+      // An edit can invalidate the personal best that the offer announces.
+      withdrawOffer(bite.id);
+      sheetActions.editBite(bite);
+    },
+    [sheetActions, withdrawOffer],
+  );
 
   const handleFinishDraft = (draft) => {
     setIsConfirmingEnd(false);
@@ -66,7 +74,7 @@ const ActiveSessionScreen = ({ session }) => {
       </ActiveSessionHeader>
       <BiteLog
         bites={bites}
-        onEditBite={sheetActions.editBite}
+        onEditBite={handleEditBite}
         onViewPhoto={viewPhoto}
         ListHeaderComponent={
           <>

@@ -144,6 +144,16 @@ describe('the restart offers of a double take', () => {
 
     expect(screen.getByText('Restart the timer for rod 1?')).toBeOnTheScreen();
   });
+
+  it('withdraws a queued congratulation when that fish is opened for correction', async () => {
+    await renderWithActiveSession({ rods: [{}, {}], bites: [{ weightGrams: 12_000 }] });
+    await logLandedFish('41.5');
+    await tapControls(['Log bite on rod 2', 'Fish lost', 'Save']);
+
+    await tapControls(['Common carp, 41.50 kg, 06:00, rod 1', 'Close', 'Not now']);
+
+    expect(screen.queryByText('New personal best: 41.50 kg')).toBeNull();
+  });
 });
 
 describe('editing a bite', () => {

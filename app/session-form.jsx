@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import AppButton from '../components/common/AppButton';
 import FormContainer from '../components/forms/FormContainer';
@@ -7,6 +7,7 @@ import DiscardChangesDialog from '../components/overlays/DiscardChangesDialog';
 import SessionFields from '../components/sessions/SessionFields';
 import { spacing } from '../config/theme';
 import { useDatabaseQuery } from '../hooks/useDatabaseQuery';
+import { useDiscardDialog } from '../hooks/useDiscardDialog';
 import { useRemovalGuard } from '../hooks/useRemovalGuard';
 
 const queryLocations = ({ suggestionService }) => suggestionService.listLocations();
@@ -20,11 +21,11 @@ const queryLocations = ({ suggestionService }) => suggestionService.listLocation
 const SessionForm = ({ form, onSave, onSaved, children }) => {
   const { data: locations } = useDatabaseQuery(queryLocations);
   const isSavedRef = useRef(false);
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const { isDialogOpen, dialogKey, openDialog, closeDialog } = useDiscardDialog();
 
   const { resumeNavigation } = useRemovalGuard({
     isGuarded: form.formState.isDirty,
-    onBlocked: (resume) => (isSavedRef.current ? resume() : setIsConfirmingDiscard(true)),
+    onBlocked: (resume) => (isSavedRef.current ? resume() : openDialog()),
   });
 
   const handleSaveSession = () =>
@@ -35,7 +36,7 @@ const SessionForm = ({ form, onSave, onSaved, children }) => {
     });
 
   const handleDiscardChanges = () => {
-    setIsConfirmingDiscard(false);
+    closeDialog();
     resumeNavigation();
   };
 
@@ -50,10 +51,11 @@ const SessionForm = ({ form, onSave, onSaved, children }) => {
       <FormFooter>
         <AppButton title="Save" onPress={handleSaveSession} />
       </FormFooter>
-      {isConfirmingDiscard && (
+      {isDialogOpen && (
         <DiscardChangesDialog
+          key={dialogKey}
           onConfirm={handleDiscardChanges}
-          onCancel={() => setIsConfirmingDiscard(false)}
+          onCancel={closeDialog}
         />
       )}
     </KeyboardAvoidingView>

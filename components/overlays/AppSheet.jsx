@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { radii, spacing } from '../../config/theme';
 import { SheetHostContext } from '../../context/SheetHostContext';
+import { useDiscardDialog } from '../../hooks/useDiscardDialog';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useTheme } from '../../hooks/useTheme';
 import DiscardChangesDialog from './DiscardChangesDialog';
@@ -20,7 +21,7 @@ const ANIMATION = { duration: 250 };
 const InertBackdrop = (backdropProps) => <SheetBackdrop {...backdropProps} pressBehavior="none" />;
 
 /**
- * Displays a bottom sheet, which opens when it mounts.
+ * Displays a bottom sheet, which opens when it mounts. It ignores touches while it opens or closes.
  * @param {object} ref - Receives `close()`, which closes the sheet without asking.
  * @param {string} title
  * @param {ReactNode} [footer] - Stays visible below the scrolling children and above the keyboard.
@@ -43,24 +44,25 @@ const AppSheet = ({
   const { top } = useSafeAreaInsets();
   const setIsSheetOpen = useContext(SheetHostContext);
   const sheetRef = useRef(null);
-  const [hasOpened, setHasOpened] = useState(false);
+  const [isInteractive, setIsInteractive] = useState(false);
   const closeTimeoutRef = useRef(null);
   const [snapPoints, setSnapPoints] = useState([SHEET_HANDLE_HEIGHT]);
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const { isDialogOpen, dialogKey, openDialog, closeDialog } = useDiscardDialog();
 
-  const needsConfirmation = () => hasChanges && closeTimeoutRef.current === null;
+  const isClosing = () => closeTimeoutRef.current !== null;
+  const needsConfirmation = () => hasChanges && !isClosing();
 
   const closeSheet = () => {
-    // The library omits its onClose when the sheet has not begun to open, and when a swipe or the
-    // keyboard interrupts the closing animation.
+    // The library omits its onClose when the sheet has not begun to open, or when a swipe interrupts.
     closeTimeoutRef.current ??= setTimeout(onClose, ANIMATION.duration);
+    setIsInteractive(false);
     sheetRef.current?.forceClose();
     Keyboard.dismiss();
   };
 
   const requestConfirmation = () => {
     Keyboard.dismiss();
-    setIsConfirmingDiscard(true);
+    openDialog();
   };
 
   const requestClose = () => (needsConfirmation() ? requestConfirmation() : closeSheet());
@@ -71,8 +73,8 @@ const AppSheet = ({
   });
 
   const handleChangeIndex = (index) => {
-    if (index === OPEN_INDEX && !hasOpened) {
-      setHasOpened(true);
+    if (index === OPEN_INDEX && !isInteractive && !isClosing()) {
+      setIsInteractive(true);
       onOpen?.();
     }
   };
@@ -88,12 +90,12 @@ const AppSheet = ({
   };
 
   const handleKeepEditing = () => {
-    setIsConfirmingDiscard(false);
+    closeDialog();
     cancelNavigation();
   };
 
   const handleDiscardChanges = () => {
-    setIsConfirmingDiscard(false);
+    closeDialog();
     onDiscard?.();
     closeSheet();
     resumeNavigation();
@@ -116,7 +118,7 @@ const AppSheet = ({
         ref={sheetRef}
         snapPoints={snapPoints}
         enableDynamicSizing={false}
-        enablePanDownToClose={hasOpened}
+        enablePanDownToClose={isInteractive}
         topInset={top + spacing.sm}
         animationConfigs={ANIMATION}
         keyboardBlurBehavior="restore"
@@ -126,8 +128,8 @@ const AppSheet = ({
         accessibilityLabel={null}
         handleComponent={SheetHandle}
         backgroundComponent={null}
-        backdropComponent={hasOpened ? SheetBackdrop : InertBackdrop}
-        style={[styles.sheet, { backgroundColor: colors.surface }]}
+        backdropComponent={isInteractive ? SheetBackdrop : InertBackdrop}
+        style={[styles.sheet, !isInteractive && styles.inert, { backgroundColor: colors.surface }]}
         onChange={handleChangeIndex}
         onClose={handleSheetOffScreen}
       >
@@ -140,8 +142,12 @@ const AppSheet = ({
           {children}
         </SheetLayout>
       </BottomSheet>
-      {isConfirmingDiscard && (
-        <DiscardChangesDialog onConfirm={handleDiscardChanges} onCancel={handleKeepEditing} />
+      {isDialogOpen && (
+        <DiscardChangesDialog
+          key={dialogKey}
+          onConfirm={handleDiscardChanges}
+          onCancel={handleKeepEditing}
+        />
       )}
     </Portal>
   );
@@ -149,6 +155,7 @@ const AppSheet = ({
 
 const styles = StyleSheet.create({
   sheet: { borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },
+  inert: { pointerEvents: 'none' },
 });
 
 export default AppSheet;

@@ -1,4 +1,4 @@
-import { fireEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { flushUpdates } from '../helpers/flushUpdates';
 import { getControl, getRodCard, tapControl, tapControls, typeText } from '../helpers/interactions';
 import { pressSystemBack, renderWithActiveSession } from '../helpers/renderApp';
@@ -69,6 +69,16 @@ describe('a sheet that is still opening', () => {
     expect(getSheetTitle()).toBeNull();
   });
 
+  it('ignores the second tap of a double tap when it reaches one of its controls', async () => {
+    await renderWithActiveSession();
+    fireEvent.press(getControl('Log bite on rod 1'));
+    await flushUpdates({ animationMs: 100 });
+
+    await tapControl('Fish lost');
+
+    expect(getControl('Fish lost')).not.toBeChecked();
+  });
+
   it('closes when Back is pressed before its first layout', async () => {
     await renderWithActiveSession();
     fireEvent.press(getControl('Edit rod 1'));
@@ -79,7 +89,18 @@ describe('a sheet that is still opening', () => {
   });
 });
 
-describe('a sheet that is closing after Save', () => {
+describe('a sheet that is closing', () => {
+  it('ignores a tap on Save after its bite was deleted', async () => {
+    await renderWithActiveSession({ bites: [{ species: 'Tench' }] });
+    await tapControls(['Tench', 'Delete']);
+    fireEvent.press(getControl('Delete bite'));
+    await flushUpdates({ animationMs: 40 });
+
+    await tapControl('Save');
+
+    expect(screen.queryByText('Tench')).toBeNull();
+  });
+
   it('closes although a swipe interrupts its animation', async () => {
     await renderWithActiveSession();
     await tapControl('Edit rod 1');

@@ -1,12 +1,12 @@
 import { useCallback, useRef, useState } from 'react';
 import { EMPTY_FILTERS, HISTORY_PAGE_SIZE } from '../domain/history';
-import { runCommand } from './runCommand';
 import { useDatabaseQuery } from './useDatabaseQuery';
 import { useServices } from './useServices';
 
 /**
- * Queries History in pages. Returns the result of `useDatabaseQuery` with `loadNextPage`. Its data
- * is `{ request, counts: { matchCount, totalCount }, sessions }`, for the latest completed request.
+ * Queries History in pages. Returns the result of `useDatabaseQuery` with `hasNextPage`,
+ * `nextPageError` and `loadNextPage`. Its data is
+ * `{ request, counts: { matchCount, totalCount }, sessions }`, for the latest completed request.
  * @param {{filters, weightUnit, sort, view}} request - A memoized object.
  */
 export const useSessionPages = (request) => {
@@ -28,14 +28,12 @@ export const useSessionPages = (request) => {
   const query = useDatabaseQuery(queryFirstRows);
 
   // Appended pages apply only to the query result that they extend.
-  const data = extension && extension.baseData === query.data ? extension.data : query.data;
+  const isExtended = extension !== null && extension.baseData === query.data;
+  const data = isExtended ? extension.data : query.data;
 
-  const loadNextPage = () =>
-    runCommand(async () => {
-      const offset = data.sessions.length;
-      if (offset >= data.counts.matchCount) {
-        return;
-      }
+  const loadNextPage = async () => {
+    const offset = data.sessions.length;
+    try {
       const page = await historyService.listSessions(data.request, {
         limit: HISTORY_PAGE_SIZE,
         offset,
@@ -45,7 +43,13 @@ export const useSessionPages = (request) => {
         baseData: query.data,
         data: { ...data, sessions: [...data.sessions, ...page] },
       });
-    }, 'Could not load more sessions');
+    } catch (error) {
+      setExtension({ baseData: query.data, data, error });
+    }
+  };
 
-  return { ...query, data, loadNextPage };
+  const hasNextPage = data !== undefined && data.sessions.length < data.counts.matchCount;
+  const nextPageError = isExtended ? extension.error : undefined;
+
+  return { ...query, data, hasNextPage, nextPageError, loadNextPage };
 };

@@ -56,7 +56,9 @@ const HistoryScreen = () => {
       <SessionList
         request={query.data.request}
         sessions={query.data.sessions}
-        onEndReached={query.loadNextPage}
+        hasNextPage={query.hasNextPage}
+        nextPageError={query.nextPageError}
+        onLoadNextPage={query.loadNextPage}
         onOpenSession={openSession}
         onViewPhoto={viewPhoto}
       />

@@ -2,6 +2,8 @@ import { useEffect, useRef } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import { HistoryView } from '../../domain/history';
+import AppButton from '../common/AppButton';
+import QueryPlaceholder from '../screens/QueryPlaceholder';
 import SessionCard from '../sessions/SessionCard';
 import DetailedSessionCard from './DetailedSessionCard';
 
@@ -11,17 +13,38 @@ const Separator = () => <View style={styles.separator} />;
  * Displays the loaded pages of History as a virtualized list.
  * @param {object} request - The request that produced `sessions`. A new one scrolls to the top.
  * @param {object[]} sessions
- * @param {function} [onEndReached]
+ * @param {boolean} hasNextPage
+ * @param {Error} [nextPageError]
+ * @param {function} onLoadNextPage
  * @param {function} onOpenSession - Receives the id of the session.
  * @param {function} onViewPhoto - Receives the id of the bite.
  */
-const SessionList = ({ request, sessions, onEndReached, onOpenSession, onViewPhoto }) => {
+const SessionList = ({
+  request,
+  sessions,
+  hasNextPage,
+  nextPageError,
+  onLoadNextPage,
+  onOpenSession,
+  onViewPhoto,
+}) => {
   const listRef = useRef(null);
   const isDetailed = request.view === HistoryView.DETAILED;
 
   useEffect(() => {
     listRef.current.scrollToOffset({ offset: 0, animated: false });
   }, [request]);
+
+  // FlatList calls onEndReached once for each content height, so the footer can also load a page.
+  const footer = nextPageError ? (
+    <QueryPlaceholder
+      variant="section"
+      subject="more sessions"
+      query={{ error: nextPageError, retry: onLoadNextPage }}
+    />
+  ) : (
+    <AppButton variant="text" size="regular" title="Show more sessions" onPress={onLoadNextPage} />
+  );
 
   return (
     <FlatList
@@ -31,9 +54,11 @@ const SessionList = ({ request, sessions, onEndReached, onOpenSession, onViewPho
       data={sessions}
       initialNumToRender={isDetailed ? 3 : 8}
       windowSize={5}
-      onEndReached={onEndReached}
+      onEndReached={hasNextPage ? onLoadNextPage : null}
       onEndReachedThreshold={1}
       ItemSeparatorComponent={Separator}
+      ListFooterComponent={hasNextPage ? footer : null}
+      ListFooterComponentStyle={styles.footer}
       contentContainerStyle={styles.content}
       renderItem={({ item }) =>
         isDetailed ? (
@@ -48,6 +73,7 @@ const SessionList = ({ request, sessions, onEndReached, onOpenSession, onViewPho
 
 const styles = StyleSheet.create({
   content: { padding: spacing.md },
+  footer: { paddingTop: spacing.sm },
   separator: { height: spacing.sm },
 });
 

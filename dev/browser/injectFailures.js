@@ -45,18 +45,25 @@ const failQueries = ({ openDatabase }) => ({
   }),
 });
 
-// Matches the queries of the last session, a session's bite log and "What worked".
-const SECTION_QUERY_PATTERN = /coverPhotoFileName|FROM bites WHERE session_id = \?|GROUP BY key/;
-
-const failSectionQueries = ({ openDatabase }) => ({
+const failMatchingQueries = (openDatabase, isMatch) => ({
   async openDatabase() {
     const database = await openDatabase();
     const selectRows = database.getAllAsync.bind(database);
     database.getAllAsync = (sql, parameters = []) =>
-      SECTION_QUERY_PATTERN.test(sql) ? rejectQuery() : selectRows(sql, parameters);
+      isMatch(sql, parameters) ? rejectQuery() : selectRows(sql, parameters);
     return database;
   },
 });
+
+// Matches the queries of the last session, a session's bite log and "What worked".
+const SECTION_QUERY_PATTERN = /coverPhotoFileName|FROM bites WHERE session_id = \?|GROUP BY key/;
+
+const failSectionQueries = ({ openDatabase }) =>
+  failMatchingQueries(openDatabase, (sql) => SECTION_QUERY_PATTERN.test(sql));
+
+const isNextPageQuery = (sql, parameters) => sql.endsWith('OFFSET ?') && parameters.at(-1) > 0;
+
+const failNextPage = ({ openDatabase }) => failMatchingQueries(openDatabase, isNextPageQuery);
 
 const createPendingPromise = () => new Promise(() => {});
 
@@ -95,6 +102,7 @@ const FAILURES = [
   { parameter: 'failure', value: 'storage-full', createOverrides: fillStorage },
   { parameter: 'failure', value: 'query', createOverrides: failQueries },
   { parameter: 'failure', value: 'section-query', createOverrides: failSectionQueries },
+  { parameter: 'failure', value: 'next-page', createOverrides: failNextPage },
   { parameter: 'failure', value: 'stalled-query', createOverrides: stallQueries },
   { parameter: 'failure', value: 'stalled-transfer', createOverrides: stallTransfer },
   { parameter: 'failure', value: 'render', createOverrides: failRendering },

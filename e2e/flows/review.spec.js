@@ -34,10 +34,27 @@ test('scrolling History loads pages until the oldest session', async ({ app }) =
   await app.launchApp('fixture=extremes');
   await app.tapControl('History');
 
+  await app.scrollToText('Lost them all');
+
+  await expect(app.getControl('Show more sessions')).toHaveCount(0);
+});
+
+test('History loads more pages after a filter that matched exactly one page', async ({ app }) => {
+  await app.launchApp('fixture=seasons');
+  await app.tapControl('History');
+  await app.tapControl('Filters');
+  await app.tapControl('Lock Cut');
+  await app.closeOverlay('Show 10 sessions');
+  await app.reloadApp();
+  await app.tapControl('History');
+  await app.tapControl(/^Filters/);
+
+  await app.closeOverlay('Clear filters');
+
   await expect(async () => {
     await app.scrollDown(1500);
-    await expect(app.getText('Lost them all')).toBeInViewport({ timeout: 300 });
-  }).toPass({ intervals: [100] });
+    expect(await app.getLabel('Sessions').textContent()).toContain('2024');
+  }).toPass({ intervals: [100], timeout: 45_000 });
 });
 
 test.describe('on a touch screen', () => {

@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test';
+
 const CONTROL_ROLES = ['button', 'checkbox', 'radio', 'switch', 'tab'];
 
 /** Returns the actions of a user on the app in `page`, at a simulated system `textScale`. */
@@ -15,12 +17,22 @@ export const createAppDriver = (page, textScale = 1) => {
   const waitForOverlaysToClose = () =>
     page.getByRole('dialog').first().waitFor({ state: 'detached' });
 
+  const getText = (text) => page.getByText(text, { exact: true }).filter({ visible: true });
+
+  /** Scrolls whatever is in the lower half of the screen. */
+  const scrollDown = async (distance) => {
+    const { width, height } = page.viewportSize();
+    await page.mouse.move(width / 2, height * 0.62);
+    await page.mouse.wheel(0, distance);
+  };
+
   return {
     page,
     getControl,
     tapControl,
     waitForOverlaysToClose,
-    getText: (text) => page.getByText(text, { exact: true }).filter({ visible: true }),
+    getText,
+    scrollDown,
     getLabel: (label) => page.getByLabel(label, { exact: true }).filter({ visible: true }),
 
     /** Opens the app with a query string, such as "fixture=active". */
@@ -60,11 +72,11 @@ export const createAppDriver = (page, textScale = 1) => {
       return download.path();
     },
 
-    /** Scrolls whatever is in the lower half of the screen. */
-    async scrollDown(distance) {
-      const { width, height } = page.viewportSize();
-      await page.mouse.move(width / 2, height * 0.62);
-      await page.mouse.wheel(0, distance);
-    },
+    /** Scrolls a list that loads in pages until `text` is in the viewport. */
+    scrollToText: (text) =>
+      expect(async () => {
+        await scrollDown(1500);
+        await expect(getText(text)).toBeInViewport({ timeout: 300 });
+      }).toPass({ intervals: [100] }),
   };
 };

@@ -132,7 +132,7 @@ const FAILURE_STATES = [
   },
 ];
 
-export const failureTours = FAILURE_STATES.map(({ name, taps = [], text, ...tour }) => ({
+const buildFailureTour = ({ name, taps = [], text, ...tour }) => ({
   ...tour,
   name: `failure-${name}`,
   async visitStates(app, inspectState) {
@@ -142,4 +142,17 @@ export const failureTours = FAILURE_STATES.map(({ name, taps = [], text, ...tour
     await app.getText(text).or(app.getLabel(text)).first().scrollIntoViewIfNeeded();
     await inspectState('result');
   },
-}));
+});
+
+const nextPageTour = {
+  name: 'failure-next-page',
+  search: 'fixture=seasons&failure=next-page',
+  async visitStates(app, inspectState) {
+    await app.tapControl('History');
+    await app.scrollToText('Try again');
+    await app.scrollDown(200);
+    await inspectState('result');
+  },
+};
+
+export const failureTours = [...FAILURE_STATES.map(buildFailureTour), nextPageTour];

@@ -2,11 +2,13 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { subDays } from 'date-fns/subDays';
 import { EMPTY_FILTERS } from '../../domain/history';
 import { parseTime } from '../helpers/factories';
+import { failStatements } from '../helpers/failStatements';
 import { flushUpdates } from '../helpers/flushUpdates';
 import {
   getControl,
   listTexts,
   pickTime,
+  queryControl,
   tapControl,
   tapControls,
   typeText,
@@ -99,6 +101,40 @@ describe('paging', () => {
     await tapControls(['Trip 2', 'Delete session', 'Delete']);
 
     expect(listLoadedNames()).toHaveLength(20);
+  });
+
+  it('appends the next page when "Show more sessions" is tapped', async () => {
+    await openHistory(FORTY_TRIPS);
+
+    await tapControl('Show more sessions');
+
+    expect(listLoadedNames()).toHaveLength(20);
+  });
+
+  it('reports the failure below the loaded sessions when the next page fails', async () => {
+    await failStatements(await openHistory(FORTY_TRIPS), 'OFFSET');
+
+    await scrollToEnd();
+
+    expect(listLoadedNames()).toHaveLength(10);
+    expect(screen.getByText('Could not load more sessions')).toBeOnTheScreen();
+  });
+
+  it('appends a failed page when "Try again" is tapped', async () => {
+    const adapters = await openHistory(FORTY_TRIPS);
+    const database = await adapters.openDatabase();
+    jest.spyOn(database, 'getAllAsync').mockRejectedValueOnce(new Error('disk I/O error'));
+    await scrollToEnd();
+
+    await tapControl('Try again');
+
+    expect(listLoadedNames()).toHaveLength(20);
+  });
+
+  it('has no "Show more sessions" when every session is loaded', async () => {
+    await openHistory(FORTY_TRIPS.slice(0, 10));
+
+    expect(queryControl('Show more sessions')).toBeNull();
   });
 });
 

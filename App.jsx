@@ -3,7 +3,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import AppShell from './app/app-shell';
 import ThemeProvider from './components/common/ThemeProvider';
-import FailureScreen from './components/screens/FailureScreen';
+import FailureScreen from './components/states/FailureScreen';
 import { fontAssets } from './config/fontAssets';
 import { ServicesContext } from './context/ServicesContext';
 import { Appearance } from './domain/appearance';

@@ -10,9 +10,10 @@ const ALLOWED_IMPORTS = {
   services: ['database', 'domain'],
   adapters: ['domain', 'config'],
   context: ['domain', 'config'],
-  hooks: ['context', 'domain', 'config'],
+  feedback: ['domain'],
+  hooks: ['feedback', 'context', 'domain', 'config'],
   components: ['hooks', 'context', 'domain', 'config'],
-  app: ['components', 'hooks', 'domain', 'config'],
+  app: ['components', 'hooks', 'feedback', 'domain', 'config'],
 };
 const PRODUCT_DIRECTORIES = Object.keys(ALLOWED_IMPORTS);
 const TOOLING_DIRECTORIES = ['dev', 'test', 'e2e', 'benchmarks'];

@@ -1,8 +1,8 @@
 import { useCallback } from 'react';
-import BackHeader from '../components/screens/BackHeader';
-import QueryPlaceholder from '../components/screens/QueryPlaceholder';
-import Screen from '../components/screens/Screen';
-import { createSessionForm } from '../domain/sessionForm';
+import BackHeader from '../components/layout/BackHeader';
+import Screen from '../components/layout/Screen';
+import QueryPlaceholder from '../components/states/QueryPlaceholder';
+import { createSessionForm } from '../domain/forms/sessionForm';
 import { useDatabaseQuery } from '../hooks/useDatabaseQuery';
 import { useServices } from '../hooks/useServices';
 import { useValidatedForm } from '../hooks/useValidatedForm';
@@ -10,7 +10,7 @@ import SessionForm from './session-form';
 
 const EditSessionForm = ({ session, biteTimeRange, onSaved }) => {
   const { sessionService } = useServices();
-  const form = useValidatedForm((units) => createSessionForm(session, biteTimeRange, units));
+  const form = useValidatedForm((formats) => createSessionForm(session, biteTimeRange, formats));
 
   return (
     <SessionForm

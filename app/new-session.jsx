@@ -1,10 +1,10 @@
 import { useCallback, useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import BackHeader from '../components/screens/BackHeader';
-import QueryPlaceholder from '../components/screens/QueryPlaceholder';
-import Screen from '../components/screens/Screen';
+import BackHeader from '../components/layout/BackHeader';
+import Screen from '../components/layout/Screen';
 import PreviousRodsCard from '../components/sessions/PreviousRodsCard';
-import { buildNewSessionDetails, createSessionForm } from '../domain/sessionForm';
+import QueryPlaceholder from '../components/states/QueryPlaceholder';
+import { buildNewSessionDetails, createSessionForm } from '../domain/forms/sessionForm';
 import { isSameText } from '../domain/text';
 import { useDatabaseQuery } from '../hooks/useDatabaseQuery';
 import { useServices } from '../hooks/useServices';
@@ -16,8 +16,8 @@ import SessionForm from './session-form';
 const NewSessionScreen = ({ navigation, route }) => {
   const initialLocation = route.params?.location ?? '';
   const { sessionService } = useServices();
-  const form = useValidatedForm((units) =>
-    createSessionForm(buildNewSessionDetails(initialLocation, Date.now()), null, units),
+  const form = useValidatedForm((formats) =>
+    createSessionForm(buildNewSessionDetails(initialLocation, Date.now()), null, formats),
   );
   const location = useWatch({ control: form.control, name: 'location' });
   const previousRodsQuery = useDatabaseQuery(

@@ -5,7 +5,7 @@ import EditSessionScreen from './edit-session';
 import NewSessionScreen from './new-session';
 import PhotoViewerScreen from './photo-viewer';
 import SessionDetailScreen from './session-detail';
-import SettingsScreen from './settings';
+import SettingsScreen from './settings/settings';
 import TabNavigator from './tabs/tab-navigator';
 
 const Stack = createNativeStackNavigator();

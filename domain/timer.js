@@ -60,7 +60,7 @@ export const resumeTimer = (rod, now) => {
 };
 
 /** Returns `rod` with the timer of `previousRod`, an earlier copy of the same rod. */
-export const restoreTimer = (rod, previousRod) => {
+export const revertTimer = (rod, previousRod) => {
   const { timerState, endsAt, remainingMs, durationMs } = previousRod;
   return { ...rod, timerState, endsAt, remainingMs, durationMs };
 };

@@ -1,6 +1,6 @@
 import { AxeBuilder } from '@axe-core/playwright';
+import { declareScenarioTests } from './support/declareScenarioTests';
 import { expect, test } from './support/test';
-import { declareTourTests } from './tours/declareTourTests';
 
 const CONTROL_SELECTOR =
   'button, input, textarea, [role=button], [role=checkbox], [role=radio], [role=switch], [role=tab]';
@@ -27,7 +27,7 @@ for (const colorScheme of ['light', 'dark']) {
   test.describe(`every ${colorScheme} state passes axe and has 48 pt targets`, () => {
     test.use({ colorScheme });
 
-    declareTourTests(async (page, stateName) => {
+    declareScenarioTests(async (page, stateName) => {
       expect.soft(await listSeriousViolations(page), stateName).toEqual([]);
       expect.soft(await listSmallControls(page), stateName).toEqual([]);
     });

@@ -1,5 +1,5 @@
+import { declareScenarioTests } from './support/declareScenarioTests';
 import { test } from './support/test';
-import { declareTourTests } from './tours/declareTourTests';
 
 const VARIANTS = [
   { name: '390x844-light', width: 390, height: 844, colorScheme: 'light' },
@@ -13,7 +13,7 @@ for (const { name, width, height, colorScheme, textScale = 1 } of VARIANTS) {
   test.describe(name, () => {
     test.use({ viewport: { width, height }, colorScheme, textScale });
 
-    declareTourTests((page, stateName) =>
+    declareScenarioTests((page, stateName) =>
       page.screenshot({ path: `screenshots/${name}/${stateName}.png` }),
     );
   });

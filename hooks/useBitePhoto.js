@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { PhotoSource } from '../domain/photos';
-import { runCommand } from './runCommand';
+import { runCommand } from '../feedback/runCommand';
 import { usePhotoPicker } from './usePhotoPicker';
 import { useServices } from './useServices';
 

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { ReminderAction } from '../domain/reminders';
-import { runCommand } from './runCommand';
-import { showToast } from './showToast';
+import { runCommand } from '../feedback/runCommand';
+import { showToast } from '../feedback/showToast';
 import { useServices } from './useServices';
 
 /**

@@ -21,7 +21,7 @@ export const useSessionSheet = (session) => {
       addRod: () => openSheet({ kind: SheetKind.NEW_ROD }),
       editRod: (rod) => openSheet({ kind: SheetKind.SAVED_ROD, rod }),
       logBite: (rod) =>
-        openSheet({ kind: SheetKind.NEW_BITE, bite: biteService.createBite(session, rod) }),
+        openSheet({ kind: SheetKind.NEW_BITE, bite: biteService.buildUnsavedBite(session, rod) }),
       finishDraft: (draft) => openSheet({ kind: SheetKind.DRAFT_BITE, bite: draft }),
       editBite: (bite) => openSheet({ kind: SheetKind.SAVED_BITE, bite }),
       closeSheet: () => setSheet(null),

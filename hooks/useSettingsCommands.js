@@ -1,4 +1,4 @@
-import { runCommand } from './runCommand';
+import { runCommand } from '../feedback/runCommand';
 import { useServices } from './useServices';
 
 /** Returns `savePreference(name, value)` and `openSystemSettings()`, which display their errors. */

@@ -1,8 +1,8 @@
 import { useRef } from 'react';
 import { getTimerState, TimerState } from '../domain/timer';
-import { playTimerHaptic } from './playHaptics';
-import { runCommand } from './runCommand';
-import { showToast } from './showToast';
+import { playTimerHaptic } from '../feedback/playHaptics';
+import { runCommand } from '../feedback/runCommand';
+import { showToast } from '../feedback/showToast';
 import { useServices } from './useServices';
 
 const DOUBLE_TAP_INTERVAL_MS = 400;

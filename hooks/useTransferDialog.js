@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
-import { describeTransferError } from '../domain/transferMessages';
-import { playErrorHaptic, playSuccessHaptic } from './playHaptics';
-import { showToast } from './showToast';
+import { describeTransferError } from '../domain/backup/transferMessages';
+import { playErrorHaptic, playSuccessHaptic } from '../feedback/playHaptics';
+import { showToast } from '../feedback/showToast';
 import { useRemovalGuard } from './useRemovalGuard';
 
 /**

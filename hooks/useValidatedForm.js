@@ -2,19 +2,19 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import Toast from 'react-native-toast-message';
-import { playErrorHaptic, playSuccessHaptic } from './playHaptics';
-import { runCommand } from './runCommand';
-import { useUnits } from './useUnits';
+import { playErrorHaptic, playSuccessHaptic } from '../feedback/playHaptics';
+import { runCommand } from '../feedback/runCommand';
+import { useDisplayFormats } from './useDisplayFormats';
 
 /**
- * Connects a form definition from `domain/` to react-hook-form. `createDefinition(units)` runs once,
+ * Connects a form definition from `domain/` to react-hook-form. `createDefinition(formats)` runs once,
  * when the form opens. Returns the result of `useForm` with the `definition` and:
  * - `submitForm(saveResult, schema)`: validates the fields, then runs `saveResult` as a command.
  * - `changeValues(values)`: sets fields as if the user had edited them.
  */
 export const useValidatedForm = (createDefinition) => {
-  const units = useUnits();
-  const [definition] = useState(() => createDefinition(units));
+  const formats = useDisplayFormats();
+  const [definition] = useState(() => createDefinition(formats));
   const schemaRef = useRef(definition.schema);
   const isLockedRef = useRef(false);
   const form = useForm({

@@ -53,7 +53,8 @@ export const createBiteService = ({
 
   return {
     /** Returns a bite with default values for the form. Nothing is stored. */
-    createBite: (session, rod) => buildNewBite({ id: createId(), session, rod, now: Date.now() }),
+    buildUnsavedBite: (session, rod) =>
+      buildNewBite({ id: createId(), session, rod, now: Date.now() }),
 
     /** Stores a new, finished or edited bite. Returns `{ isNewPersonalBest }`. */
     saveBite: (bite) =>

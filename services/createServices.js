@@ -1,13 +1,13 @@
 import { prepareDatabase } from '../database/prepareDatabase';
-import { createBackupService } from './backupService';
+import { createBackupService } from './backup/backupService';
+import { createRestoreService } from './backup/restoreService';
 import { createBiteService } from './biteService';
-import { createExportService } from './exportService';
+import { createExportService } from './csv/exportService';
 import { createHistoryService } from './historyService';
 import { createLifecycleService } from './lifecycleService';
 import { createPhotoService } from './photoService';
 import { createPreferenceService, readPreferences } from './preferenceService';
 import { createReminderService } from './reminderService';
-import { createRestoreService } from './restoreService';
 import { createRodService } from './rodService';
 import { createSessionService } from './sessionService';
 import { createStatsService } from './statsService';
@@ -31,18 +31,18 @@ export const createServices = async (adapters) => {
     clockFormat: system.getClockFormat(),
   });
   const writer = createWriter({ database, store });
-  const core = { ...adapters, database, store, writer };
+  const baseDependencies = { ...adapters, database, store, writer };
 
   // These services are also dependencies of the others.
-  const reminderService = createReminderService(core);
+  const reminderService = createReminderService(baseDependencies);
   const sharedServices = {
     reminderService,
-    photoService: createPhotoService(core),
-    workspaceService: createWorkspaceService(core),
-    timerService: createTimerService({ ...core, reminderService }),
-    preferenceService: createPreferenceService({ ...core, reminderService }),
+    photoService: createPhotoService(baseDependencies),
+    workspaceService: createWorkspaceService(baseDependencies),
+    timerService: createTimerService({ ...baseDependencies, reminderService }),
+    preferenceService: createPreferenceService({ ...baseDependencies, reminderService }),
   };
-  const dependencies = { ...core, ...sharedServices };
+  const dependencies = { ...baseDependencies, ...sharedServices };
 
   const lifecycleService = createLifecycleService(dependencies);
   await lifecycleService.launchApp();

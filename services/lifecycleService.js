@@ -13,7 +13,7 @@ export const createLifecycleService = ({
   async launchApp() {
     store.setState(await readActiveSessionState(database));
     await preferenceService.pruneLocationFilter();
-    reminderService.restoreReminders();
+    reminderService.rebuildReminders();
     photoService.deleteOrphanedPhotos().catch(() => {
       // Orphaned files only occupy space, and the next launch tries again.
     });

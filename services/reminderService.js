@@ -91,7 +91,7 @@ export const createReminderService = ({ reminders, store, writer }) => {
   const refreshReminders = () => writer.enqueue(syncReminders);
 
   /** At launch, replaces whatever a crash, a force-stop or a reboot left of the reminders. */
-  const restoreReminders = () =>
+  const rebuildReminders = () =>
     writer.enqueue(async () => {
       const { rods } = store.getState();
       isPermissionExpected = rods.some((rod) => rod.timerState !== TimerState.IDLE);
@@ -130,7 +130,7 @@ export const createReminderService = ({ reminders, store, writer }) => {
     cancelAllReminders,
     syncReminders,
     refreshReminders,
-    restoreReminders,
+    rebuildReminders,
     requestPermissionOnce,
     sendTestReminder,
     subscribeToResponses: (listener) => reminders.subscribeToResponses(listener),

@@ -1,4 +1,4 @@
-import { pauseTimer, restoreTimer, resumeTimer, startTimer } from '../domain/timer';
+import { pauseTimer, revertTimer, resumeTimer, startTimer } from '../domain/timer';
 
 /** Timer commands for the rods of the active session. An inapplicable command changes nothing. */
 export const createTimerService = ({ store, writer, reminderService }) => {
@@ -42,7 +42,7 @@ export const createTimerService = ({ store, writer, reminderService }) => {
     /** Reverts a change from `startRod`, unless the timer has changed again. */
     undoRecast: ({ previousRod, rod }) =>
       updateTimers(matchDeadline(rod.id, rod.endsAt), (currentRod) =>
-        restoreTimer(currentRod, previousRod),
+        revertTimer(currentRod, previousRod),
       ),
 
     /** Recasts a rod if the reminder for `fireAt` is still current. Returns the rod, or null. */

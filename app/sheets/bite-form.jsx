@@ -7,16 +7,16 @@ import AppButton from '../../components/common/AppButton';
 import ButtonPair from '../../components/common/ButtonPair';
 import AppSheet from '../../components/overlays/AppSheet';
 import DeleteDialog from '../../components/overlays/DeleteDialog';
-import { createBiteForm } from '../../domain/biteForm';
 import { formatPersonalBest } from '../../domain/bites';
+import { createBiteForm } from '../../domain/forms/biteForm';
 import { isSessionActive } from '../../domain/sessions';
-import { runCommand } from '../../hooks/runCommand';
-import { showToast } from '../../hooks/showToast';
+import { runCommand } from '../../feedback/runCommand';
+import { showToast } from '../../feedback/showToast';
 import { useBitePhoto } from '../../hooks/useBitePhoto';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
+import { useDisplayFormats } from '../../hooks/useDisplayFormats';
 import { useServices } from '../../hooks/useServices';
 import { SheetKind } from '../../hooks/useSessionSheet';
-import { useUnits } from '../../hooks/useUnits';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 
 const TEXTS = {
@@ -44,9 +44,9 @@ const BiteFormSheet = ({ kind, bite, session, rods, onBiteLogged, onClose }) => 
   const { title, removeVerb } = TEXTS[kind];
 
   const { biteService } = useServices();
-  const { weightUnit } = useUnits();
+  const { weightUnit } = useDisplayFormats();
   const { data: speciesSuggestions } = useDatabaseQuery(querySpecies);
-  const form = useValidatedForm((units) => createBiteForm({ bite, session, rods }, units));
+  const form = useValidatedForm((formats) => createBiteForm({ bite, session, rods }, formats));
   const { attachPhoto, isPicking, hasCameraDraft } = useBitePhoto({ form, bite, canStoreDraft });
   const sheetRef = useRef(null);
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);

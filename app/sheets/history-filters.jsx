@@ -6,18 +6,18 @@ import SwitchField from '../../components/forms/SwitchField';
 import LocationFilter from '../../components/history/LocationFilter';
 import RangeFilters from '../../components/history/RangeFilters';
 import AppSheet from '../../components/overlays/AppSheet';
-import { createFilterForm } from '../../domain/filterForm';
+import { createFilterForm } from '../../domain/forms/filterForm';
 import { EMPTY_FILTERS } from '../../domain/history';
 import { formatCount } from '../../domain/text';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
-import { useUnits } from '../../hooks/useUnits';
+import { useDisplayFormats } from '../../hooks/useDisplayFormats';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 
 const queryLocations = ({ historyService }) => historyService.listLocations();
 
 /** Returns how many sessions match the current input; undefined while it is invalid or loading. */
 const useMatchCount = (form) => {
-  const { weightUnit } = useUnits();
+  const { weightUnit } = useDisplayFormats();
   const values = useWatch({ control: form.control });
   const { schema, buildResult } = form.definition;
 
@@ -39,7 +39,7 @@ const useMatchCount = (form) => {
  */
 const HistoryFiltersSheet = ({ filters, onChange, onClose }) => {
   const { data: locations = [] } = useDatabaseQuery(queryLocations);
-  const form = useValidatedForm((units) => createFilterForm(filters, units));
+  const form = useValidatedForm((formats) => createFilterForm(filters, formats));
   const matchCount = useMatchCount(form);
   const sheetRef = useRef(null);
 

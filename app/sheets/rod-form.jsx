@@ -5,10 +5,10 @@ import ButtonPair from '../../components/common/ButtonPair';
 import AppSheet from '../../components/overlays/AppSheet';
 import DeleteDialog from '../../components/overlays/DeleteDialog';
 import RodFields from '../../components/rods/RodFields';
-import { createRodForm } from '../../domain/rodForm';
+import { createRodForm } from '../../domain/forms/rodForm';
 import { getNextRodNumber, getNextRodSetup } from '../../domain/rods';
 import { TimerState } from '../../domain/timer';
-import { runCommand } from '../../hooks/runCommand';
+import { runCommand } from '../../feedback/runCommand';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { useServices } from '../../hooks/useServices';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
@@ -26,7 +26,7 @@ const querySuggestions = ({ suggestionService }) => suggestionService.listBaitsA
 const RodFormSheet = ({ session, rods, rod, deleteDisabledReason, onClose }) => {
   const { rodService } = useServices();
   const { data: suggestions } = useDatabaseQuery(querySuggestions);
-  const form = useValidatedForm((units) => createRodForm(rod ?? getNextRodSetup(rods), units));
+  const form = useValidatedForm((formats) => createRodForm(rod ?? getNextRodSetup(rods), formats));
   const sheetRef = useRef(null);
   // Saving a new rod changes the next number while the sheet is still closing.
   const [rodNumber] = useState(rod?.number ?? getNextRodNumber(rods));

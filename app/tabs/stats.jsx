@@ -1,8 +1,8 @@
 import { useCallback, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import EmptyState from '../../components/screens/EmptyState';
-import QueryPlaceholder from '../../components/screens/QueryPlaceholder';
-import Screen from '../../components/screens/Screen';
+import Screen from '../../components/layout/Screen';
+import EmptyState from '../../components/states/EmptyState';
+import QueryPlaceholder from '../../components/states/QueryPlaceholder';
 import BiggestFishCard from '../../components/stats/BiggestFishCard';
 import ChartCard from '../../components/stats/ChartCard';
 import StatsHeader from '../../components/stats/StatsHeader';
@@ -13,8 +13,8 @@ import { ALL_TIME } from '../../domain/periods';
 import { buildHourBars, buildMonthBars, TacticDimension } from '../../domain/stats';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
+import { useDisplayFormats } from '../../hooks/useDisplayFormats';
 import { useNavigationActions } from '../../hooks/useNavigationActions';
-import { useUnits } from '../../hooks/useUnits';
 
 const queryYears = ({ statsService }) => statsService.listYears();
 
@@ -45,7 +45,7 @@ const useTactics = (year, dimension, distanceUnit) =>
 
 /** The Stats tab. */
 const StatsScreen = () => {
-  const { clockFormat, distanceUnit } = useUnits();
+  const { clockFormat, distanceUnit } = useDisplayFormats();
   const { viewPhoto } = useNavigationActions();
   const currentYear = useCurrentTime((now) => new Date(now).getFullYear());
   const yearsQuery = useDatabaseQuery(queryYears);

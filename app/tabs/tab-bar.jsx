@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import TabItem from '../../components/screens/TabItem';
+import TabItem from '../../components/layout/TabItem';
 import { countRodsInState, TimerState } from '../../domain/timer';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useCurrentTime } from '../../hooks/useCurrentTime';

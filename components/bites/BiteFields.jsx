@@ -1,5 +1,5 @@
 import { useWatch } from 'react-hook-form';
-import { useUnits } from '../../hooks/useUnits';
+import { useDisplayFormats } from '../../hooks/useDisplayFormats';
 import SegmentedControl from '../common/SegmentedControl';
 import DateTimeField from '../forms/DateTimeField';
 import FieldColumns from '../forms/FieldColumns';
@@ -15,7 +15,7 @@ import WeightField, { MIN_WEIGHT_FIELD_WIDTHS } from '../forms/WeightField';
  * @param {function} onChangeRod - Receives the id of another rod.
  */
 const BiteFields = ({ form, rods, speciesSuggestions, onChangeRod }) => {
-  const { weightUnit } = useUnits();
+  const { weightUnit } = useDisplayFormats();
   const [rodId, lost] = useWatch({ control: form.control, name: ['rodId', 'lost'] });
 
   const handleSelectRod = (selectedRodId) => {

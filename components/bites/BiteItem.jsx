@@ -4,8 +4,8 @@ import { radii, spacing } from '../../config/theme';
 import { joinDetails } from '../../domain/text';
 import { formatClockTime } from '../../domain/time';
 import { formatWeight } from '../../domain/weight';
+import { useDisplayFormats } from '../../hooks/useDisplayFormats';
 import { useTheme } from '../../hooks/useTheme';
-import { useUnits } from '../../hooks/useUnits';
 import AppPressable from '../common/AppPressable';
 import AppText from '../common/AppText';
 import Badge from '../common/Badge';
@@ -25,7 +25,7 @@ import PhotoButton from './PhotoButton';
  */
 const BiteItem = ({ bite, isFirst, isLast, onEdit, onViewPhoto }) => {
   const { colors } = useTheme();
-  const { clockFormat, weightUnit } = useUnits();
+  const { clockFormat, weightUnit } = useDisplayFormats();
   const time = formatClockTime(bite.caughtAt, clockFormat);
   const outcome = bite.lost ? 'lost' : formatWeight(bite.weightGrams, weightUnit);
   const hasPhoto = bite.photoFileName !== null;

@@ -4,11 +4,11 @@ import { spacing } from '../../config/theme';
 import { formatCatchTimeAndLocation } from '../../domain/bites';
 import { formatDistance } from '../../domain/distance';
 import { joinDetails } from '../../domain/text';
-import { useUnits } from '../../hooks/useUnits';
+import { useDisplayFormats } from '../../hooks/useDisplayFormats';
 import AppText from '../common/AppText';
 import PinchZoom from '../common/PinchZoom';
 import Weight from '../common/Weight';
-import EmptyState from '../screens/EmptyState';
+import EmptyState from '../states/EmptyState';
 import Photo from './Photo';
 
 /**
@@ -16,7 +16,7 @@ import Photo from './Photo';
  * @param {object} bite - From `getBite`.
  */
 const CatchPhoto = ({ bite }) => {
-  const { clockFormat, distanceUnit } = useUnits();
+  const { clockFormat, distanceUnit } = useDisplayFormats();
   const [isMissing, setIsMissing] = useState(false);
 
   return (

@@ -1,7 +1,7 @@
 import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../config/theme';
-import { MAX_COMMENT_LENGTH } from '../../domain/biteForm';
+import { MAX_COMMENT_LENGTH } from '../../domain/forms/biteForm';
 import { countCodePoints, normalizeText } from '../../domain/text';
 import AppText from '../common/AppText';
 import TextField from '../forms/TextField';

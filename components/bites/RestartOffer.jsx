@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import { formatPersonalBest } from '../../domain/bites';
-import { useUnits } from '../../hooks/useUnits';
+import { useDisplayFormats } from '../../hooks/useDisplayFormats';
 import ButtonPair from '../common/ButtonPair';
 import ToastCard from '../overlays/ToastCard';
 
@@ -15,7 +15,7 @@ import ToastCard from '../overlays/ToastCard';
  * @param {function} onLayout
  */
 const RestartOffer = ({ rodNumber, personalBestGrams, onAccept, onDecline, onLayout }) => {
-  const { weightUnit } = useUnits();
+  const { weightUnit } = useDisplayFormats();
   const question = `Restart the timer for rod ${rodNumber}?`;
   const { variant, icon, title, message } =
     personalBestGrams === null

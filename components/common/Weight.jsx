@@ -1,5 +1,5 @@
 import { getWeightParts } from '../../domain/weight';
-import { useUnits } from '../../hooks/useUnits';
+import { useDisplayFormats } from '../../hooks/useDisplayFormats';
 import Quantity from './Quantity';
 
 /**
@@ -7,7 +7,7 @@ import Quantity from './Quantity';
  * @param {number} grams
  */
 const Weight = ({ grams, ...quantityProps }) => {
-  const { weightUnit } = useUnits();
+  const { weightUnit } = useDisplayFormats();
 
   return <Quantity parts={getWeightParts(grams, weightUnit)} {...quantityProps} />;
 };

@@ -1,8 +1,8 @@
 import { formatRelativeDayAndTime } from '../../domain/time';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useDisplayFormats } from '../../hooks/useDisplayFormats';
 import { useFormField } from '../../hooks/useFormField';
 import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
-import { useUnits } from '../../hooks/useUnits';
 import FieldFrame from './FieldFrame';
 import PickerButton from './PickerButton';
 
@@ -13,7 +13,7 @@ import PickerButton from './PickerButton';
  * @param {string} label
  */
 const DateTimeField = ({ form, name, label }) => {
-  const { clockFormat } = useUnits();
+  const { clockFormat } = useDisplayFormats();
   const isNarrow = useIsNarrowWindow();
   const { value, onChange, errorText, frameRef } = useFormField({ form, name });
   const text = useCurrentTime((now) => formatRelativeDayAndTime(value, now, clockFormat));

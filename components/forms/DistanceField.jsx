@@ -1,10 +1,10 @@
 import { DistanceUnit } from '../../domain/distance';
-import { useUnits } from '../../hooks/useUnits';
+import { useDisplayFormats } from '../../hooks/useDisplayFormats';
 import TextField from './TextField';
 
 /** Displays the `distance` field of a form in the user's unit. Its props go to `TextField`. */
 const DistanceField = (textFieldProps) => {
-  const { distanceUnit } = useUnits();
+  const { distanceUnit } = useDisplayFormats();
 
   return (
     <TextField

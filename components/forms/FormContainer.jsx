@@ -2,8 +2,8 @@ import { useCallback, useMemo, useRef } from 'react';
 import { ScrollView, TextInput, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import { FormContainerContext } from '../../context/FormContainerContext';
-import EmptyState from '../screens/EmptyState';
-import RenderErrorBoundary from '../screens/RenderErrorBoundary';
+import EmptyState from '../states/EmptyState';
+import RenderErrorBoundary from '../states/RenderErrorBoundary';
 
 const renderFailure = (onRetry) => (
   <EmptyState

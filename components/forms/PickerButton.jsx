@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { spacing } from '../../config/theme';
 import { applyPickedTime } from '../../domain/time';
+import { useDisplayFormats } from '../../hooks/useDisplayFormats';
 import { useServices } from '../../hooks/useServices';
 import { useTheme } from '../../hooks/useTheme';
-import { useUnits } from '../../hooks/useUnits';
 import AppPressable from '../common/AppPressable';
 import AppText from '../common/AppText';
 import PickerDialog from '../overlays/PickerDialog';
@@ -23,7 +23,7 @@ import InputBox from './InputBox';
 const PickerButton = ({ mode, label, text, icon, value, hasError, onChange }) => {
   const { DateTimePicker } = useServices();
   const { colorScheme } = useTheme();
-  const { clockFormat } = useUnits();
+  const { clockFormat } = useDisplayFormats();
   const [initialPickerTime, setInitialPickerTime] = useState(null);
   const isPicking = initialPickerTime !== null;
 

@@ -1,6 +1,6 @@
 import { formatCalendarDate, formatClockTime } from '../../domain/time';
+import { useDisplayFormats } from '../../hooks/useDisplayFormats';
 import { useFormField } from '../../hooks/useFormField';
-import { useUnits } from '../../hooks/useUnits';
 import FieldColumns from './FieldColumns';
 import FieldFrame from './FieldFrame';
 import PickerButton from './PickerButton';
@@ -13,7 +13,7 @@ import PickerButton from './PickerButton';
  * @param {string} [dependentName] - A field to validate again when this one changes.
  */
 const SplitDateTimeField = ({ form, name, label, dependentName }) => {
-  const { clockFormat } = useUnits();
+  const { clockFormat } = useDisplayFormats();
   const { value, onChange, errorText, frameRef } = useFormField({ form, name, dependentName });
   const sharedProps = { value, onChange, hasError: Boolean(errorText) };
 

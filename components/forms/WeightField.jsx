@@ -2,8 +2,8 @@ import { useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { fonts, typography } from '../../config/theme';
 import { WeightUnit } from '../../domain/weight';
+import { useDisplayFormats } from '../../hooks/useDisplayFormats';
 import { useFormField } from '../../hooks/useFormField';
-import { useUnits } from '../../hooks/useUnits';
 import Row from '../common/Row';
 import AppTextInput from './AppTextInput';
 import FieldFrame from './FieldFrame';
@@ -30,7 +30,7 @@ const WeightField = ({
   placeholder,
   dependentName,
 }) => {
-  const { weightUnit } = useUnits();
+  const { weightUnit } = useDisplayFormats();
   const { value, onChange, errorText, isFocused, focusHandlers, frameRef, inputRef } = useFormField(
     {
       form,

@@ -5,8 +5,8 @@ import { formatDistance } from '../../domain/distance';
 import { joinDetails } from '../../domain/text';
 import { formatDateRange } from '../../domain/time';
 import { formatWeight } from '../../domain/weight';
+import { useDisplayFormats } from '../../hooks/useDisplayFormats';
 import { useTheme } from '../../hooks/useTheme';
-import { useUnits } from '../../hooks/useUnits';
 import AppPressable from '../common/AppPressable';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
@@ -19,7 +19,7 @@ import PhotoStrip from './PhotoStrip';
 
 const BiggestFishItem = ({ fish }) => {
   const { colors } = useTheme();
-  const { weightUnit } = useUnits();
+  const { weightUnit } = useDisplayFormats();
   const weight = formatWeight(fish.weightGrams, weightUnit);
 
   return (
@@ -45,7 +45,7 @@ const BiggestFishItem = ({ fish }) => {
  * @param {function} onViewPhoto - Receives the id of the bite.
  */
 const DetailedSessionCard = ({ session, onOpen, onViewPhoto }) => {
-  const { distanceUnit } = useUnits();
+  const { distanceUnit } = useDisplayFormats();
 
   return (
     <Card style={styles.card}>

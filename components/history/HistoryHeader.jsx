@@ -8,7 +8,7 @@ import AppText from '../common/AppText';
 import Chip from '../common/Chip';
 import Row from '../common/Row';
 import SegmentedControl from '../common/SegmentedControl';
-import SurfaceHeader from '../screens/SurfaceHeader';
+import SurfaceHeader from '../layout/SurfaceHeader';
 import { SORT_OPTIONS } from './sortOptions';
 
 const VIEW_OPTIONS = [

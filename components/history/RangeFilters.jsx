@@ -1,4 +1,4 @@
-import { useUnits } from '../../hooks/useUnits';
+import { useDisplayFormats } from '../../hooks/useDisplayFormats';
 import DateBoundField from '../forms/DateBoundField';
 import FieldColumns from '../forms/FieldColumns';
 import FieldFrame from '../forms/FieldFrame';
@@ -10,7 +10,7 @@ import WeightField, { MIN_WEIGHT_FIELD_WIDTHS } from '../forms/WeightField';
  * @param {object} form - From `useValidatedForm`.
  */
 const RangeFilters = ({ form }) => {
-  const { weightUnit } = useUnits();
+  const { weightUnit } = useDisplayFormats();
   const countFieldProps = { form, isLabelHidden: true, inputMode: 'numeric' };
 
   return (

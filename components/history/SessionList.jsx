@@ -3,8 +3,8 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import { HistoryView } from '../../domain/history';
 import AppButton from '../common/AppButton';
-import QueryPlaceholder from '../screens/QueryPlaceholder';
 import SessionCard from '../sessions/SessionCard';
+import QueryPlaceholder from '../states/QueryPlaceholder';
 import DetailedSessionCard from './DetailedSessionCard';
 
 const Separator = () => <View style={styles.separator} />;

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import { formatClockTime } from '../../domain/time';
-import { useUnits } from '../../hooks/useUnits';
+import { useDisplayFormats } from '../../hooks/useDisplayFormats';
 import AppIcon from '../common/AppIcon';
 import AppPressable from '../common/AppPressable';
 import AppText from '../common/AppText';
@@ -13,7 +13,7 @@ import Divider from '../common/Divider';
  * @param {function} onPress - Receives the draft.
  */
 const DraftItem = ({ draft, onPress }) => {
-  const { clockFormat } = useUnits();
+  const { clockFormat } = useDisplayFormats();
   const time = formatClockTime(draft.caughtAt, clockFormat);
 
   return (

@@ -1,6 +1,6 @@
 import { useWatch } from 'react-hook-form';
+import { SUGGESTED_INTERVAL_MINUTES } from '../../domain/forms/rodForm';
 import { parseWholeNumber } from '../../domain/numbers';
-import { SUGGESTED_INTERVAL_MINUTES } from '../../domain/rodForm';
 import { formatMinutes } from '../../domain/time';
 import Chip from '../common/Chip';
 import HorizontalScroller from '../common/HorizontalScroller';

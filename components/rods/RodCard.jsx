@@ -6,9 +6,9 @@ import { formatBait, formatDistanceAndInterval } from '../../domain/rods';
 import { joinDetails } from '../../domain/text';
 import { getTimerState, TimerState } from '../../domain/timer';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useDisplayFormats } from '../../hooks/useDisplayFormats';
 import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useTheme } from '../../hooks/useTheme';
-import { useUnits } from '../../hooks/useUnits';
 import AppText from '../common/AppText';
 import Row from '../common/Row';
 import SplitRow from '../common/SplitRow';
@@ -33,7 +33,7 @@ const DetailText = (textProps) => <AppText variant="detail" color="textMuted" {.
  */
 const RodCard = ({ rod, drafts, onFinishDraft, ...buttonHandlers }) => {
   const { colors } = useTheme();
-  const { distanceUnit } = useUnits();
+  const { distanceUnit } = useDisplayFormats();
   const isNarrow = useIsNarrowWindow();
   const isMotionReduced = useReducedMotion();
   const timerState = useCurrentTime((now) => getTimerState(rod, now));

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../../config/theme';
 import { formatBait, formatDistanceAndInterval } from '../../domain/rods';
 import { formatCount, joinDetails } from '../../domain/text';
-import { useUnits } from '../../hooks/useUnits';
+import { useDisplayFormats } from '../../hooks/useDisplayFormats';
 import AppPressable from '../common/AppPressable';
 import AppText from '../common/AppText';
 import Badge from '../common/Badge';
@@ -15,7 +15,7 @@ import SplitRow from '../common/SplitRow';
  * @param {function} onPress - Receives the rod.
  */
 const RodItem = ({ rod, biteCount, onPress }) => {
-  const { distanceUnit } = useUnits();
+  const { distanceUnit } = useDisplayFormats();
   const details = joinDetails([rod.hook, formatDistanceAndInterval(rod, distanceUnit)]);
   const biteCountText = formatCount(biteCount, 'bite');
 

@@ -1,7 +1,7 @@
 import { formatClockTime, formatMinutes, getElapsedMinutes } from '../../domain/time';
 import { TimerState } from '../../domain/timer';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
-import { useUnits } from '../../hooks/useUnits';
+import { useDisplayFormats } from '../../hooks/useDisplayFormats';
 import Badge from '../common/Badge';
 
 const DueBadge = ({ endsAt }) => {
@@ -17,7 +17,7 @@ const DueBadge = ({ endsAt }) => {
  * @param {string} timerState
  */
 const TimerBadge = ({ rod, timerState }) => {
-  const { clockFormat } = useUnits();
+  const { clockFormat } = useDisplayFormats();
 
   switch (timerState) {
     case TimerState.RUNNING:

@@ -3,7 +3,7 @@ import { spacing } from '../../config/theme';
 import Card from '../common/Card';
 import NoticeCard from '../common/NoticeCard';
 import SectionHeading from '../common/SectionHeading';
-import QueryPlaceholder from '../screens/QueryPlaceholder';
+import QueryPlaceholder from '../states/QueryPlaceholder';
 import SessionTotals from './SessionTotals';
 
 /**

@@ -1,5 +1,5 @@
 import { formatClockTime } from '../../domain/time';
-import { useUnits } from '../../hooks/useUnits';
+import { useDisplayFormats } from '../../hooks/useDisplayFormats';
 import AppDialog from '../overlays/AppDialog';
 
 const describeDrafts = (drafts, clockFormat) => {
@@ -18,7 +18,7 @@ const describeDrafts = (drafts, clockFormat) => {
  * @param {function} onCancel
  */
 const EndSessionDialog = ({ drafts, onConfirm, onFinishDraft, onCancel }) => {
-  const { clockFormat } = useUnits();
+  const { clockFormat } = useDisplayFormats();
 
   const { message, actions } =
     drafts.length === 0

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../../config/theme';
 import { formatDistance } from '../../domain/distance';
 import { joinDetails } from '../../domain/text';
-import { useUnits } from '../../hooks/useUnits';
+import { useDisplayFormats } from '../../hooks/useDisplayFormats';
 import Card from '../common/Card';
 import SwitchItem from '../common/SwitchItem';
 import RodSummaryItem from '../rods/RodSummaryItem';
@@ -14,7 +14,7 @@ import RodSummaryItem from '../rods/RodSummaryItem';
  * @param {function} onChange - Receives the new value.
  */
 const PreviousRodsCard = ({ rods, value, onChange }) => {
-  const { distanceUnit } = useUnits();
+  const { distanceUnit } = useDisplayFormats();
 
   return (
     <Card style={styles.card}>

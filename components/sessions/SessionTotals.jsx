@@ -1,6 +1,6 @@
 import { getCountParts } from '../../domain/text';
 import { getWeightParts } from '../../domain/weight';
-import { useUnits } from '../../hooks/useUnits';
+import { useDisplayFormats } from '../../hooks/useDisplayFormats';
 import SummaryRow from '../common/SummaryRow';
 
 /**
@@ -9,7 +9,7 @@ import SummaryRow from '../common/SummaryRow';
  * @param {string} [variant] - The `SummaryRow` variant.
  */
 const SessionTotals = ({ totals, variant }) => {
-  const { weightUnit } = useUnits();
+  const { weightUnit } = useDisplayFormats();
   const { biteCount, landedCount, totalWeightGrams, biggestWeightGrams } = totals;
 
   const items = [

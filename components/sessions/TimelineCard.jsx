@@ -5,7 +5,7 @@ import { selectBitesOnRod } from '../../domain/bites';
 import { formatCount } from '../../domain/text';
 import { formatClockTime, formatWeekday } from '../../domain/time';
 import { listMidnights } from '../../domain/timeline';
-import { useUnits } from '../../hooks/useUnits';
+import { useDisplayFormats } from '../../hooks/useDisplayFormats';
 import ChartLabel, { CHART_LABEL_HEIGHT } from '../charts/ChartLabel';
 import TimelineChart, { getTimelineX } from '../charts/TimelineChart';
 import AppIcon from '../common/AppIcon';
@@ -30,7 +30,7 @@ const describeTimeline = ({ rods, bites }) =>
  */
 const TimelineCard = ({ log }) => {
   const { session, rods } = log;
-  const { clockFormat } = useUnits();
+  const { clockFormat } = useDisplayFormats();
   const { fontScale } = useWindowDimensions();
   const labelWidth = LABEL_WIDTH * fontScale;
   const midnights = listMidnights(session, Math.floor(MAX_MIDNIGHT_COUNT / fontScale));

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../../config/theme';
 import { formatCatchTimeAndLocation } from '../../domain/bites';
 import { ALL_TIME } from '../../domain/periods';
-import { useUnits } from '../../hooks/useUnits';
+import { useDisplayFormats } from '../../hooks/useDisplayFormats';
 import HeaderBackground from '../artwork/HeaderBackground';
 import Photo from '../bites/Photo';
 import PhotoButton from '../bites/PhotoButton';
@@ -19,7 +19,7 @@ import Weight from '../common/Weight';
  * @param {function} onViewPhoto - Receives the id of the bite.
  */
 const BiggestFishCard = ({ fish, year, onViewPhoto }) => {
-  const { clockFormat } = useUnits();
+  const { clockFormat } = useDisplayFormats();
 
   return (
     <Card style={styles.card}>

@@ -4,7 +4,7 @@ import { ALL_TIME } from '../../domain/periods';
 import AppText from '../common/AppText';
 import Chip from '../common/Chip';
 import HorizontalScroller from '../common/HorizontalScroller';
-import SurfaceHeader from '../screens/SurfaceHeader';
+import SurfaceHeader from '../layout/SurfaceHeader';
 
 /**
  * Displays the title of Stats and its year picker.

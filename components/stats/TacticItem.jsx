@@ -3,7 +3,7 @@ import { spacing } from '../../config/theme';
 import { formatInteger } from '../../domain/numbers';
 import { joinDetails, getCountParts } from '../../domain/text';
 import { formatWeight } from '../../domain/weight';
-import { useUnits } from '../../hooks/useUnits';
+import { useDisplayFormats } from '../../hooks/useDisplayFormats';
 import AppText from '../common/AppText';
 import ProgressBar from '../common/ProgressBar';
 import Quantity from '../common/Quantity';
@@ -27,7 +27,7 @@ const describeLandedFish = ({ landedCount, totalWeightGrams, biggestWeightGrams 
  * @param {number} maxBiteCount - The bite count that fills the bar.
  */
 const TacticItem = ({ name, tactic, maxBiteCount }) => {
-  const { weightUnit } = useUnits();
+  const { weightUnit } = useDisplayFormats();
   const { biteCount } = tactic;
   const countParts = getCountParts(biteCount, 'bite');
 

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { formatTacticName, TacticDimension } from '../../domain/stats';
-import { useUnits } from '../../hooks/useUnits';
+import { useDisplayFormats } from '../../hooks/useDisplayFormats';
 import AppButton from '../common/AppButton';
 import Card from '../common/Card';
 import SectionHeading from '../common/SectionHeading';
 import SegmentedControl from '../common/SegmentedControl';
-import QueryPlaceholder from '../screens/QueryPlaceholder';
+import QueryPlaceholder from '../states/QueryPlaceholder';
 import TacticItem from './TacticItem';
 
 const COLLAPSED_TACTIC_COUNT = 5;
@@ -18,7 +18,7 @@ const DIMENSION_OPTIONS = [
 ];
 
 const TacticList = ({ dimension, tactics }) => {
-  const { distanceUnit } = useUnits();
+  const { distanceUnit } = useDisplayFormats();
   const [isExpanded, setIsExpanded] = useState(false);
   const visibleTactics = isExpanded ? tactics : tactics.slice(0, COLLAPSED_TACTIC_COUNT);
 

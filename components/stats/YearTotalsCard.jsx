@@ -1,6 +1,6 @@
 import { formatInteger } from '../../domain/numbers';
 import { getWeightParts } from '../../domain/weight';
-import { useUnits } from '../../hooks/useUnits';
+import { useDisplayFormats } from '../../hooks/useDisplayFormats';
 import Card from '../common/Card';
 import SummaryRow from '../common/SummaryRow';
 
@@ -9,7 +9,7 @@ import SummaryRow from '../common/SummaryRow';
  * @param {object} totals - From `getYearSummary`.
  */
 const YearTotalsCard = ({ totals: { biteCount, landedCount, totalWeightGrams } }) => {
-  const { weightUnit } = useUnits();
+  const { weightUnit } = useDisplayFormats();
 
   return (
     <Card>

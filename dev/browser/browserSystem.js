@@ -1,6 +1,6 @@
 import { Appearance } from '../../domain/appearance';
 import { ClockFormat } from '../../domain/time';
-import { showToast } from '../../hooks/showToast';
+import { showToast } from '../../feedback/showToast';
 
 export const browserSystem = {
   getClockFormat() {

@@ -1,5 +1,5 @@
 import { getNotificationId, ReminderAction, ReminderPermission } from '../../domain/reminders';
-import { showToast } from '../../hooks/showToast';
+import { showToast } from '../../feedback/showToast';
 
 /**
  * Returns a Reminders implementation that shows a due reminder as a toast. A reload drops its

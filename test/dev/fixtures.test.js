@@ -1,10 +1,10 @@
 import { FIXTURES } from '../../dev/fixtures/fixtures';
 import { writeFixtureOnce } from '../../dev/fixtures/writeFixtureOnce';
-import { createBiteForm } from '../../domain/biteForm';
+import { createBiteForm } from '../../domain/forms/biteForm';
+import { createRodForm } from '../../domain/forms/rodForm';
+import { createSessionForm } from '../../domain/forms/sessionForm';
 import { EMPTY_FILTERS, SortDirection, SortField } from '../../domain/history';
 import { DEFAULT_PREFERENCES } from '../../domain/preferences';
-import { createRodForm } from '../../domain/rodForm';
-import { createSessionForm } from '../../domain/sessionForm';
 import { ClockFormat } from '../../domain/time';
 import { getTimerState } from '../../domain/timer';
 import { createServices } from '../../services/createServices';

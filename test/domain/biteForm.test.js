@@ -1,4 +1,4 @@
-import { createBiteForm } from '../../domain/biteForm';
+import { createBiteForm } from '../../domain/forms/biteForm';
 import { buildBite, buildRod, buildSession, NOW, parseTime } from '../helpers/factories';
 import { getFormErrors, getFormResult } from '../helpers/validateForm';
 

@@ -1,4 +1,4 @@
-import { createFilterForm } from '../../domain/filterForm';
+import { createFilterForm } from '../../domain/forms/filterForm';
 import { EMPTY_FILTERS } from '../../domain/history';
 import { parseTime } from '../helpers/factories';
 import { getFormErrors, getFormResult } from '../helpers/validateForm';

@@ -1,4 +1,4 @@
-import { createRodForm } from '../../domain/rodForm';
+import { createRodForm } from '../../domain/forms/rodForm';
 import { getFormErrors, getFormResult } from '../helpers/validateForm';
 
 const SETUP = { bait: 'Maize', hook: 'Curve 4', distanceCm: 8500, intervalMin: 45 };

@@ -1,4 +1,4 @@
-import { buildNewSessionDetails, createSessionForm } from '../../domain/sessionForm';
+import { buildNewSessionDetails, createSessionForm } from '../../domain/forms/sessionForm';
 import { buildSession, NOW, parseTime } from '../helpers/factories';
 import { getFormErrors, getFormResult } from '../helpers/validateForm';
 

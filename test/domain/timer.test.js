@@ -6,7 +6,7 @@ import {
   getRemainingSeconds,
   getTimerState,
   pauseTimer,
-  restoreTimer,
+  revertTimer,
   resumeTimer,
   startTimer,
 } from '../../domain/timer';
@@ -101,11 +101,11 @@ describe('resumeTimer', () => {
   });
 });
 
-describe('restoreTimer', () => {
+describe('revertTimer', () => {
   it('restores the deadline and the duration when the recast used a new interval', () => {
     const recastRod = startTimer({ ...RUNNING_ROD, intervalMin: 60 }, 1000);
 
-    expect(restoreTimer(recastRod, RUNNING_ROD)).toMatchObject({
+    expect(revertTimer(recastRod, RUNNING_ROD)).toMatchObject({
       endsAt: 300_000,
       durationMs: 300_000,
     });

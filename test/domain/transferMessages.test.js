@@ -1,5 +1,5 @@
-import { BackupProblem, InvalidBackupError } from '../../domain/backup';
-import { describeTransferError } from '../../domain/transferMessages';
+import { BackupProblem, InvalidBackupError } from '../../domain/backup/backupProblems';
+import { describeTransferError } from '../../domain/backup/transferMessages';
 
 describe('describeTransferError', () => {
   it.each([

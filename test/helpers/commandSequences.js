@@ -25,7 +25,7 @@ const ROD_COMMANDS = {
     rodService.editRod(rod.id, { bait: `Bait ${variant}`, intervalMin: variant + 1 }),
   removeRod: ({ rodService, rod }) => rodService.removeRod(rod.id),
   postponeBite: ({ biteService, store, rod }) =>
-    biteService.postponeBite(biteService.createBite(store.getState().activeSession, rod)),
+    biteService.postponeBite(biteService.buildUnsavedBite(store.getState().activeSession, rod)),
 };
 
 // These act on one of the three latest recasts, so some of them are out of date.

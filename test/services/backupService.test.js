@@ -96,7 +96,7 @@ describe('the backup file', () => {
 
   it('contains no text of a draft', async () => {
     const app = await launchWithActiveSession();
-    const draft = app.biteService.createBite(app.session, app.rods[0]);
+    const draft = app.biteService.buildUnsavedBite(app.session, app.rods[0]);
     await app.biteService.saveDraft({ ...draft, comment: 'Unfinished' });
 
     const bytes = await createBackupBytes(app);

@@ -1,4 +1,4 @@
-import { BackupProblem } from '../../domain/backup';
+import { BackupProblem } from '../../domain/backup/backupProblems';
 import {
   backUpSessions,
   editDatabaseBytes,

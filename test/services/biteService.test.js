@@ -9,7 +9,7 @@ import {
 /** Launches an active session and adds `newBite`, an unsaved Common carp on rod 1. */
 const launchWithNewBite = async (overrides) => {
   const app = await launchWithActiveSession(overrides);
-  return { ...app, newBite: app.biteService.createBite(app.session, app.rods[0]) };
+  return { ...app, newBite: app.biteService.buildUnsavedBite(app.session, app.rods[0]) };
 };
 
 beforeEach(installFakeClock);
@@ -189,7 +189,7 @@ describe('postponeBite', () => {
   it('stores no draft when its rod cannot be paused', async () => {
     const { biteService, adapters, database, session, rods } = await launchWithRunningRod();
     await failStatements(adapters, 'UPDATE rods');
-    const newBite = biteService.createBite(session, rods[0]);
+    const newBite = biteService.buildUnsavedBite(session, rods[0]);
 
     await expect(biteService.postponeBite(newBite)).rejects.toThrow('disk I/O error');
 

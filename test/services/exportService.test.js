@@ -102,7 +102,7 @@ describe('exportBites', () => {
 
   it('writes the bites of the active session without its drafts', async () => {
     const app = await launchWithActiveSession({ bites: [{ comment: 'Saved' }] });
-    await app.biteService.saveDraft(app.biteService.createBite(app.session, app.rods[0]));
+    await app.biteService.saveDraft(app.biteService.buildUnsavedBite(app.session, app.rods[0]));
 
     expect(await exportRecords(app)).toMatchObject([{ Comment: 'Saved' }]);
   });

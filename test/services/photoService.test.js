@@ -13,7 +13,7 @@ const launchWithPhotoBite = async () => {
 const launchWithPhotoDraft = async () => {
   const app = await launchWithActiveSession();
   await app.biteService.saveDraft({
-    ...app.biteService.createBite(app.session, app.rods[0]),
+    ...app.biteService.buildUnsavedBite(app.session, app.rods[0]),
     pickedPhotoUri: await app.photoService.pickPhoto('camera'),
   });
   return { ...app, draft: app.store.getState().drafts[0] };

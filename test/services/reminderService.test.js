@@ -109,7 +109,7 @@ describe('syncReminders', () => {
   });
 });
 
-describe('restoreReminders', () => {
+describe('rebuildReminders', () => {
   it('schedules a running rod again when a force-stop dropped its reminder', async () => {
     const { adapters } = await launchWithRunningRod();
     await adapters.reminders.cancelAll();

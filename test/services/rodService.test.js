@@ -123,7 +123,7 @@ describe('removeRod', () => {
 
   it('rejects when the rod has a draft', async () => {
     const { rodService, biteService, session, rods } = await launchWithActiveSession();
-    await biteService.saveDraft(biteService.createBite(session, rods[0]));
+    await biteService.saveDraft(biteService.buildUnsavedBite(session, rods[0]));
 
     await expect(rodService.removeRod(rods[0].id)).rejects.toThrow('FOREIGN KEY');
   });

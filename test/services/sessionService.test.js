@@ -190,7 +190,7 @@ describe('getEditableSession', () => {
     const { sessionService, biteService, session, rods } = await launchWithActiveSession({
       bites: [{ caughtAt: parseTime('2026-10-09 22:00') }],
     });
-    await biteService.saveDraft(biteService.createBite(session, rods[0]));
+    await biteService.saveDraft(biteService.buildUnsavedBite(session, rods[0]));
 
     const { biteTimeRange } = await sessionService.getEditableSession(session.id);
 

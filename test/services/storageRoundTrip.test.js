@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
-import { createBiteForm } from '../../domain/biteForm';
 import { formatDistanceInput } from '../../domain/distance';
+import { createBiteForm } from '../../domain/forms/biteForm';
 import { formatWeightInput } from '../../domain/weight';
 import { installFakeClock, launchWithCompletedSession } from '../helpers/launchServices';
 import { getFormResult } from '../helpers/validateForm';

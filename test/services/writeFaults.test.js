@@ -20,14 +20,21 @@ const launchWithEveryRecord = async () => {
   await timerService.pauseRod('paused');
   const recast = await timerService.startRod('running');
   const pickedPhotoUri = await photoService.pickPhoto('camera');
-  await biteService.saveDraft({ ...biteService.createBite(session, rods[0]), pickedPhotoUri });
+  await biteService.saveDraft({
+    ...biteService.buildUnsavedBite(session, rods[0]),
+    pickedPhotoUri,
+  });
   advanceMinutes(1);
   return {
     ...app,
     recast,
     pickedPhotoUri,
     draft: app.store.getState().drafts[0],
-    newBite: { ...biteService.createBite(session, rods[1]), weightGrams: 9000, pickedPhotoUri },
+    newBite: {
+      ...biteService.buildUnsavedBite(session, rods[1]),
+      weightGrams: 9000,
+      pickedPhotoUri,
+    },
   };
 };
 

@@ -1,7 +1,7 @@
 const openSession = (app, name) =>
   app.getLabel('Sessions').getByRole('button', { name }).first().click();
 
-export const reviewTours = [
+export const reviewScenarios = [
   {
     name: 'history',
     search: 'fixture=seasons',

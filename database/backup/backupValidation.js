@@ -6,12 +6,12 @@ import {
   MAX_BACKUP_SESSION_COUNT,
   MAX_BACKUP_TIME,
   MIN_BACKUP_TIME,
-} from '../domain/backup';
-import { MS_PER_MINUTE } from '../domain/time';
+} from '../../domain/backup/backupProblems';
+import { MS_PER_MINUTE } from '../../domain/time';
+import { countLogRows, getDatabaseSize, LOG_TABLES } from '../log';
+import { APPLICATION_ID, MIGRATIONS } from '../migrations';
+import { getSchemaVersion } from '../prepareDatabase';
 import { BACKUP_PHOTO_TABLE } from './backupPhotos';
-import { countLogRows, getDatabaseSize, LOG_TABLES } from './log';
-import { APPLICATION_ID, MIGRATIONS } from './migrations';
-import { getSchemaVersion } from './prepareDatabase';
 
 // expo-sqlite exposes no SQLite result code, so the message is the only signal.
 const SQLITE_ERROR_PATTERNS = [

@@ -1,9 +1,9 @@
-import { countBatches } from '../database/batches';
-import { forEachExportBatch } from '../database/biteExport';
-import { countLogRows, getDatabaseSize } from '../database/log';
-import { formatCsvBites, formatCsvHeader } from '../domain/biteCsv';
-import { getExportFileName } from '../domain/fileNames';
-import { startProgress } from './progress';
+import { countBatches } from '../../database/batches';
+import { forEachExportBatch } from '../../database/csv/biteExport';
+import { countLogRows, getDatabaseSize } from '../../database/log';
+import { formatCsvBites, formatCsvHeader } from '../../domain/csv/biteCsv';
+import { getExportFileName } from '../../domain/fileNames';
+import { startProgress } from '../progress';
 
 const TEMPORARY_FILE_NAME = 'bites.csv';
 

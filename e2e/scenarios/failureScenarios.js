@@ -132,8 +132,8 @@ const FAILURE_STATES = [
   },
 ];
 
-const buildFailureTour = ({ name, taps = [], text, ...tour }) => ({
-  ...tour,
+const buildFailureScenario = ({ name, taps = [], text, ...scenario }) => ({
+  ...scenario,
   name: `failure-${name}`,
   async visitStates(app, inspectState) {
     for (const controlName of taps) {
@@ -144,7 +144,7 @@ const buildFailureTour = ({ name, taps = [], text, ...tour }) => ({
   },
 });
 
-const nextPageTour = {
+const nextPageScenario = {
   name: 'failure-next-page',
   search: 'fixture=seasons&failure=next-page',
   async visitStates(app, inspectState) {
@@ -155,4 +155,4 @@ const nextPageTour = {
   },
 };
 
-export const failureTours = [...FAILURE_STATES.map(buildFailureTour), nextPageTour];
+export const failureScenarios = [...FAILURE_STATES.map(buildFailureScenario), nextPageScenario];

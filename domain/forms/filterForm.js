@@ -1,7 +1,7 @@
 import { startOfDay } from 'date-fns/startOfDay';
 import { array, boolean, number, object, string } from 'yup';
-import { parseWholeNumber } from './numbers';
-import { createWeightSchema, formatWeightInput, getRoundingRange } from './weight';
+import { parseWholeNumber } from '../numbers';
+import { createWeightSchema, formatWeightInput, getRoundingRange } from '../weight';
 
 const MAX_BOUND = 1e12;
 const RANGE_ERROR = 'Min can’t be above max';

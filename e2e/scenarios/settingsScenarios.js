@@ -11,7 +11,7 @@ const restoreBackup = async (app, backupPath, expectedTitle) => {
   await app.getText(expectedTitle).waitFor();
 };
 
-export const settingsTours = [
+export const settingsScenarios = [
   {
     name: 'settings',
     search: 'fixture=active',

@@ -1,4 +1,5 @@
-import { createBackupPhotoTable, insertBackupPhoto } from '../database/backupPhotos';
+import { createBackupPhotoTable, insertBackupPhoto } from '../../database/backup/backupPhotos';
+import { prepareTemporaryDatabase } from '../../database/backup/prepareTemporaryDatabase';
 import {
   copyLog,
   countLogBatches,
@@ -6,10 +7,9 @@ import {
   forEachPhotoBatch,
   getDatabaseSize,
   replacePhotoFileNames,
-} from '../database/log';
-import { prepareTemporaryDatabase } from '../database/prepareTemporaryDatabase';
-import { getBackupFileName } from '../domain/fileNames';
-import { startProgress } from './progress';
+} from '../../database/log';
+import { getBackupFileName } from '../../domain/fileNames';
+import { startProgress } from '../progress';
 
 const TEMPORARY_FILE_NAME = 'backup.db';
 

@@ -1,14 +1,14 @@
+import { isStorageFullError, STORAGE_FULL_MESSAGE } from '../errors';
+import { formatInteger } from '../numbers';
+import { formatCount } from '../text';
+import { formatDateRange } from '../time';
 import {
   BackupProblem,
   InvalidBackupError,
   MAX_BACKUP_BITE_COUNT,
   MAX_BACKUP_PHOTO_MEGABYTES,
   MAX_BACKUP_SESSION_COUNT,
-} from './backup';
-import { isStorageFullError, STORAGE_FULL_MESSAGE } from './errors';
-import { formatInteger } from './numbers';
-import { formatCount } from './text';
-import { formatDateRange } from './time';
+} from './backupProblems';
 
 // Each function returns the content of a backup, restore or export dialog: a `message`, and
 // optionally a `title` and a table of `summaryRows`.

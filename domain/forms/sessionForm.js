@@ -1,7 +1,7 @@
 import { number, object } from 'yup';
+import { getDefaultSessionName } from '../sessions';
+import { formatDayAndTime, getEpochMinute } from '../time';
 import { createLineSchema, createPastTimeSchema } from './fieldSchemas';
-import { getDefaultSessionName } from './sessions';
-import { formatDayAndTime, getEpochMinute } from './time';
 
 // A default name is an 80-character location followed by a date.
 const MAX_NAME_LENGTH = 100;

@@ -2,10 +2,10 @@ import {
   validateBackupContent,
   validateBackupFormat,
   validateLogTimes,
-} from '../database/backupValidation';
-import { copyLog, countLogBatches, countLogRows } from '../database/log';
-import { prepareTemporaryDatabase } from '../database/prepareTemporaryDatabase';
-import { completeStagedSessions } from '../database/staging';
+} from '../../database/backup/backupValidation';
+import { prepareTemporaryDatabase } from '../../database/backup/prepareTemporaryDatabase';
+import { completeStagedSessions } from '../../database/backup/staging';
+import { copyLog, countLogBatches, countLogRows } from '../../database/log';
 
 const IMPORTED_FILE_NAME = 'imported.db';
 

@@ -1,6 +1,6 @@
 import { number, string } from 'yup';
-import { collapseWhitespace, countCodePoints, normalizeText } from './text';
-import { getEpochMinute } from './time';
+import { collapseWhitespace, countCodePoints, normalizeText } from '../text';
+import { getEpochMinute } from '../time';
 
 const MAX_LINE_LENGTH = 80;
 // Every time that a form accepts must lie within the range that a restore accepts.

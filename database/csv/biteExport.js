@@ -1,5 +1,5 @@
-import { forEachBatch } from './batches';
-import { parseBiteRow } from './biteRows';
+import { forEachBatch } from '../batches';
+import { parseBiteRow } from '../biteRows';
 
 /**
  * Awaits `handleBites` with chronological batches of every bite, each with its `sessionName`,

@@ -1,11 +1,11 @@
 import { useShallow } from 'zustand/react/shallow';
 import { useAppStore } from './useAppStore';
 
-const selectUnits = ({ preferences, clockFormat }) => ({
+const selectDisplayFormats = ({ preferences, clockFormat }) => ({
   weightUnit: preferences.weightUnit,
   distanceUnit: preferences.distanceUnit,
   clockFormat,
 });
 
 /** Returns `{ weightUnit, distanceUnit, clockFormat }`. */
-export const useUnits = () => useAppStore(useShallow(selectUnits));
+export const useDisplayFormats = () => useAppStore(useShallow(selectDisplayFormats));

@@ -1,7 +1,7 @@
 import { lightFormat } from 'date-fns/lightFormat';
 import Papa from 'papaparse';
-import { convertDistance } from './distance';
-import { convertToKilograms, convertToPoundsAndOunces, WeightUnit } from './weight';
+import { convertDistance } from '../distance';
+import { convertToKilograms, convertToPoundsAndOunces, WeightUnit } from '../weight';
 
 // Without it, Excel decodes the file in the system's legacy code page.
 const BYTE_ORDER_MARK = '\ufeff';

@@ -1,19 +1,19 @@
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import appConfig from '../app.json';
-import AppText from '../components/common/AppText';
-import ListCard from '../components/common/ListCard';
-import BackHeader from '../components/screens/BackHeader';
-import Screen from '../components/screens/Screen';
-import ActionItem from '../components/settings/ActionItem';
-import PreferencesCard from '../components/settings/PreferencesCard';
-import { spacing } from '../config/theme';
-import { TEST_REMINDER_DELAY_SECONDS } from '../domain/reminders';
-import { runCommand } from '../hooks/runCommand';
-import { showToast } from '../hooks/showToast';
-import { useAppStore } from '../hooks/useAppStore';
-import { useServices } from '../hooks/useServices';
-import { useSettingsCommands } from '../hooks/useSettingsCommands';
+import appConfig from '../../app.json';
+import AppText from '../../components/common/AppText';
+import ListCard from '../../components/common/ListCard';
+import BackHeader from '../../components/layout/BackHeader';
+import Screen from '../../components/layout/Screen';
+import ActionItem from '../../components/settings/ActionItem';
+import PreferencesCard from '../../components/settings/PreferencesCard';
+import { spacing } from '../../config/theme';
+import { TEST_REMINDER_DELAY_SECONDS } from '../../domain/reminders';
+import { runCommand } from '../../feedback/runCommand';
+import { showToast } from '../../feedback/showToast';
+import { useAppStore } from '../../hooks/useAppStore';
+import { useServices } from '../../hooks/useServices';
+import { useSettingsCommands } from '../../hooks/useSettingsCommands';
 import BackupActions from './backup-actions';
 
 /** The Settings screen. */

@@ -1,7 +1,7 @@
 import { number, object } from 'yup';
-import { createDistanceSchema, formatDistanceInput } from './distance';
+import { createDistanceSchema, formatDistanceInput } from '../distance';
+import { parseWholeNumber } from '../numbers';
 import { createLineSchema } from './fieldSchemas';
-import { parseWholeNumber } from './numbers';
 
 const MIN_INTERVAL_MINUTES = 1;
 const MAX_INTERVAL_MINUTES = 600;

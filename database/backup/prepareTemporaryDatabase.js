@@ -1,4 +1,4 @@
-import { prepareDatabase } from './prepareDatabase';
+import { prepareDatabase } from '../prepareDatabase';
 
 /**
  * Gives the app's schema to a temporary database. It has one connection and is discarded on

@@ -1,16 +1,16 @@
-import ListCard from '../components/common/ListCard';
-import ActionItem from '../components/settings/ActionItem';
-import TransferDialog from '../components/settings/TransferDialog';
-import { formatCalendarDate } from '../domain/time';
+import ListCard from '../../components/common/ListCard';
+import ActionItem from '../../components/settings/ActionItem';
+import TransferDialog from '../../components/settings/TransferDialog';
 import {
   describeBackupContents,
   describeBackupResult,
   describeExportResult,
   describeRestoreResult,
-} from '../domain/transferMessages';
-import { showToast } from '../hooks/showToast';
-import { useServices } from '../hooks/useServices';
-import { useTransferDialog } from '../hooks/useTransferDialog';
+} from '../../domain/backup/transferMessages';
+import { formatCalendarDate } from '../../domain/time';
+import { showToast } from '../../feedback/showToast';
+import { useServices } from '../../hooks/useServices';
+import { useTransferDialog } from '../../hooks/useTransferDialog';
 
 const BACKUP = {
   icon: 'download-outline',

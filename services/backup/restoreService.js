@@ -1,5 +1,6 @@
-import { readBackupPhoto, sumBackupPhotoSizes } from '../database/backupPhotos';
-import { convertBackupError } from '../database/backupValidation';
+import { readBackupPhoto, sumBackupPhotoSizes } from '../../database/backup/backupPhotos';
+import { convertBackupError } from '../../database/backup/backupValidation';
+import { deleteStagedSessions, listExistingSessions } from '../../database/backup/staging';
 import {
   copyLog,
   countLogBatches,
@@ -8,9 +9,8 @@ import {
   getDatabaseSize,
   getLogTimeRange,
   replacePhotoFileNames,
-} from '../database/log';
-import { deleteStagedSessions, listExistingSessions } from '../database/staging';
-import { startProgress } from './progress';
+} from '../../database/log';
+import { startProgress } from '../progress';
 import { stageBackup } from './stageBackup';
 
 /** Adds the sessions of a backup that the log lacks. It never changes a stored session. */

@@ -1,9 +1,9 @@
 import { boolean, number, object, string } from 'yup';
-import { getTackle } from './bites';
-import { createDistanceSchema, formatDistanceInput } from './distance';
+import { getTackle } from '../bites';
+import { createDistanceSchema, formatDistanceInput } from '../distance';
+import { formatDayAndTime, getEpochMinute } from '../time';
+import { createWeightSchema, formatWeightInput, WeightUnit } from '../weight';
 import { createLineSchema, createPastTimeSchema, createTextSchema } from './fieldSchemas';
-import { formatDayAndTime, getEpochMinute } from './time';
-import { createWeightSchema, formatWeightInput, WeightUnit } from './weight';
 
 export const MAX_COMMENT_LENGTH = 280;
 

@@ -1,4 +1,4 @@
-import { forEachBatch } from './batches';
+import { forEachBatch } from '../batches';
 
 // A restore prepares the rows of a backup in a staging database: a temporary one that the app's own
 // migrations created.

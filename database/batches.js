@@ -38,3 +38,27 @@ export const insertBatch = (database, { table, columns }, batchJson) => {
     [batchJson],
   );
 };
+
+/** Returns the names of the columns of `table`, without the generated ones. */
+export const listColumns = async (database, table) => {
+  const rows = await database.getAllAsync('SELECT name FROM pragma_table_info(?)', [table]);
+  return rows.map((row) => row.name);
+};
+
+/** Awaits `handleRows` with batches of the rows of `table`, as objects keyed by column name. */
+export const forEachRowBatch = async (database, table, handleRows) => {
+  const columns = await listColumns(database, table);
+  const buildRow = (values) =>
+    Object.fromEntries(columns.map((column, index) => [column, values[index]]));
+  await forEachBatch(database, { table, columns }, (batchJson) =>
+    handleRows(JSON.parse(batchJson).map(buildRow)),
+  );
+};
+
+/** Inserts one or more `rows`, objects with the same column names in the same order. */
+export const insertRows = (database, table, rows) =>
+  insertBatch(
+    database,
+    { table, columns: Object.keys(rows[0]) },
+    JSON.stringify(rows.map(Object.values)),
+  );

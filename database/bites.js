@@ -1,5 +1,5 @@
-import { getTextKey } from '../domain/text';
 import { BITE_COLUMNS, buildBiteRow, LOCATION_COLUMN, parseBiteRow } from './biteRows';
+import { addKeys } from './keys';
 import { insertRow, updateRow } from './statements';
 
 /** Aggregates over a group of bites. A lost fish counts as a bite and in no weight. */
@@ -9,15 +9,10 @@ export const TOTAL_COLUMNS = `
   coalesce(sum(weight_grams) FILTER (WHERE lost = 0), 0) AS totalWeightGrams,
   max(weight_grams) FILTER (WHERE lost = 0) AS biggestWeightGrams`;
 
-/** Ranks landed fish for "biggest" and "personal best". A tie goes to the earliest. */
+/** Ranks landed fish for "biggest". A tie goes to the earliest. */
 export const HEAVIEST_FIRST = 'weight_grams DESC, caught_at, rowid';
 
-const buildKeyedBiteRow = (bite) => ({
-  ...buildBiteRow(bite),
-  species_key: getTextKey(bite.species),
-  bait_key: getTextKey(bite.bait),
-  hook_key: getTextKey(bite.hook),
-});
+const buildKeyedBiteRow = (bite) => addKeys('bites', buildBiteRow(bite));
 
 /** Returns the bite with the `location` of its session, or null. */
 export const findBite = async (database, biteId) => {
@@ -47,28 +42,17 @@ export const deleteBite = (database, biteId) =>
 export const getSessionTotals = (database, sessionId) =>
   database.getFirstAsync(`SELECT ${TOTAL_COLUMNS} FROM bites WHERE session_id = ?`, [sessionId]);
 
-/** Returns the first and last time among the bites and drafts of a session, or null without any. */
+/**
+ * Returns `{ first, last }`, the extreme zoned times among the bites and drafts of a session, or
+ * null without any.
+ */
 export const findBiteTimeRange = async (database, sessionId) => {
-  const range = await database.getFirstAsync(
-    `SELECT min(caught_at) AS firstCaughtAt, max(caught_at) AS lastCaughtAt FROM (
-       SELECT caught_at FROM bites WHERE session_id = ?1
-       UNION ALL
-       SELECT caught_at FROM bite_drafts WHERE session_id = ?1
-     )`,
+  const times = await database.getAllAsync(
+    `SELECT caught_at AS time, utc_offset_min AS utcOffsetMin FROM bites WHERE session_id = ?1
+     UNION ALL
+     SELECT caught_at, utc_offset_min FROM bite_drafts WHERE session_id = ?1
+     ORDER BY time`,
     [sessionId],
   );
-  return range.firstCaughtAt === null ? null : range;
-};
-
-/** Returns whether the bite is landed and outweighs one or more, and all, others of its species. */
-export const beatsPersonalBest = async (database, biteId) => {
-  const row = await database.getFirstAsync(
-    `SELECT 1 FROM bites AS bite
-     WHERE id = ? AND lost = 0 AND weight_grams > (
-       SELECT max(weight_grams) FROM bites
-       WHERE species_key = bite.species_key AND lost = 0 AND id <> bite.id
-     )`,
-    [biteId],
-  );
-  return row !== null;
+  return times.length === 0 ? null : { first: times[0], last: times.at(-1) };
 };

@@ -1,5 +1,6 @@
 import { SortDirection, SortField } from '../domain/history';
 import { HEAVIEST_FIRST } from './bites';
+import { SESSION_TIME_COLUMNS } from './sessions';
 import { createPlaceholders } from './statements';
 
 // Correlated subqueries read only the bites_by_session index, and only for the sessions that the
@@ -47,8 +48,8 @@ const buildCondition = (criteria) => {
   if (criteria.hasPhotos) {
     conditions.push(`${COVER_PHOTO} IS NOT NULL`);
   }
-  addBound('end_at >= ?', criteria.rangeStartAt);
-  addBound('start_at < ?', criteria.rangeEndAt);
+  addBound('local_end_at >= ?', criteria.rangeStartAt);
+  addBound('local_start_at < ?', criteria.rangeEndAt);
   addTotalRange(TOTAL_WEIGHT, criteria.minWeightGrams, criteria.maxWeightGrams);
   addTotalRange(BITE_COUNT, criteria.minBiteCount, criteria.maxBiteCount);
 
@@ -79,7 +80,7 @@ export const listCompletedSessions = (database, { criteria, sort, limit, offset 
   const condition = buildCondition(criteria);
   // SQLite compiles a statement again once a bare LIMIT parameter is bound, at times to a worse plan.
   return database.getAllAsync(
-    `SELECT id, name, location, start_at AS startAt, end_at AS endAt,
+    `SELECT id, name, location, ${SESSION_TIME_COLUMNS},
             ${BITE_COUNT} AS biteCount, ${TOTAL_WEIGHT} AS totalWeightGrams,
             ${COVER_PHOTO} AS coverPhotoFileName
      FROM sessions WHERE ${condition.sql} ORDER BY ${buildOrder(sort)}

@@ -1,4 +1,4 @@
-import { countBatches, forEachBatch, insertBatch } from './batches';
+import { countBatches, forEachBatch, insertBatch, listColumns } from './batches';
 
 // The log is every session, rod and bite; drafts are not part of it. These functions accept any
 // database with the app's schema.
@@ -30,11 +30,6 @@ export const getDatabaseSize = async (database) => {
     'SELECT page_count * page_size AS byteCount FROM pragma_page_count, pragma_page_size',
   );
   return row.byteCount;
-};
-
-const listColumns = async (database, table) => {
-  const rows = await database.getAllAsync('SELECT name FROM pragma_table_info(?)', [table]);
-  return rows.map((row) => row.name);
 };
 
 /** Inserts the log of `source` into `destination`, whose columns and constraints apply. */

@@ -1,8 +1,11 @@
+import { migrateToVersion2 } from './migrateToVersion2';
+
 /** "RDWT" in ASCII. It marks a SQLite file as Rodwatch's. */
 export const APPLICATION_ID = 0x52445754;
 
 /**
  * The migration at index N upgrades `user_version` N to N + 1. A released migration never changes.
+ * It is a SQL script, or a function of the database where it needs values that SQL cannot compute.
  * Columns that end in `_key` hold `getTextKey` or `getSortKey` values: SQLite folds only ASCII.
  */
 export const MIGRATIONS = [
@@ -93,4 +96,5 @@ export const MIGRATIONS = [
     FOREIGN KEY (rod_id, session_id) REFERENCES rods (id, session_id)
   ) STRICT;
   `,
+  migrateToVersion2,
 ];

@@ -1,3 +1,4 @@
+import { NewerVersionError } from '../domain/errors';
 import { MIGRATIONS } from './migrations';
 import { runTransaction } from './runTransaction';
 
@@ -11,21 +12,39 @@ export const getSchemaVersion = async (database) => {
   return row.user_version;
 };
 
-/** Configures the connection and applies the migrations that `database` lacks. */
-export const prepareDatabase = async (database) => {
-  await database.execAsync(`PRAGMA foreign_keys = ON;
-     PRAGMA page_size = ${PAGE_SIZE_BYTES};
-     PRAGMA cache_size = -${PAGE_CACHE_KIB};`);
+const checkForeignKeys = async (database) => {
+  const violation = await database.getFirstAsync('PRAGMA foreign_key_check');
+  if (violation !== null) {
+    const { table, rowid, parent } = violation;
+    throw new Error(`FOREIGN KEY constraint failed: row ${rowid} of ${table} has no ${parent} row`);
+  }
+};
+
+const applyMigration = (database, migration, newVersion) =>
+  runTransaction(database, async () => {
+    await (typeof migration === 'string' ? database.execAsync(migration) : migration(database));
+    await checkForeignKeys(database);
+    await database.execAsync(`PRAGMA user_version = ${newVersion}`);
+  });
+
+/**
+ * Configures the connection and applies those of `migrations` that `database` lacks.
+ * @throws {NewerVersionError}
+ */
+export const prepareDatabase = async (database, migrations = MIGRATIONS) => {
+  await database.execAsync(
+    `PRAGMA page_size = ${PAGE_SIZE_BYTES}; PRAGMA cache_size = -${PAGE_CACHE_KIB}`,
+  );
   const storedVersion = await getSchemaVersion(database);
-  if (storedVersion > MIGRATIONS.length) {
-    throw new Error(
-      `Cannot open database: user_version is ${storedVersion}, expected at most ${MIGRATIONS.length}`,
+  if (storedVersion > migrations.length) {
+    throw new NewerVersionError(
+      `Cannot open database: user_version is ${storedVersion}, expected at most ${migrations.length}`,
     );
   }
-  for (let version = storedVersion; version < MIGRATIONS.length; version += 1) {
-    await runTransaction(database, async () => {
-      await database.execAsync(MIGRATIONS[version]);
-      await database.execAsync(`PRAGMA user_version = ${version + 1}`);
-    });
+  // With foreign keys on, dropping a table to rebuild it deletes every row that references it.
+  await database.execAsync('PRAGMA foreign_keys = OFF');
+  for (let version = storedVersion; version < migrations.length; version += 1) {
+    await applyMigration(database, migrations[version], version + 1);
   }
+  await database.execAsync('PRAGMA foreign_keys = ON');
 };

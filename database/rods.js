@@ -1,7 +1,7 @@
 import { insertRow, updateRow } from './statements';
 
 const ROD_COLUMNS = `
-  id, session_id AS sessionId, number, bait, hook, distance_cm AS distanceCm,
+  id, session_id AS sessionId, number, bait, hook, distance_cm AS distanceCm, spot,
   interval_min AS intervalMin, timer_state AS timerState, ends_at AS endsAt,
   remaining_ms AS remainingMs, duration_ms AS durationMs, notification_id AS notificationId`;
 
@@ -12,6 +12,7 @@ const buildRodRow = (rod) => ({
   bait: rod.bait,
   hook: rod.hook,
   distance_cm: rod.distanceCm,
+  spot: rod.spot,
   interval_min: rod.intervalMin,
   timer_state: rod.timerState,
   ends_at: rod.endsAt,

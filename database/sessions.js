@@ -1,21 +1,40 @@
-import { getSortKey, getTextKey } from '../domain/text';
+import { getTextKey } from '../domain/text';
+import { addKeys } from './keys';
 import { insertRow, updateRow } from './statements';
 
-const SESSION_COLUMNS = `
-  id, name, has_custom_name AS hasCustomName, location, start_at AS startAt, end_at AS endAt,
-  status, created_at AS createdAt`;
+/** The columns that `getStartTime` and `getEndTime` read. */
+export const SESSION_TIME_COLUMNS = `
+  start_at AS startAt, start_offset_min AS startOffsetMin,
+  end_at AS endAt, end_offset_min AS endOffsetMin`;
 
-const buildSessionRow = (session) => ({
-  id: session.id,
-  name: session.name,
-  name_sort_key: getSortKey(session.name),
-  has_custom_name: Number(session.hasCustomName),
-  location: session.location,
-  location_key: getTextKey(session.location),
-  start_at: session.startAt,
-  end_at: session.endAt,
-  status: session.status,
-  created_at: session.createdAt,
+const SESSION_COLUMNS = `
+  id, name, has_custom_name AS hasCustomName, location, swim, notes, ${SESSION_TIME_COLUMNS},
+  has_known_length AS hasKnownLength, is_added_afterwards AS isAddedAfterwards, status,
+  created_at AS createdAt`;
+
+const buildSessionRow = (session) =>
+  addKeys('sessions', {
+    id: session.id,
+    name: session.name,
+    has_custom_name: Number(session.hasCustomName),
+    location: session.location,
+    swim: session.swim,
+    notes: session.notes,
+    start_at: session.startAt,
+    start_offset_min: session.startOffsetMin,
+    end_at: session.endAt,
+    end_offset_min: session.endOffsetMin,
+    has_known_length: Number(session.hasKnownLength),
+    is_added_afterwards: Number(session.isAddedAfterwards),
+    status: session.status,
+    created_at: session.createdAt,
+  });
+
+const parseSessionRow = (row) => ({
+  ...row,
+  hasCustomName: row.hasCustomName === 1,
+  hasKnownLength: row.hasKnownLength === 1,
+  isAddedAfterwards: row.isAddedAfterwards === 1,
 });
 
 const selectSession = async (database, clauses, parameters = []) => {
@@ -23,7 +42,7 @@ const selectSession = async (database, clauses, parameters = []) => {
     `SELECT ${SESSION_COLUMNS} FROM sessions ${clauses} LIMIT 1`,
     parameters,
   );
-  return row && { ...row, hasCustomName: row.hasCustomName === 1 };
+  return row && parseSessionRow(row);
 };
 
 export const findSession = (database, sessionId) =>

@@ -28,6 +28,7 @@ export const findBiggestFish = async (database, range) => {
   // The last subquery reads only an index, so the other columns are computed for one row.
   const row = await database.getFirstAsync(
     `SELECT id, species, weight_grams AS weightGrams, caught_at AS caughtAt,
+            utc_offset_min AS utcOffsetMin, has_time AS hasTime,
             photo_file_name AS photoFileName, ${LOCATION_COLUMN},
             rowid = (
               SELECT rowid FROM bites WHERE species_key = fish.species_key AND lost = 0

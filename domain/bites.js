@@ -1,12 +1,9 @@
-import { startOfDay } from 'date-fns/startOfDay';
+import { getCurrentSetup } from './setup';
+import { getDefaultSpecies } from './species';
 import { joinDetails } from './text';
-import { formatCalendarDate, formatClockTime } from './time';
+import { formatCalendarDate, formatClockTime } from './timeFormats';
 import { formatWeight } from './weight';
-
-const DEFAULT_SPECIES = 'Common carp';
-
-/** Species that are suggested after the ones that the user has logged. */
-export const COMMON_SPECIES = [DEFAULT_SPECIES, 'Mirror carp', 'Grass carp', 'Tench', 'Bream'];
+import { getCalendarDate, getCatchTime, getPhoneOffset } from './zonedTime';
 
 /** Returns the bait, hook and distance of a rod or a bite. */
 export const getTackle = ({ bait, hook, distanceCm }) => ({ bait, hook, distanceCm });
@@ -17,21 +14,23 @@ export const buildNewBite = ({ id, session, rod, now }) => ({
   sessionId: session.id,
   rodId: rod.id,
   caughtAt: session.endAt ?? now,
-  species: DEFAULT_SPECIES,
+  utcOffsetMin: session.endOffsetMin ?? getPhoneOffset(now),
+  hasTime: true,
+  species: getDefaultSpecies(),
   weightGrams: null,
   lost: false,
   photoFileName: null,
   comment: '',
-  ...getTackle(rod),
+  ...getCurrentSetup(rod, session),
 });
 
-/** Groups chronological `bites` by local day, as `{ dayStartAt, bites }`. */
+/** Groups chronological `bites` by local day, as `{ calendarDate, bites }`. */
 export const groupBitesByDay = (bites) => {
   const days = [];
   for (const bite of bites) {
-    const dayStartAt = startOfDay(bite.caughtAt).getTime();
-    if (days.at(-1)?.dayStartAt !== dayStartAt) {
-      days.push({ dayStartAt, bites: [] });
+    const calendarDate = getCalendarDate(getCatchTime(bite));
+    if (days.at(-1)?.calendarDate !== calendarDate) {
+      days.push({ calendarDate, bites: [] });
     }
     days.at(-1).bites.push(bite);
   }
@@ -41,8 +40,12 @@ export const groupBitesByDay = (bites) => {
 export const selectBitesOnRod = (bites, rod) => bites.filter((bite) => bite.rodId === rod.id);
 
 /** Formats as "10 Oct 2026 · 05:56 · Willow Mere". */
-export const formatCatchTimeAndLocation = ({ caughtAt, location }, clockFormat) =>
-  joinDetails([formatCalendarDate(caughtAt), formatClockTime(caughtAt, clockFormat), location]);
+export const formatCatchTimeAndLocation = (bite, clockFormat) =>
+  joinDetails([
+    formatCalendarDate(getCatchTime(bite)),
+    bite.hasTime && formatClockTime(getCatchTime(bite), clockFormat),
+    bite.location,
+  ]);
 
 export const formatPersonalBest = (weightGrams, weightUnit) =>
   `New personal best: ${formatWeight(weightGrams, weightUnit)}`;

@@ -38,8 +38,11 @@ export const convertDistance = (distanceCm, unit) => {
   return Math.round(distanceCm / cmPerUnit / step) * step;
 };
 
-/** Formats as "85 m", "93 yd" or "23.25 wraps". */
+/** Formats as "85 m", "93 yd" or "23.25 wraps", and an unknown distance, null, as "". */
 export const formatDistance = (distanceCm, unit) => {
+  if (distanceCm === null) {
+    return '';
+  }
   const amount = convertDistance(distanceCm, unit);
   return unit === DistanceUnit.WRAPS ? formatCount(amount, 'wrap') : `${amount} ${unit}`;
 };

@@ -1,6 +1,9 @@
 /** A file operation failed because the device has no free space. */
 export class StorageFullError extends Error {}
 
+/** A later version of the app wrote the database. */
+export class NewerVersionError extends Error {}
+
 /** The user denied access to a photo source. */
 export class PhotoPermissionError extends Error {
   /** @param {string} source - A PhotoSource value. */
@@ -10,12 +13,18 @@ export class PhotoPermissionError extends Error {
   }
 }
 
+/** Returns the message of any thrown value. Native modules also reject with values that have none. */
+export const getErrorMessage = (error) => String(error?.message ?? error);
+
+/** Writes the cause of an unexpected failure to the console. Nothing leaves the phone. */
+export const reportError = (error) => console.error(error);
+
 // expo-sqlite exposes no SQLite result code, so the message is the only signal.
 const SQLITE_FULL_MESSAGE = 'database or disk is full';
 
 /** Returns whether `error` reports a full disk, from either SQLite or the file system. */
 export const isStorageFullError = (error) =>
-  error instanceof StorageFullError || error.message.includes(SQLITE_FULL_MESSAGE);
+  error instanceof StorageFullError || getErrorMessage(error).includes(SQLITE_FULL_MESSAGE);
 
 /** What the user reads after a write fails on a full disk. */
 export const STORAGE_FULL_MESSAGE = Object.freeze({

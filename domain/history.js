@@ -1,5 +1,4 @@
-import { addDays } from 'date-fns/addDays';
-import { startOfDay } from 'date-fns/startOfDay';
+import { MS_PER_DAY } from './time';
 import { getRoundingRange } from './weight';
 
 // About one and a half screens of the list view.
@@ -22,7 +21,7 @@ export const DEFAULT_SORT = Object.freeze({
   direction: SortDirection.DESCENDING,
 });
 
-/** A null bound is unbounded. `fromDate` and `toDate` are any time on the first and last day. */
+/** A null bound is unbounded. `fromDate` and `toDate` are the first and last calendar date. */
 export const EMPTY_FILTERS = Object.freeze({
   locationKeys: [],
   hasBites: false,
@@ -47,15 +46,15 @@ export const countActiveFilters = (filters) =>
   ].filter(Boolean).length;
 
 /**
- * Converts `filters` to the exact bounds of a query. The days become a half-open time range, and
- * the weights include every total that is displayed as the bound in `weightUnit`.
+ * Converts `filters` to the exact bounds of a query. The days become a half-open range of local
+ * time, and the weights include every total that is displayed as the bound in `weightUnit`.
  */
 export const buildSessionCriteria = (filters, weightUnit) => {
   const { fromDate, toDate, minWeightGrams, maxWeightGrams, ...exactFilters } = filters;
   return {
     ...exactFilters,
-    rangeStartAt: fromDate === null ? null : startOfDay(fromDate).getTime(),
-    rangeEndAt: toDate === null ? null : startOfDay(addDays(toDate, 1)).getTime(),
+    rangeStartAt: fromDate === null ? null : Date.parse(fromDate),
+    rangeEndAt: toDate === null ? null : Date.parse(toDate) + MS_PER_DAY,
     minWeightGrams:
       minWeightGrams === null ? null : getRoundingRange(minWeightGrams, weightUnit).minGrams,
     maxWeightGrams:

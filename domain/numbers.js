@@ -1,8 +1,8 @@
+import { formats } from '@lingui/core';
+import { getActiveLanguage, LANGUAGES } from './language';
+
 const WHOLE_NUMBER_PATTERN = /^\d+$/;
 const DECIMAL_PATTERN = /^(\d+[.,]?|\d*[.,]\d{1,2})$/;
-
-const integerFormat = new Intl.NumberFormat('en-GB');
-const decimalFormat = new Intl.NumberFormat('en-GB', { minimumFractionDigits: 2 });
 
 const parseNumber = (text, pattern) => {
   const trimmedText = text.trim();
@@ -21,8 +21,12 @@ export const parseWholeNumber = (text) => parseNumber(text, WHOLE_NUMBER_PATTERN
  */
 export const parseDecimal = (text) => parseNumber(text, DECIMAL_PATTERN);
 
+/** Formats `value` in the active language. `options` are those of `Intl.NumberFormat`. */
+export const formatNumber = (value, options) =>
+  formats.number(LANGUAGES[getActiveLanguage()].numberLocale, value, options);
+
 /** Formats 1234 as "1,234". */
-export const formatInteger = (value) => integerFormat.format(value);
+export const formatInteger = (value) => formatNumber(value);
 
 /** Formats 1234.5 as "1,234.50". */
-export const formatDecimal = (value) => decimalFormat.format(value);
+export const formatDecimal = (value) => formatNumber(value, { minimumFractionDigits: 2 });

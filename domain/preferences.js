@@ -3,6 +3,7 @@ import { Appearance } from './appearance';
 import { DistanceUnit } from './distance';
 import { DEFAULT_SORT, EMPTY_FILTERS, HistoryView, SortDirection, SortField } from './history';
 import { WeightUnit } from './weight';
+import { getCalendarDate, getPhoneTime } from './zonedTime';
 
 export const DEFAULT_PREFERENCES = Object.freeze({
   weightUnit: WeightUnit.KILOGRAMS,
@@ -17,10 +18,13 @@ export const DEFAULT_PREFERENCES = Object.freeze({
 const createEnumSchema = (enumeration) => string().required().oneOf(Object.values(enumeration));
 
 const boundSchema = number().integer().min(0).defined().nullable();
-const timeSchema = number()
+const isValidDate = (value) => !Number.isNaN(new Date(value).getTime());
+const timeSchema = number().defined().nullable().test('valid-date', isValidDate);
+const calendarDateSchema = string()
   .defined()
   .nullable()
-  .test('valid-date', (time) => !Number.isNaN(new Date(time).getTime()));
+  .matches(/^\d{4}-\d\d-\d\d$/)
+  .test('valid-date', isValidDate);
 
 const PREFERENCE_SCHEMAS = {
   weightUnit: createEnumSchema(WeightUnit),
@@ -31,8 +35,8 @@ const PREFERENCE_SCHEMAS = {
     locationKeys: array(string().defined()).required(),
     hasBites: boolean().required(),
     hasPhotos: boolean().required(),
-    fromDate: timeSchema,
-    toDate: timeSchema,
+    fromDate: calendarDateSchema,
+    toDate: calendarDateSchema,
     minWeightGrams: boundSchema,
     maxWeightGrams: boundSchema,
     minBiteCount: boundSchema,
@@ -45,13 +49,20 @@ const PREFERENCE_SCHEMAS = {
   lastBackupAt: timeSchema,
 };
 
+/** A JSON reviver. Version 1 stored the dates of the History filter as instants. */
+const upgradeFilterDate = (key, value) =>
+  ['fromDate', 'toDate'].includes(key) && typeof value === 'number'
+    ? getCalendarDate(getPhoneTime(value))
+    : value;
+
 /** Returns the preference `name` stored as `json`, or its default when that is null or invalid. */
 export const parsePreference = (name, json) => {
   if (json === null) {
     return DEFAULT_PREFERENCES[name];
   }
   try {
-    return PREFERENCE_SCHEMAS[name].validateSync(JSON.parse(json), { strict: true });
+    const value = JSON.parse(json, upgradeFilterDate);
+    return PREFERENCE_SCHEMAS[name].validateSync(value, { strict: true });
   } catch {
     return DEFAULT_PREFERENCES[name];
   }

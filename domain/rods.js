@@ -1,7 +1,7 @@
 import { selectBitesOnRod } from './bites';
 import { formatDistance } from './distance';
 import { formatCount, joinDetails } from './text';
-import { formatMinutes } from './time';
+import { formatMinutes } from './timeFormats';
 
 const MIN_MINUTES_SHOWN_AS_HOURS = 120;
 const ROD_NUMBERS = [1, 2, 3, 4];

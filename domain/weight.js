@@ -8,6 +8,9 @@ const GRAMS_PER_KILOGRAM = 1000;
 const GRAMS_PER_OUNCE = 28.349523125;
 const OUNCES_PER_POUND = 16;
 
+/** The smallest displayed difference between two weights. */
+export const GRAMS_PER_STEP = { [WeightUnit.KILOGRAMS]: 10, [WeightUnit.POUNDS]: GRAMS_PER_OUNCE };
+
 const FORMAT_ERRORS = {
   [WeightUnit.KILOGRAMS]: 'Use a number with up to 2 decimals, like 12.40',
   [WeightUnit.POUNDS]: 'Use whole pounds and 0 to 15 ounces',
@@ -27,7 +30,7 @@ export const convertToPoundsAndOunces = (grams) => {
 
 /** Returns the inclusive range of grams that is displayed as the same weight as `grams`. */
 export const getRoundingRange = (grams, unit) => {
-  const gramsPerStep = unit === WeightUnit.KILOGRAMS ? 10 : GRAMS_PER_OUNCE;
+  const gramsPerStep = GRAMS_PER_STEP[unit];
   const stepCount = Math.round(grams / gramsPerStep);
   return {
     minGrams: Math.ceil((stepCount - 0.5) * gramsPerStep),

@@ -1,5 +1,10 @@
 import { Keyboard } from 'react-native';
-import { isStorageFullError, PhotoPermissionError, STORAGE_FULL_MESSAGE } from '../domain/errors';
+import {
+  isStorageFullError,
+  PhotoPermissionError,
+  reportError,
+  STORAGE_FULL_MESSAGE,
+} from '../domain/errors';
 import { PhotoSource } from '../domain/photos';
 import { playErrorHaptic } from './playHaptics';
 import { showToast } from './showToast';
@@ -14,6 +19,7 @@ const describeError = (error, defaultTitle) => {
   if (isStorageFullError(error)) {
     return STORAGE_FULL_MESSAGE;
   }
+  reportError(error);
   return { title: defaultTitle, message: 'Please try again.' };
 };
 

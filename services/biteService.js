@@ -1,5 +1,6 @@
-import { beatsPersonalBest, deleteBite, findBite, insertBite, updateBite } from '../database/bites';
+import { deleteBite, findBite, insertBite, updateBite } from '../database/bites';
 import { deleteDraft, insertDraft } from '../database/drafts';
+import { beatsPersonalBest, listPersonalBestIds } from '../database/personalBests';
 import { findRod, updateRod } from '../database/rods';
 import { buildNewBite } from '../domain/bites';
 import { pauseTimer } from '../domain/timer';
@@ -16,9 +17,11 @@ export const createBiteService = ({
   reminderService,
   createId,
 }) => {
-  const commitWithPhoto = ({ pickedPhotoUri, ...bite }, writeRow) => {
+  const commitWithPhotoInQueue = ({ pickedPhotoUri, ...bite }, writeRow) => {
     const commitRow = (photoFileName) =>
-      photoService.commitAndPrunePhotos(bite.sessionId, () => writeRow({ ...bite, photoFileName }));
+      photoService.commitAndPrunePhotosInQueue(bite.sessionId, () =>
+        writeRow({ ...bite, photoFileName }),
+      );
     return pickedPhotoUri
       ? photoService.storePickedPhoto(pickedPhotoUri, commitRow)
       : commitRow(bite.photoFileName);
@@ -44,10 +47,10 @@ export const createBiteService = ({
   };
 
   /** Commits a draft, unless its session has ended or it has already been saved as a bite. */
-  const commitDraft = async (draft, writeRow) => {
+  const commitDraftInQueue = async (draft, writeRow) => {
     const isInActiveSession = store.getState().activeSession?.id === draft.sessionId;
     if (isInActiveSession && (await findBite(database, draft.id)) === null) {
-      await commitWithPhoto(draft, writeRow);
+      await commitWithPhotoInQueue(draft, writeRow);
     }
   };
 
@@ -59,32 +62,39 @@ export const createBiteService = ({
     /** Stores a new, finished or edited bite. Returns `{ isNewPersonalBest }`. */
     saveBite: (bite) =>
       writer.enqueue(async () => {
-        const wasPersonalBest = await beatsPersonalBest(database, bite.id);
+        const { weightUnit } = store.getState().preferences;
+        const wasPersonalBest = await beatsPersonalBest(database, bite.id, weightUnit);
         const biteWithoutPhoto = { ...bite, photoFileName: null, pickedPhotoUri: null };
-        await commitWithPhoto(bite.lost ? biteWithoutPhoto : bite, writeBiteRow);
-        const isPersonalBest = await beatsPersonalBest(database, bite.id);
+        await commitWithPhotoInQueue(bite.lost ? biteWithoutPhoto : bite, writeBiteRow);
+        const isPersonalBest = await beatsPersonalBest(database, bite.id, weightUnit);
         return { isNewPersonalBest: isPersonalBest && !wasPersonalBest };
       }),
 
     getBite: (biteId) => findBite(database, biteId),
 
+    listPersonalBestIds: (weightUnit) => listPersonalBestIds(database, weightUnit),
+
     removeBite: (bite) =>
       writer.enqueue(() =>
-        photoService.commitAndPrunePhotos(bite.sessionId, () => deleteBite(database, bite.id)),
+        photoService.commitAndPrunePhotosInQueue(bite.sessionId, () =>
+          deleteBite(database, bite.id),
+        ),
       ),
 
-    saveDraft: (draft) => writer.enqueue(() => commitDraft(draft, writeDraftRow)),
+    saveDraft: (draft) => writer.enqueue(() => commitDraftInQueue(draft, writeDraftRow)),
 
     /** Stores a draft and pauses its rod, which is out of the water. */
     postponeBite: (draft) =>
       writer.enqueue(async () => {
-        await commitDraft(draft, writeDraftRowAndPauseRod);
-        await reminderService.syncReminders();
+        await commitDraftInQueue(draft, writeDraftRowAndPauseRod);
+        await reminderService.syncRemindersInQueue();
       }),
 
     discardDraft: (draft) =>
       writer.enqueue(() =>
-        photoService.commitAndPrunePhotos(draft.sessionId, () => deleteDraft(database, draft.id)),
+        photoService.commitAndPrunePhotosInQueue(draft.sessionId, () =>
+          deleteDraft(database, draft.id),
+        ),
       ),
   };
 };

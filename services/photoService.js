@@ -13,10 +13,10 @@ export const createPhotoService = ({ database, writer, photoPicker, photoStorage
     return deletePhotos(fileNames.filter((fileName) => !references.has(fileName)));
   };
 
-  /** Calls `writer.commit`, then deletes the files that the session no longer references. */
-  const commitAndPrunePhotos = async (sessionId, writeRows) => {
+  /** Calls `writer.commitInQueue`, then deletes the files that the session no longer references. */
+  const commitAndPrunePhotosInQueue = async (sessionId, writeRows) => {
     const previousFileNames = await listSessionPhotos(database, sessionId);
-    const currentFileNames = await writer.commit(async () => {
+    const currentFileNames = await writer.commitInQueue(async () => {
       await writeRows();
       return listSessionPhotos(database, sessionId);
     });
@@ -54,7 +54,7 @@ export const createPhotoService = ({ database, writer, photoPicker, photoStorage
   return {
     createFileName,
     deletePhotos,
-    commitAndPrunePhotos,
+    commitAndPrunePhotosInQueue,
     storePickedPhoto,
     deleteOrphanedPhotos,
     discardPickedPhotos,

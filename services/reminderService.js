@@ -31,14 +31,14 @@ export const createReminderService = ({ reminders, store, writer }) => {
   };
 
   /** Cancels the pending reminder of a rod and dismisses its delivered one. */
-  const cancelReminder = async (rodId) => {
+  const cancelReminderInQueue = async (rodId) => {
     const isCancelled = await runReminderCall(() => reminders.cancel(getNotificationId(rodId)));
     if (!isCancelled) {
       hasFailedCancellation = true;
     }
   };
 
-  const cancelAllReminders = async (sessionId) => {
+  const cancelAllRemindersInQueue = async (sessionId) => {
     const isCancelled = await runReminderCall(() => reminders.cancelAll(sessionId));
     hasFailedCancellation = !isCancelled;
   };
@@ -62,13 +62,12 @@ export const createReminderService = ({ reminders, store, writer }) => {
     return null;
   };
 
-  /** Makes the reminders match the rods. The caller must be a task in the write queue. */
-  const syncReminders = () =>
+  /** Makes the reminders of `rods` match their timers. */
+  const syncRemindersInQueue = (rods = store.getState().rods) =>
     runReminderCall(async () => {
-      const { rods } = store.getState();
       const permission = await reminders.getPermission();
       if (hasFailedCancellation) {
-        await cancelAllReminders();
+        await cancelAllRemindersInQueue();
       }
       const results = await Promise.allSettled(rods.map((rod) => syncRodReminder(rod, permission)));
 
@@ -76,7 +75,7 @@ export const createReminderService = ({ reminders, store, writer }) => {
         .map((rod, index) => ({ ...rod, notificationId: results[index].value ?? null }))
         .filter((rod, index) => rod.notificationId !== rods[index].notificationId);
       if (changedRods.length > 0) {
-        await writer.commitTimers(changedRods);
+        await writer.commitTimersInQueue(changedRods);
       }
 
       if (permission === ReminderPermission.DENIED && isPermissionExpected) {
@@ -88,15 +87,25 @@ export const createReminderService = ({ reminders, store, writer }) => {
       }
     });
 
-  const refreshReminders = () => writer.enqueue(syncReminders);
+  /** Replaces the pending and delivered reminders of rods whose timers changed or that are deleted. */
+  const replaceRemindersInQueue = async (rodIds) => {
+    await Promise.all(rodIds.map(cancelReminderInQueue));
+    const { rods, reminderStatus } = store.getState();
+    const areOthersCurrent = reminderStatus === ReminderStatus.OK;
+    await syncRemindersInQueue(
+      areOthersCurrent ? rods.filter(({ id }) => rodIds.includes(id)) : rods,
+    );
+  };
+
+  const refreshReminders = () => writer.enqueue(() => syncRemindersInQueue());
 
   /** At launch, replaces whatever a crash, a force-stop or a reboot left of the reminders. */
   const rebuildReminders = () =>
     writer.enqueue(async () => {
       const { rods } = store.getState();
       isPermissionExpected = rods.some((rod) => rod.timerState !== TimerState.IDLE);
-      await cancelAllReminders();
-      await syncReminders();
+      await cancelAllRemindersInQueue();
+      await syncRemindersInQueue();
     });
 
   /** On the first timer start, shows the system prompt. It waits outside the write queue. */
@@ -126,9 +135,9 @@ export const createReminderService = ({ reminders, store, writer }) => {
   };
 
   return {
-    cancelReminder,
-    cancelAllReminders,
-    syncReminders,
+    replaceRemindersInQueue,
+    cancelAllRemindersInQueue,
+    syncRemindersInQueue,
     refreshReminders,
     rebuildReminders,
     requestPermissionOnce,

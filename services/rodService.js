@@ -11,8 +11,8 @@ export const createRodService = ({ database, writer, reminderService, createId }
       if (number === undefined) {
         throw new Error(`Cannot add a rod to session ${sessionId}: it has ${MAX_ROD_COUNT} rods`);
       }
-      const rod = { ...setup, ...IDLE_TIMER, id: createId(), sessionId, number };
-      await writer.commit(() => insertRod(database, rod));
+      const rod = { spot: '', ...setup, ...IDLE_TIMER, id: createId(), sessionId, number };
+      await writer.commitInQueue(() => insertRod(database, rod));
       return rod;
     }),
 
@@ -23,15 +23,14 @@ export const createRodService = ({ database, writer, reminderService, createId }
       if (rod === null) {
         return;
       }
-      await writer.commit(() => updateRod(database, { ...rod, ...setup }));
-      await reminderService.syncReminders();
+      await writer.commitInQueue(() => updateRod(database, { ...rod, ...setup }));
+      await reminderService.syncRemindersInQueue();
     }),
 
   /** Deletes a rod with its reminder. Rejects when the rod has a bite or a draft. */
   removeRod: (rodId) =>
     writer.enqueue(async () => {
-      await writer.commit(() => deleteRod(database, rodId));
-      await reminderService.cancelReminder(rodId);
-      await reminderService.syncReminders();
+      await writer.commitInQueue(() => deleteRod(database, rodId));
+      await reminderService.replaceRemindersInQueue([rodId]);
     }),
 });

@@ -1,13 +1,15 @@
 import { listRecentLocations, listRecentSpecies, listRecentTackle } from '../database/suggestions';
-import { COMMON_SPECIES } from '../domain/bites';
+import { formatSpecies, listBuiltInSpecies } from '../domain/species';
 import { buildSuggestions } from '../domain/suggestions';
 
 /** Queries for suggestion chips. Each returns distinct texts, most recent first. */
 export const createSuggestionService = ({ database }) => ({
   listLocations: () => listRecentLocations(database),
 
-  listSpecies: async () =>
-    buildSuggestions([...(await listRecentSpecies(database)), ...COMMON_SPECIES]),
+  async listSpecies() {
+    const recentSpecies = await listRecentSpecies(database);
+    return buildSuggestions([...recentSpecies.map(formatSpecies), ...listBuiltInSpecies()]);
+  },
 
   async listBaitsAndHooks() {
     const rods = await listRecentTackle(database);

@@ -17,10 +17,8 @@ export const createTimerService = ({ store, writer, reminderService }) => {
       if (changes.length === 0) {
         return changes;
       }
-      await writer.commitTimers(changes.map(({ rod }) => rod));
-      // A changed timer invalidates its reminder, whether that is pending or already delivered.
-      await Promise.all(changes.map(({ rod }) => reminderService.cancelReminder(rod.id)));
-      await reminderService.syncReminders();
+      await writer.commitTimersInQueue(changes.map(({ rod }) => rod));
+      await reminderService.replaceRemindersInQueue(changes.map(({ rod }) => rod.id));
       return changes;
     });
 

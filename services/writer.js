@@ -1,16 +1,19 @@
+import { replaceEqualDeep } from '@tanstack/query-core';
 import { updateRod } from '../database/rods';
 import { runTransaction } from '../database/runTransaction';
 import { readActiveSessionState } from './store';
 
 /**
- * Returns the write path. A command is a task passed to `enqueue`; inside it, `commit` and
- * `commitTimers` write the database and then update the store. Tasks never overlap, so within one
- * the store equals the database.
+ * Returns the write path. A command is a task passed to `enqueue`. Tasks never overlap, so within
+ * one the store equals the database.
+ *
+ * A function whose name ends in `InQueue` runs only inside a task. Any other command enqueues its
+ * own task, so a task that awaits one waits for itself forever.
  */
 export const createWriter = ({ database, store }) => {
   let queueTail = Promise.resolve();
 
-  /** Runs `task` after all earlier tasks. A task must not wait for another `enqueue` call. */
+  /** Runs `task` after all earlier tasks. */
   const enqueue = (task) => {
     const result = queueTail.then(task);
     queueTail = result.catch(() => {
@@ -20,12 +23,15 @@ export const createWriter = ({ database, store }) => {
   };
 
   /** Runs `writeRows` in a transaction, publishes the change and returns its result. */
-  const commit = async (writeRows) => {
+  const commitInQueue = async (writeRows) => {
     const { result, activeSessionState } = await runTransaction(database, async () => ({
       result: await writeRows(),
       activeSessionState: await readActiveSessionState(database),
     }));
-    store.setState(({ revision }) => ({ ...activeSessionState, revision: revision + 1 }));
+    // An unchanged session, rod or draft keeps its identity, so its components do not render again.
+    store.setState((state) =>
+      replaceEqualDeep(state, { ...state, ...activeSessionState, revision: state.revision + 1 }),
+    );
     return result;
   };
 
@@ -33,7 +39,7 @@ export const createWriter = ({ database, store }) => {
    * Stores rods of the active session whose timer fields changed. Screens read timers from the
    * store and never from a query, so `revision` stays the same.
    */
-  const commitTimers = async (changedRods) => {
+  const commitTimersInQueue = async (changedRods) => {
     await runTransaction(database, async () => {
       for (const rod of changedRods) {
         await updateRod(database, rod);
@@ -44,5 +50,5 @@ export const createWriter = ({ database, store }) => {
     }));
   };
 
-  return { enqueue, commit, commitTimers };
+  return { enqueue, commitInQueue, commitTimersInQueue };
 };

@@ -7,7 +7,8 @@ import {
   describeExportResult,
   describeRestoreResult,
 } from '../../domain/backup/transferMessages';
-import { formatCalendarDate } from '../../domain/time';
+import { formatCalendarDate } from '../../domain/timeFormats';
+import { getPhoneTime } from '../../domain/zonedTime';
 import { showToast } from '../../feedback/showToast';
 import { useServices } from '../../hooks/useServices';
 import { useTransferDialog } from '../../hooks/useTransferDialog';
@@ -95,7 +96,7 @@ const BackupActions = ({ lastBackupAt }) => {
           description={
             lastBackupAt === null
               ? 'No backup yet'
-              : `Last backup ${formatCalendarDate(lastBackupAt)}`
+              : `Last backup ${formatCalendarDate(getPhoneTime(lastBackupAt))}`
           }
           onPress={handleCreateBackup}
         />

@@ -35,7 +35,7 @@ const BiteFields = ({ form, rods, speciesSuggestions, onChangeRod }) => {
       <SwitchField form={form} name="lost" label="Fish lost" dependentName="weight" />
       <FieldColumns minColumnWidth={MIN_WEIGHT_FIELD_WIDTHS[weightUnit]}>
         <WeightField form={form} name="weight" label="Weight" isOptional={lost} />
-        <DateTimeField form={form} name="caughtAt" label="Time" />
+        <DateTimeField form={form} name="catchTime" label="Time" />
       </FieldColumns>
       <SuggestionField
         form={form}

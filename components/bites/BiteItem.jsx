@@ -2,8 +2,9 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radii, spacing } from '../../config/theme';
 import { joinDetails } from '../../domain/text';
-import { formatClockTime } from '../../domain/time';
+import { formatClockTime } from '../../domain/timeFormats';
 import { formatWeight } from '../../domain/weight';
+import { getCatchTime } from '../../domain/zonedTime';
 import { useDisplayFormats } from '../../hooks/useDisplayFormats';
 import { useTheme } from '../../hooks/useTheme';
 import AppPressable from '../common/AppPressable';
@@ -26,7 +27,7 @@ import PhotoButton from './PhotoButton';
 const BiteItem = ({ bite, isFirst, isLast, onEdit, onViewPhoto }) => {
   const { colors } = useTheme();
   const { clockFormat, weightUnit } = useDisplayFormats();
-  const time = formatClockTime(bite.caughtAt, clockFormat);
+  const time = formatClockTime(getCatchTime(bite), clockFormat);
   const outcome = bite.lost ? 'lost' : formatWeight(bite.weightGrams, weightUnit);
   const hasPhoto = bite.photoFileName !== null;
 

@@ -2,14 +2,15 @@ import { useMemo } from 'react';
 import { SectionList, StyleSheet } from 'react-native';
 import { spacing } from '../../config/theme';
 import { groupBitesByDay } from '../../domain/bites';
-import { formatWeekdayDate } from '../../domain/time';
+import { formatWeekdayDate } from '../../domain/timeFormats';
+import { getCatchTime } from '../../domain/zonedTime';
 import AppText from '../common/AppText';
 import BiteItem from './BiteItem';
 
 const buildSections = (bites) =>
   groupBitesByDay(bites).map((day) => ({
-    key: String(day.dayStartAt),
-    title: formatWeekdayDate(day.dayStartAt),
+    key: day.calendarDate,
+    title: formatWeekdayDate(getCatchTime(day.bites[0])),
     data: day.bites,
   }));
 

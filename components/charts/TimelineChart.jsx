@@ -16,7 +16,7 @@ export const getTimelineX = (time, session) =>
 /**
  * Draws one lane for each rod with a marker for each bite, filling its parent.
  * @param {{session, rods, bites, totals}} log - A completed session, from `getSessionLog`.
- * @param {number[]} midnights - The times of the dashed lines.
+ * @param {object[]} midnights - The zoned times of the dashed lines.
  */
 const TimelineChart = ({ log: { session, rods, bites, totals }, midnights }) => {
   const { colors } = useTheme();
@@ -55,9 +55,9 @@ const TimelineChart = ({ log: { session, rods, bites, totals }, midnights }) => 
       ))}
       {midnights.map((midnight) => (
         <Line
-          key={midnight}
-          x1={getTimelineX(midnight, session)}
-          x2={getTimelineX(midnight, session)}
+          key={midnight.time}
+          x1={getTimelineX(midnight.time, session)}
+          x2={getTimelineX(midnight.time, session)}
           y1={0}
           y2="100%"
           stroke={colors.inputBorder}

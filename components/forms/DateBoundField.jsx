@@ -1,12 +1,13 @@
 import { StyleSheet, View } from 'react-native';
-import { formatCalendarDate } from '../../domain/time';
+import { formatCalendarDate } from '../../domain/timeFormats';
+import { convertPhoneLocalMs, getCalendarDate, getNoonLocalMs } from '../../domain/zonedTime';
 import { useFormField } from '../../hooks/useFormField';
 import IconButton from '../common/IconButton';
 import FieldFrame from './FieldFrame';
 import PickerButton from './PickerButton';
 
 /**
- * Displays one end of a date range, which can be cleared to null.
+ * Displays one end of a date range. Its value is a calendar date, or null when cleared.
  * @param {object} form - From `useValidatedForm`.
  * @param {string} name
  * @param {string} label - The accessible name.
@@ -16,6 +17,7 @@ import PickerButton from './PickerButton';
 const DateBoundField = ({ form, name, label, placeholder, dependentName }) => {
   const { value, onChange, errorText, frameRef } = useFormField({ form, name, dependentName });
   const isBlank = value === null;
+  const zonedTime = isBlank ? null : convertPhoneLocalMs(getNoonLocalMs(value));
 
   return (
     <FieldFrame ref={frameRef} errorText={errorText}>
@@ -24,10 +26,10 @@ const DateBoundField = ({ form, name, label, placeholder, dependentName }) => {
           mode="date"
           label={label}
           icon={isBlank ? 'calendar-outline' : null}
-          text={isBlank ? placeholder : formatCalendarDate(value)}
-          value={value}
+          text={isBlank ? placeholder : formatCalendarDate(zonedTime)}
+          value={zonedTime}
           hasError={Boolean(errorText)}
-          onChange={onChange}
+          onChange={(pickedTime) => onChange(getCalendarDate(pickedTime))}
         />
         {!isBlank && (
           <View style={styles.clearButton}>

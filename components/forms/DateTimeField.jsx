@@ -1,4 +1,4 @@
-import { formatRelativeDayAndTime } from '../../domain/time';
+import { formatRelativeDayAndTime } from '../../domain/timeFormats';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useDisplayFormats } from '../../hooks/useDisplayFormats';
 import { useFormField } from '../../hooks/useFormField';

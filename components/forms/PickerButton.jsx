@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { spacing } from '../../config/theme';
-import { applyPickedTime } from '../../domain/time';
+import { applyPickedTime, getPhoneTime, getPickerTime } from '../../domain/zonedTime';
 import { useDisplayFormats } from '../../hooks/useDisplayFormats';
 import { useServices } from '../../hooks/useServices';
 import { useTheme } from '../../hooks/useTheme';
@@ -16,9 +16,9 @@ import InputBox from './InputBox';
  * @param {string} label - The accessible name and the picker's title.
  * @param {string} text - The formatted value, or the placeholder when `value` is null.
  * @param {string} [icon] - An Ionicons name.
- * @param {?number} value
+ * @param {?object} value - A zoned time.
  * @param {boolean} hasError
- * @param {function} onChange - Receives the picked time.
+ * @param {function} onChange - Receives the picked zoned time.
  */
 const PickerButton = ({ mode, label, text, icon, value, hasError, onChange }) => {
   const { DateTimePicker } = useServices();
@@ -29,12 +29,12 @@ const PickerButton = ({ mode, label, text, icon, value, hasError, onChange }) =>
 
   const handleOpenPicker = () => {
     Keyboard.dismiss();
-    setInitialPickerTime(value ?? Date.now());
+    setInitialPickerTime(value === null ? Date.now() : getPickerTime(value));
   };
 
   const handleConfirmTime = (pickedTime) => {
     setInitialPickerTime(null);
-    onChange(applyPickedTime(value, pickedTime));
+    onChange(value === null ? getPhoneTime(pickedTime) : applyPickedTime(value, pickedTime));
   };
 
   return (

@@ -1,4 +1,4 @@
-import { formatCalendarDate, formatClockTime } from '../../domain/time';
+import { formatCalendarDate, formatClockTime } from '../../domain/timeFormats';
 import { useDisplayFormats } from '../../hooks/useDisplayFormats';
 import { useFormField } from '../../hooks/useFormField';
 import FieldColumns from './FieldColumns';

@@ -2,8 +2,8 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { radii, spacing } from '../../config/theme';
 import { formatDistance } from '../../domain/distance';
+import { formatSessionDates } from '../../domain/sessions';
 import { joinDetails } from '../../domain/text';
-import { formatDateRange } from '../../domain/time';
 import { formatWeight } from '../../domain/weight';
 import { useDisplayFormats } from '../../hooks/useDisplayFormats';
 import { useTheme } from '../../hooks/useTheme';
@@ -55,7 +55,7 @@ const DetailedSessionCard = ({ session, onOpen, onViewPhoto }) => {
             {session.name}
           </AppText>
           <AppText variant="detail" color="textMuted" numberOfLines={2}>
-            {joinDetails([formatDateRange(session.startAt, session.endAt), session.location])}
+            {joinDetails([formatSessionDates(session), session.location])}
           </AppText>
         </SplitRow>
       </AppPressable>

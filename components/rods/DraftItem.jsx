@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
-import { formatClockTime } from '../../domain/time';
+import { formatClockTime } from '../../domain/timeFormats';
+import { getCatchTime } from '../../domain/zonedTime';
 import { useDisplayFormats } from '../../hooks/useDisplayFormats';
 import AppIcon from '../common/AppIcon';
 import AppPressable from '../common/AppPressable';
@@ -14,7 +15,7 @@ import Divider from '../common/Divider';
  */
 const DraftItem = ({ draft, onPress }) => {
   const { clockFormat } = useDisplayFormats();
-  const time = formatClockTime(draft.caughtAt, clockFormat);
+  const time = formatClockTime(getCatchTime(draft), clockFormat);
 
   return (
     <View style={styles.item}>

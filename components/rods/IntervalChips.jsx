@@ -1,7 +1,7 @@
 import { useWatch } from 'react-hook-form';
 import { SUGGESTED_INTERVAL_MINUTES } from '../../domain/forms/rodForm';
 import { parseWholeNumber } from '../../domain/numbers';
-import { formatMinutes } from '../../domain/time';
+import { formatMinutes } from '../../domain/timeFormats';
 import Chip from '../common/Chip';
 import HorizontalScroller from '../common/HorizontalScroller';
 

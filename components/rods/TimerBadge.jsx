@@ -1,5 +1,7 @@
-import { formatClockTime, formatMinutes, getElapsedMinutes } from '../../domain/time';
+import { getElapsedMinutes } from '../../domain/time';
+import { formatClockTime, formatMinutes } from '../../domain/timeFormats';
 import { TimerState } from '../../domain/timer';
+import { getPhoneTime } from '../../domain/zonedTime';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useDisplayFormats } from '../../hooks/useDisplayFormats';
 import Badge from '../common/Badge';
@@ -26,7 +28,7 @@ const TimerBadge = ({ rod, timerState }) => {
           variant="success"
           label="Running"
           detailIcon={rod.notificationId ? 'notifications-outline' : 'notifications-off-outline'}
-          detail={formatClockTime(rod.endsAt, clockFormat)}
+          detail={formatClockTime(getPhoneTime(rod.endsAt), clockFormat)}
         />
       );
     case TimerState.PAUSED:

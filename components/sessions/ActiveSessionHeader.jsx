@@ -1,7 +1,8 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../config/theme';
-import { formatMinutes, getElapsedMinutes } from '../../domain/time';
+import { getElapsedMinutes } from '../../domain/time';
+import { formatMinutes } from '../../domain/timeFormats';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import HeaderBackground from '../artwork/HeaderBackground';
 import AppText from '../common/AppText';

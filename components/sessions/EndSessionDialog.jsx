@@ -1,11 +1,12 @@
-import { formatClockTime } from '../../domain/time';
+import { formatClockTime } from '../../domain/timeFormats';
+import { getCatchTime } from '../../domain/zonedTime';
 import { useDisplayFormats } from '../../hooks/useDisplayFormats';
 import AppDialog from '../overlays/AppDialog';
 
 const describeDrafts = (drafts, clockFormat) => {
   const subject = drafts.length === 1 ? '1 bite is' : `${drafts.length} bites are`;
   const names = drafts.map(
-    (draft) => `rod ${draft.rodNumber} at ${formatClockTime(draft.caughtAt, clockFormat)}`,
+    (draft) => `rod ${draft.rodNumber} at ${formatClockTime(getCatchTime(draft), clockFormat)}`,
   );
   return `${subject} unfinished: ${names.join(', ')}. Unfinished bites are discarded when the session ends.`;
 };

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
-import { formatDateRange } from '../../domain/time';
+import { formatSessionDates } from '../../domain/sessions';
 import Photo from '../bites/Photo';
 import AppPressable from '../common/AppPressable';
 import AppText from '../common/AppText';
@@ -26,7 +26,7 @@ const SessionCard = ({ session, onOpen }) => (
           {session.name}
         </AppText>
         <AppText variant="detail" color="textMuted">
-          {formatDateRange(session.startAt, session.endAt)}
+          {formatSessionDates(session)}
         </AppText>
         <IconLabel icon="location-outline" text={session.location} />
       </SplitRow>

@@ -11,9 +11,9 @@ import TextField from '../forms/TextField';
  * @param {string[]} [locationSuggestions]
  */
 const SessionFields = ({ form, locationSuggestions }) => {
-  const [location, startAt, endAt] = useWatch({
+  const [location, start, end] = useWatch({
     control: form.control,
-    name: ['location', 'startAt', 'endAt'],
+    name: ['location', 'start', 'end'],
   });
 
   return (
@@ -33,12 +33,10 @@ const SessionFields = ({ form, locationSuggestions }) => {
         name="name"
         label="Name"
         isOptional
-        placeholder={
-          location.trim() ? getDefaultSessionName(location, startAt) : 'Location and date'
-        }
+        placeholder={location.trim() ? getDefaultSessionName(location, start) : 'Location and date'}
       />
-      <SplitDateTimeField form={form} name="startAt" label="Start" dependentName="endAt" />
-      {endAt !== null && <SplitDateTimeField form={form} name="endAt" label="End" />}
+      <SplitDateTimeField form={form} name="start" label="Start" dependentName="end" />
+      {end !== null && <SplitDateTimeField form={form} name="end" label="End" />}
     </Card>
   );
 };

@@ -1,8 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes, spacing } from '../../config/theme';
+import { formatSessionDates } from '../../domain/sessions';
 import { joinDetails } from '../../domain/text';
-import { formatDateRange, formatMinutes, getElapsedMinutes } from '../../domain/time';
+import { getElapsedMinutes } from '../../domain/time';
+import { formatMinutes } from '../../domain/timeFormats';
 import HeaderBackground from '../artwork/HeaderBackground';
 import AppText from '../common/AppText';
 import SessionTotals from './SessionTotals';
@@ -25,7 +27,7 @@ const SessionSummary = ({ session, totals }) => {
         <AppText variant="bodySmall" color="onHeaderMuted">
           {joinDetails([
             location,
-            formatDateRange(startAt, endAt),
+            formatSessionDates(session),
             formatMinutes(getElapsedMinutes(startAt, endAt)),
           ])}
         </AppText>

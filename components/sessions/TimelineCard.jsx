@@ -3,8 +3,9 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import { selectBitesOnRod } from '../../domain/bites';
 import { formatCount } from '../../domain/text';
-import { formatClockTime, formatWeekday } from '../../domain/time';
+import { formatClockTime, formatWeekday } from '../../domain/timeFormats';
 import { listMidnights } from '../../domain/timeline';
+import { getEndTime, getStartTime } from '../../domain/zonedTime';
 import { useDisplayFormats } from '../../hooks/useDisplayFormats';
 import ChartLabel, { CHART_LABEL_HEIGHT } from '../charts/ChartLabel';
 import TimelineChart, { getTimelineX } from '../charts/TimelineChart';
@@ -49,7 +50,7 @@ const TimelineCard = ({ log }) => {
         {midnights.length > 0 && (
           <View style={{ marginLeft: labelWidth, minHeight: CHART_LABEL_HEIGHT * fontScale }}>
             {midnights.map((midnight) => (
-              <ChartLabel key={midnight} x={getTimelineX(midnight, session)}>
+              <ChartLabel key={midnight.time} x={getTimelineX(midnight.time, session)}>
                 {formatWeekday(midnight)}
               </ChartLabel>
             ))}
@@ -64,8 +65,8 @@ const TimelineCard = ({ log }) => {
           </View>
         </View>
         <Row variant="spread" style={{ marginLeft: labelWidth }}>
-          <Caption>{formatClockTime(session.startAt, clockFormat)}</Caption>
-          <Caption>{formatClockTime(session.endAt, clockFormat)}</Caption>
+          <Caption>{formatClockTime(getStartTime(session), clockFormat)}</Caption>
+          <Caption>{formatClockTime(getEndTime(session), clockFormat)}</Caption>
         </Row>
       </View>
     </Card>

@@ -3,18 +3,6 @@ import { forEachBatch } from '../batches';
 // A restore prepares the rows of a backup in a staging database: a temporary one that the app's own
 // migrations created.
 
-/** Ends the active session at its last bite, or at its start, and makes every rod idle. */
-export const completeStagedSessions = (stagingDatabase) =>
-  stagingDatabase.execAsync(
-    `UPDATE sessions SET status = 'completed', end_at = max(
-       start_at,
-       coalesce((SELECT max(caught_at) FROM bites WHERE session_id = sessions.id), start_at)
-     ) WHERE status = 'active';
-
-     UPDATE rods SET timer_state = 'idle', ends_at = NULL, remaining_ms = NULL, duration_ms = NULL,
-       notification_id = NULL;`,
-  );
-
 /**
  * Returns `{ id, name, backupBiteCount, storedBiteCount }` for each staged session that `database`
  * already has. `name` is the one in `database`.

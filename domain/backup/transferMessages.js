@@ -1,7 +1,8 @@
 import { isStorageFullError, STORAGE_FULL_MESSAGE } from '../errors';
 import { formatInteger } from '../numbers';
 import { formatCount } from '../text';
-import { formatDateRange } from '../time';
+import { formatDateRange } from '../timeFormats';
+import { getPhoneTime } from '../zonedTime';
 import {
   BackupProblem,
   InvalidBackupError,
@@ -58,7 +59,10 @@ export const describeBackupContents = (summary) => {
   const { sessionCount, newSessionCount, firstStartAt, lastEndAt } = summary;
   const summaryRows = buildContentRows(summary);
   if (sessionCount > 0) {
-    summaryRows.push({ label: 'Dates', value: formatDateRange(firstStartAt, lastEndAt) });
+    summaryRows.push({
+      label: 'Dates',
+      value: formatDateRange(getPhoneTime(firstStartAt), getPhoneTime(lastEndAt)),
+    });
   }
   const effect =
     newSessionCount === 0

@@ -1,8 +1,10 @@
 import { boolean, number, object, string } from 'yup';
 import { getTackle } from '../bites';
 import { createDistanceSchema, formatDistanceInput } from '../distance';
-import { formatDayAndTime, getEpochMinute } from '../time';
+import { getEpochMinute } from '../time';
+import { formatDayAndTime } from '../timeFormats';
 import { createWeightSchema, formatWeightInput, WeightUnit } from '../weight';
+import { getCatchTime, getEndTime, getStartTime } from '../zonedTime';
 import { createLineSchema, createPastTimeSchema, createTextSchema } from './fieldSchemas';
 
 export const MAX_COMMENT_LENGTH = 280;
@@ -14,19 +16,20 @@ const WEIGHT_RANGE_ERRORS = {
   [WeightUnit.POUNDS]: 'Enter 1 oz to 132 lb 4 oz',
 };
 
-const createCaughtAtSchema = ({ startAt, endAt }, clockFormat) => {
+const createCatchTimeSchema = (session, clockFormat) => {
+  const { startAt, endAt } = session;
   const schema = createPastTimeSchema('Time').test(
     'not-before-start',
-    `Time can’t be before the session’s start, ${formatDayAndTime(startAt, clockFormat)}`,
-    (caughtAt) => getEpochMinute(caughtAt) >= getEpochMinute(startAt),
+    `Time can’t be before the session’s start, ${formatDayAndTime(getStartTime(session), clockFormat)}`,
+    ({ time }) => getEpochMinute(time) >= getEpochMinute(startAt),
   );
   if (endAt === null) {
     return schema;
   }
   return schema.test(
     'not-after-end',
-    `Time can’t be after the session’s end, ${formatDayAndTime(endAt, clockFormat)}`,
-    (caughtAt) => getEpochMinute(caughtAt) <= getEpochMinute(endAt),
+    `Time can’t be after the session’s end, ${formatDayAndTime(getEndTime(session), clockFormat)}`,
+    ({ time }) => getEpochMinute(time) <= getEpochMinute(endAt),
   );
 };
 
@@ -54,7 +57,7 @@ export const createBiteForm = (
     rodId: bite.rodId,
     lost: bite.lost,
     weight: formatWeightInput(bite.weightGrams, weightUnit),
-    caughtAt: bite.caughtAt,
+    catchTime: getCatchTime(bite),
     species: bite.species,
     photoFileName: bite.photoFileName,
     pickedPhotoUri: null,
@@ -70,7 +73,7 @@ export const createBiteForm = (
     rodId: string().required(),
     lost: boolean().required(),
     weight: optionalWeightSchema,
-    caughtAt: createCaughtAtSchema(session, clockFormat),
+    catchTime: createCatchTimeSchema(session, clockFormat),
     species: createLineSchema().required('Species required'),
     photoFileName: string().nullable(),
     pickedPhotoUri: string().nullable(),
@@ -89,9 +92,11 @@ export const createBiteForm = (
     }),
   });
 
-  const buildResult = ({ weight, distance, ...fields }) => ({
+  const buildResult = ({ weight, distance, catchTime, ...fields }) => ({
     ...bite,
     ...fields,
+    caughtAt: catchTime.time,
+    utcOffsetMin: catchTime.utcOffsetMin,
     weightGrams: weight,
     distanceCm: distance,
   });

@@ -1,6 +1,7 @@
-import { number, string } from 'yup';
+import { mixed, string } from 'yup';
 import { collapseWhitespace, countCodePoints, normalizeText } from '../text';
 import { getEpochMinute } from '../time';
+import { getLocalDate } from '../zonedTime';
 
 const MAX_LINE_LENGTH = 80;
 // Every time that a form accepts must lie within the range that a restore accepts.
@@ -20,12 +21,16 @@ export const createTextSchema = (maxLength) =>
 export const createLineSchema = (maxLength = MAX_LINE_LENGTH) =>
   createTextSchema(maxLength).transform(collapseWhitespace);
 
-/** Returns the schema of a time that is not in the future. `label` starts its error message. */
+/** Returns the schema of a zoned time that is not in the future. `label` starts its error message. */
 export const createPastTimeSchema = (label) =>
-  number()
-    .min(new Date(MIN_YEAR, 0).getTime(), `${label} can’t be before ${MIN_YEAR}`)
+  mixed()
+    .test(
+      'min-year',
+      `${label} can’t be before ${MIN_YEAR}`,
+      (zonedTime) => getLocalDate(zonedTime).getFullYear() >= MIN_YEAR,
+    )
     .test(
       'not-future',
       `${label} can’t be in the future`,
-      (time) => getEpochMinute(time) <= getEpochMinute(Date.now()),
+      ({ time }) => getEpochMinute(time) <= getEpochMinute(Date.now()),
     );

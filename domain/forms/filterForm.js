@@ -1,4 +1,3 @@
-import { startOfDay } from 'date-fns/startOfDay';
 import { array, boolean, number, object, string } from 'yup';
 import { parseWholeNumber } from '../numbers';
 import { createWeightSchema, formatWeightInput, getRoundingRange } from '../weight';
@@ -34,13 +33,13 @@ const createMaxWeightSchema = (weightUnit, storedGrams) =>
     },
   );
 
-const toDateSchema = number()
+const toDateSchema = string()
   .nullable()
   .test(
     'range',
     'The first date can’t be after the last',
     (toDate, { parent: { fromDate } }) =>
-      toDate === null || fromDate === null || startOfDay(fromDate) <= startOfDay(toDate),
+      toDate === null || fromDate === null || fromDate <= toDate,
   );
 
 /**
@@ -63,7 +62,7 @@ export const createFilterForm = (filters, { weightUnit }) => ({
     locationKeys: array(string()),
     hasBites: boolean(),
     hasPhotos: boolean(),
-    fromDate: number().nullable(),
+    fromDate: string().nullable(),
     toDate: toDateSchema,
     minWeight: createBoundSchema(createWeightSchema(weightUnit, filters.minWeightGrams)),
     maxWeight: createMaxWeightSchema(weightUnit, filters.maxWeightGrams),

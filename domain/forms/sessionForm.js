@@ -1,6 +1,8 @@
-import { number, object } from 'yup';
+import { mixed, object } from 'yup';
 import { getDefaultSessionName } from '../sessions';
-import { formatDayAndTime, getEpochMinute } from '../time';
+import { getEpochMinute } from '../time';
+import { formatDayAndTime } from '../timeFormats';
+import { getEndTime, getPhoneOffset, getStartTime } from '../zonedTime';
 import { createLineSchema, createPastTimeSchema } from './fieldSchemas';
 
 // A default name is an 80-character location followed by a date.
@@ -11,11 +13,11 @@ const createStartSchema = (biteTimeRange, clockFormat) => {
   if (biteTimeRange === null) {
     return schema;
   }
-  const { firstCaughtAt } = biteTimeRange;
+  const { first } = biteTimeRange;
   return schema.test(
     'includes-bites',
-    `Start can’t be after the bite on ${formatDayAndTime(firstCaughtAt, clockFormat)}`,
-    (startAt) => getEpochMinute(startAt) <= getEpochMinute(firstCaughtAt),
+    `Start can’t be after the bite on ${formatDayAndTime(first, clockFormat)}`,
+    (start) => getEpochMinute(start.time) <= getEpochMinute(first.time),
   );
 };
 
@@ -23,16 +25,16 @@ const createEndSchema = (biteTimeRange, clockFormat) => {
   const schema = createPastTimeSchema('End').test(
     'not-before-start',
     'End can’t be before the start',
-    (endAt, { parent }) => getEpochMinute(endAt) >= getEpochMinute(parent.startAt),
+    (end, { parent }) => getEpochMinute(end.time) >= getEpochMinute(parent.start.time),
   );
   if (biteTimeRange === null) {
     return schema;
   }
-  const { lastCaughtAt } = biteTimeRange;
+  const { last } = biteTimeRange;
   return schema.test(
     'includes-bites',
-    `End can’t be before the bite on ${formatDayAndTime(lastCaughtAt, clockFormat)}`,
-    (endAt) => getEpochMinute(endAt) >= getEpochMinute(lastCaughtAt),
+    `End can’t be before the bite on ${formatDayAndTime(last, clockFormat)}`,
+    (end) => getEpochMinute(end.time) >= getEpochMinute(last.time),
   );
 };
 
@@ -42,34 +44,37 @@ export const buildNewSessionDetails = (location, now) => ({
   hasCustomName: false,
   location,
   startAt: now,
+  startOffsetMin: getPhoneOffset(now),
   endAt: null,
+  endOffsetMin: null,
 });
 
 /**
  * Returns the definition of the session form: its `defaultValues`, its `schema`, and `buildResult`,
  * which converts validated values to session details.
- * @param {?{firstCaughtAt: number, lastCaughtAt: number}} biteTimeRange - Times that the session
+ * @param {?{first: object, last: object}} biteTimeRange - Zoned times that the session
  *   must include; null when it has no bites.
  */
 export const createSessionForm = (details, biteTimeRange, { clockFormat }) => ({
   defaultValues: {
     location: details.location,
     name: details.hasCustomName ? details.name : '',
-    startAt: details.startAt,
-    endAt: details.endAt,
+    start: getStartTime(details),
+    end: getEndTime(details),
   },
   schema: object({
     location: createLineSchema().required('Location required'),
     name: createLineSchema(MAX_NAME_LENGTH),
-    startAt: createStartSchema(biteTimeRange, clockFormat),
-    endAt:
-      details.endAt === null ? number().nullable() : createEndSchema(biteTimeRange, clockFormat),
+    start: createStartSchema(biteTimeRange, clockFormat),
+    end: details.endAt === null ? mixed().nullable() : createEndSchema(biteTimeRange, clockFormat),
   }),
-  buildResult: ({ name, location, startAt, endAt }) => ({
-    name: name || getDefaultSessionName(location, startAt),
+  buildResult: ({ name, location, start, end }) => ({
+    name: name || getDefaultSessionName(location, start),
     hasCustomName: name !== '',
     location,
-    startAt,
-    endAt,
+    startAt: start.time,
+    startOffsetMin: start.utcOffsetMin,
+    endAt: end?.time ?? null,
+    endOffsetMin: end?.utcOffsetMin ?? null,
   }),
 });

@@ -56,7 +56,7 @@ export const createRestoreService = ({
   const commitStagedRows = (stagingDatabase, progress) =>
     writer.enqueue(async () => {
       try {
-        await writer.commit(() => copyLog(stagingDatabase, database, progress.completeStep));
+        await writer.commitInQueue(() => copyLog(stagingDatabase, database, progress.completeStep));
       } catch (error) {
         // Queries share the connection, so a screen may have read rows that are now rolled back.
         store.setState(({ revision }) => ({ revision: revision + 1 }));

@@ -4,8 +4,12 @@ import {
   validateLogTimes,
 } from '../../database/backup/backupValidation';
 import { prepareTemporaryDatabase } from '../../database/backup/prepareTemporaryDatabase';
-import { completeStagedSessions } from '../../database/backup/staging';
+import { completeSession } from '../../database/completeSession';
 import { copyLog, countLogBatches, countLogRows } from '../../database/log';
+import { MIGRATIONS } from '../../database/migrations';
+import { getSchemaVersion, prepareDatabase } from '../../database/prepareDatabase';
+import { findActiveSession } from '../../database/sessions';
+import { getStartTime } from '../../domain/zonedTime';
 
 const IMPORTED_FILE_NAME = 'imported.db';
 
@@ -17,16 +21,19 @@ export const stageBackup = async (workspace, pickedFile, progress) => {
   const fileSize = await workspace.importFile(pickedFile, IMPORTED_FILE_NAME);
   const backupDatabase = await workspace.openDatabase(IMPORTED_FILE_NAME);
   await validateBackupFormat(backupDatabase, fileSize);
-  // This migrates a backup from an earlier version.
-  await prepareTemporaryDatabase(backupDatabase);
   await validateBackupContent(backupDatabase);
   progress.setStepCount(countLogBatches(await countLogRows(backupDatabase)));
 
   // The file can declare any schema. The copy subjects each row to the app's own constraints.
   const stagingDatabase = await workspace.openDatabase('staging.db');
-  await prepareTemporaryDatabase(stagingDatabase);
+  const backupVersion = await getSchemaVersion(backupDatabase);
+  await prepareTemporaryDatabase(stagingDatabase, MIGRATIONS.slice(0, backupVersion));
   await copyLog(backupDatabase, stagingDatabase, progress.completeStep);
-  await completeStagedSessions(stagingDatabase);
+  await prepareDatabase(stagingDatabase);
+  const activeSession = await findActiveSession(stagingDatabase);
+  if (activeSession !== null) {
+    await completeSession(stagingDatabase, activeSession, getStartTime(activeSession));
+  }
   await validateLogTimes(stagingDatabase);
 
   return { backupDatabase, stagingDatabase };

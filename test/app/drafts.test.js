@@ -86,7 +86,7 @@ describe('an unfinished bite', () => {
 });
 
 describe('the draft that the camera stores', () => {
-  it('restores the input when the app is killed while the camera is open', async () => {
+  it('keeps the input when the app is killed while the camera is open', async () => {
     const adapters = await renderWithActiveSession();
     suspendCalls(adapters.photoPicker, 'pickPhoto');
     await tapControl('Log bite on rod 1');

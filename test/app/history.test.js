@@ -56,7 +56,7 @@ describe('the list', () => {
     expect(screen.getByText('2 of 3')).toBeOnTheScreen();
   });
 
-  it('restores the view, filters and sort when the app restarts', async () => {
+  it('keeps the view, filters and sort when the app restarts', async () => {
     const adapters = await openHistory(TRIPS);
     await tapControls(['Filters', 'Lock Cut', 'Show 2 sessions']);
     await tapControls(['Newest first', 'Oldest first', 'Detailed']);

@@ -112,7 +112,7 @@ describe('"Fish lost" on a bite with a photo', () => {
     expect(screen.getByText('Saving as a lost fish removes the photo.')).toBeOnTheScreen();
   });
 
-  it('restores the photo when it is switched off again', async () => {
+  it('shows the photo when it is switched off again', async () => {
     await tapControls(['Fish lost', 'Fish lost']);
 
     expect(screen.getByLabelText('Catch photo')).toBeOnTheScreen();

@@ -1,5 +1,12 @@
 import { createBiteForm } from '../../domain/forms/biteForm';
-import { buildBite, buildRod, buildSession, NOW, parseTime } from '../helpers/factories';
+import {
+  buildBite,
+  buildRod,
+  buildSession,
+  NOW,
+  parseTime,
+  parseZonedTime,
+} from '../helpers/factories';
 import { getFormErrors, getFormResult } from '../helpers/validateForm';
 
 const SESSION = buildSession({
@@ -100,7 +107,7 @@ describe('the weight field in pounds and ounces', () => {
 
 describe('the time field', () => {
   const getTimeErrors = (session, time) =>
-    getFormErrors(createForm({ session }), { lost: true, caughtAt: parseTime(time) });
+    getFormErrors(createForm({ session }), { lost: true, catchTime: parseZonedTime(time) });
 
   it.each(['2026-10-09 10:00', '2026-10-09 23:00:59'])(
     'accepts %s when the session is 10:00:37 to 23:00',
@@ -113,14 +120,14 @@ describe('the time field', () => {
     ['Time can’t be before the session’s start, 9 Oct 10:00', '2026-10-09 09:59'],
     ['Time can’t be after the session’s end, 9 Oct 23:00', '2026-10-09 23:01'],
   ])('reports %p when the time is %s', (message, time) => {
-    expect(getTimeErrors(SESSION, time)).toEqual({ caughtAt: message });
+    expect(getTimeErrors(SESSION, time)).toEqual({ catchTime: message });
   });
 
   it('rejects the next minute when the session is active', () => {
     const session = { ...SESSION, status: 'active', endAt: null };
 
     expect(getTimeErrors(session, '2026-10-10 06:01')).toEqual({
-      caughtAt: 'Time can’t be in the future',
+      catchTime: 'Time can’t be in the future',
     });
   });
 

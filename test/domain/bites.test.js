@@ -34,8 +34,8 @@ describe('groupBitesByDay', () => {
     const dawn = buildBite({ caughtAt: parseTime('2026-10-10 05:00') });
 
     expect(groupBitesByDay([evening, midnight, dawn])).toEqual([
-      { dayStartAt: parseTime('2026-10-09 00:00'), bites: [evening] },
-      { dayStartAt: parseTime('2026-10-10 00:00'), bites: [midnight, dawn] },
+      { calendarDate: '2026-10-09', bites: [evening] },
+      { calendarDate: '2026-10-10', bites: [midnight, dawn] },
     ]);
   });
 });

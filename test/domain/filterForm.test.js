@@ -1,6 +1,5 @@
 import { createFilterForm } from '../../domain/forms/filterForm';
 import { EMPTY_FILTERS } from '../../domain/history';
-import { parseTime } from '../helpers/factories';
 import { getFormErrors, getFormResult } from '../helpers/validateForm';
 
 const EMPTY_FORM = createFilterForm(EMPTY_FILTERS, { weightUnit: 'kg' });
@@ -46,8 +45,8 @@ describe('createFilterForm', () => {
 
   it('reports an error when the first date is after the last', () => {
     const edits = {
-      fromDate: parseTime('2026-06-02 00:00'),
-      toDate: parseTime('2026-06-01 23:59'),
+      fromDate: '2026-06-02',
+      toDate: '2026-06-01',
     };
 
     expect(getFormErrors(EMPTY_FORM, edits)).toEqual({
@@ -55,10 +54,10 @@ describe('createFilterForm', () => {
     });
   });
 
-  it('ignores the time of day when both dates are the same day', () => {
+  it('is valid when both dates are the same day', () => {
     const edits = {
-      fromDate: parseTime('2026-06-01 18:00'),
-      toDate: parseTime('2026-06-01 08:00'),
+      fromDate: '2026-06-01',
+      toDate: '2026-06-01',
     };
 
     expect(getFormErrors(EMPTY_FORM, edits)).toEqual({});

@@ -20,7 +20,7 @@ describe('parsePreference', () => {
     { locationKeys: 'etang' },
     { locationKeys: [null] },
     { hasBites: 'true' },
-    { fromDate: '2026-06-01' },
+    { fromDate: '1 June' },
     { minBiteCount: -1 },
     { maxWeightGrams: undefined },
   ])('returns empty filters when lastFilters has %p', (fields) => {

@@ -1,5 +1,5 @@
 import { buildNewSessionDetails, createSessionForm } from '../../domain/forms/sessionForm';
-import { buildSession, NOW, parseTime } from '../helpers/factories';
+import { buildSession, NOW, parseTime, parseZonedTime } from '../helpers/factories';
 import { getFormErrors, getFormResult } from '../helpers/validateForm';
 
 const FORMATS = { clockFormat: '24h' };
@@ -8,8 +8,8 @@ const SESSION = buildSession({
   endAt: parseTime('2026-10-09 20:00'),
 });
 const BITE_TIME_RANGE = {
-  firstCaughtAt: parseTime('2026-10-09 12:00'),
-  lastCaughtAt: parseTime('2026-10-09 18:00:45'),
+  first: parseZonedTime('2026-10-09 12:00'),
+  last: parseZonedTime('2026-10-09 18:00:45'),
 };
 
 const NEW_FORM = createSessionForm(buildNewSessionDetails('Birch Pool', NOW), null, FORMATS);
@@ -42,7 +42,7 @@ describe('the name field', () => {
 
       const details = getFormResult(form, {
         location: 'Oak Pit',
-        startAt: parseTime('2026-10-08 10:00'),
+        start: parseZonedTime('2026-10-08 10:00'),
       });
 
       expect(details).toMatchObject({ name, hasCustomName });
@@ -62,29 +62,26 @@ describe('the location field', () => {
 
 describe('the time fields', () => {
   it.each([
-    ['Start can’t be in the future', 'startAt', '2026-10-10 06:01', NEW_FORM],
-    ['Start can’t be before 1900', 'startAt', '1899-12-31 23:59', NEW_FORM],
-    ['End can’t be in the future', 'endAt', '2026-10-10 06:01', FORM_WITHOUT_BITES],
-    ['End can’t be before the start', 'endAt', '2026-10-09 09:59', FORM_WITHOUT_BITES],
-    [
-      'Start can’t be after the bite on 9 Oct 12:00',
-      'startAt',
-      '2026-10-09 12:01',
-      FORM_WITH_BITES,
-    ],
-    ['End can’t be before the bite on 9 Oct 18:00', 'endAt', '2026-10-09 17:59', FORM_WITH_BITES],
+    ['Start can’t be in the future', 'start', '2026-10-10 06:01', NEW_FORM],
+    ['Start can’t be before 1900', 'start', '1899-12-31 23:59', NEW_FORM],
+    ['End can’t be in the future', 'end', '2026-10-10 06:01', FORM_WITHOUT_BITES],
+    ['End can’t be before the start', 'end', '2026-10-09 09:59', FORM_WITHOUT_BITES],
+    ['Start can’t be after the bite on 9 Oct 12:00', 'start', '2026-10-09 12:01', FORM_WITH_BITES],
+    ['End can’t be before the bite on 9 Oct 18:00', 'end', '2026-10-09 17:59', FORM_WITH_BITES],
   ])('report %p when %s is %s', (message, fieldName, time, form) => {
-    expect(getFormErrors(form, { [fieldName]: parseTime(time) })).toEqual({ [fieldName]: message });
+    expect(getFormErrors(form, { [fieldName]: parseZonedTime(time) })).toEqual({
+      [fieldName]: message,
+    });
   });
 
   it.each([
-    ['startAt', 'now', '2026-10-10 06:00:59', NEW_FORM],
-    ['startAt', 'the start of 1900', '1900-01-01 00:00', NEW_FORM],
-    ['endAt', 'the start', '2026-10-09 10:00', FORM_WITHOUT_BITES],
-    ['startAt', 'the first bite', '2026-10-09 12:00:30', FORM_WITH_BITES],
-    ['endAt', 'the last bite', '2026-10-09 18:00', FORM_WITH_BITES],
+    ['start', 'now', '2026-10-10 06:00:59', NEW_FORM],
+    ['start', 'the start of 1900', '1900-01-01 00:00', NEW_FORM],
+    ['end', 'the start', '2026-10-09 10:00', FORM_WITHOUT_BITES],
+    ['start', 'the first bite', '2026-10-09 12:00:30', FORM_WITH_BITES],
+    ['end', 'the last bite', '2026-10-09 18:00', FORM_WITH_BITES],
   ])('are valid when %s is in the same minute as %s', (fieldName, _, time, form) => {
-    expect(getFormErrors(form, { [fieldName]: parseTime(time) })).toEqual({});
+    expect(getFormErrors(form, { [fieldName]: parseZonedTime(time) })).toEqual({});
   });
 
   it('keep their seconds when they are not edited', () => {

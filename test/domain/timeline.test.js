@@ -1,5 +1,5 @@
 import { getTimelinePosition, listMidnights } from '../../domain/timeline';
-import { parseTime } from '../helpers/factories';
+import { buildSession, parseTime, parseZonedTime } from '../helpers/factories';
 
 describe('getTimelinePosition', () => {
   it.each([
@@ -17,23 +17,23 @@ describe('getTimelinePosition', () => {
 
 describe('listMidnights', () => {
   it('returns none when the session is within one day', () => {
-    const session = {
+    const session = buildSession({
       startAt: parseTime('2026-06-01 08:00'),
       endAt: parseTime('2026-06-01 20:00'),
-    };
+    });
 
     expect(listMidnights(session, 3)).toEqual([]);
   });
 
   it('returns every second local midnight when four span a DST change and two fit', () => {
-    const session = {
+    const session = buildSession({
       startAt: parseTime('2026-10-23 16:00'),
       endAt: parseTime('2026-10-27 09:00'),
-    };
+    });
 
     expect(listMidnights(session, 2)).toEqual([
-      parseTime('2026-10-24 00:00'),
-      parseTime('2026-10-26 00:00'),
+      parseZonedTime('2026-10-24 00:00'),
+      parseZonedTime('2026-10-26 00:00'),
     ]);
   });
 });

@@ -102,7 +102,7 @@ describe('resumeTimer', () => {
 });
 
 describe('revertTimer', () => {
-  it('restores the deadline and the duration when the recast used a new interval', () => {
+  it('reverts to the deadline and the duration when the recast used a new interval', () => {
     const recastRod = startTimer({ ...RUNNING_ROD, intervalMin: 60 }, 1000);
 
     expect(revertTimer(recastRod, RUNNING_ROD)).toMatchObject({

@@ -1,9 +1,10 @@
 import { insertBite } from '../../database/bites';
+import { insertCast } from '../../database/casts';
 import { insertDraft } from '../../database/drafts';
 import { prepareDatabase } from '../../database/prepareDatabase';
 import { insertRod } from '../../database/rods';
 import { insertSession } from '../../database/sessions';
-import { buildBite, buildRod, buildSession } from './factories';
+import { buildBite, buildCast, buildRod, buildSession } from './factories';
 
 const DEFAULT_DURATION_MS = 12 * 60 * 60 * 1000;
 
@@ -11,11 +12,11 @@ const DEFAULT_DURATION_MS = 12 * 60 * 60 * 1000;
  * Stores a completed session, by default 12 hours long with one rod, and returns
  * `{ session, rods, bites }`. Each entry of `rods`, `bites` and `drafts` overrides factory values.
  * A bite or draft is on its `rodNumber` (1) at the session's start, and the `photoFileName` of a
- * bite also creates the file.
+ * bite also creates the file. An entry of `casts` is on its `rodNumber` (1) for the whole session.
  */
 export const seedSession = async (
   adapters,
-  { rods = [{}], bites = [], drafts = [], ...overrides } = {},
+  { rods = [{}], casts = [], bites = [], drafts = [], ...overrides } = {},
 ) => {
   const database = await adapters.openDatabase();
   await prepareDatabase(database);
@@ -31,10 +32,20 @@ export const seedSession = async (
     await insertRod(database, rod);
   }
 
+  const findRodId = (rodNumber) => storedRods.find((rod) => rod.number === rodNumber).id;
+
+  for (const { rodNumber = 1, ...cast } of casts) {
+    const rodId = findRodId(rodNumber);
+    await insertCast(
+      database,
+      buildCast({ sessionId: session.id, rodId, startAt, endAt: session.endAt, ...cast }),
+    );
+  }
+
   const buildSessionBite = ({ rodNumber = 1, ...bite }) =>
     buildBite({
       sessionId: session.id,
-      rodId: storedRods.find((rod) => rod.number === rodNumber).id,
+      rodId: findRodId(rodNumber),
       caughtAt: startAt,
       ...bite,
     });

@@ -69,6 +69,7 @@ describe('Android main manifest', () => {
 
     expect(getSortedNames(permissions.filter(({ isRemoved }) => isRemoved))).toEqual([
       'READ_EXTERNAL_STORAGE',
+      'READ_MEDIA_VISUAL_USER_SELECTED',
       'RECORD_AUDIO',
       'SYSTEM_ALERT_WINDOW',
       'com.google.android.c2dm.permission.RECEIVE',

@@ -84,7 +84,7 @@ describe('a restore that fills the database', () => {
   /** Returns the error of a restore whose sessions fit and whose bites raise a real SQLITE_FULL. */
   const restoreIntoFullDatabase = async () => {
     const bytes = await backUpSessions([{ bites: Array(100).fill({ photoFileName: 'a.jpg' }) }]);
-    await app.database.execAsync('PRAGMA max_page_count = 1');
+    await app.database.execAsync('VACUUM; PRAGMA max_page_count = 1');
     return restoreBackupBytes(app, bytes).catch((error) => error);
   };
 

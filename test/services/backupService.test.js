@@ -91,7 +91,7 @@ describe('the backup file', () => {
       'SELECT * FROM pragma_application_id, pragma_user_version',
     );
 
-    expect(rows).toEqual([{ application_id: 0x52445754, user_version: 1 }]);
+    expect(rows).toEqual([{ application_id: 0x52445754, user_version: 2 }]);
   });
 
   it('contains no text of a draft', async () => {

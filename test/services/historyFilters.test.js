@@ -66,9 +66,8 @@ describe('listSessions with filters', () => {
 
 describe('listSessions with a date range', () => {
   const filterByDay = (day, start, end) => {
-    const noon = parseTime(`${day} 12:00`);
     const sessions = [{ name: 'Trip', startAt: parseTime(start), endAt: parseTime(end) }];
-    return filterSessions(sessions, { fromDate: noon, toDate: noon });
+    return filterSessions(sessions, { fromDate: day, toDate: day });
   };
 
   // In Europe/Warsaw, 29 March 2026 has 23 hours and 25 October 2026 has 25.
@@ -101,7 +100,7 @@ describe('listSessions with a date range', () => {
       { name: 'May', startAt: parseTime('2026-05-01 08:00') },
       { name: 'July', startAt: parseTime('2026-07-01 08:00') },
     ];
-    const filters = { [boundName]: parseTime('2026-06-01 12:00') };
+    const filters = { [boundName]: '2026-06-01' };
 
     expect(await filterSessions(sessions, filters)).toEqual(expectedNames);
   });

@@ -46,7 +46,7 @@ describe('storePickedPhoto', () => {
   });
 });
 
-describe('commitAndPrunePhotos', () => {
+describe('commitAndPrunePhotosInQueue', () => {
   it('keeps the file when another field is edited', async () => {
     const { biteService, adapters, bite } = await launchWithPhotoBite();
 

@@ -66,7 +66,7 @@ describe('requestPermissionOnce', () => {
   });
 });
 
-describe('syncReminders', () => {
+describe('syncRemindersInQueue', () => {
   it('stores the notification id when scheduling succeeds', async () => {
     const { store } = await launchWithRunningRod();
 

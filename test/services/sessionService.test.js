@@ -1,4 +1,4 @@
-import { buildRod, NOW, parseTime } from '../helpers/factories';
+import { buildRod, NOW, parseTime, parseZonedTime } from '../helpers/factories';
 import {
   advanceMinutes,
   installFakeClock,
@@ -13,7 +13,9 @@ const DETAILS = {
   hasCustomName: true,
   location: 'Birch Pool',
   startAt: NOW,
+  startOffsetMin: 120,
   endAt: null,
+  endOffsetMin: null,
 };
 
 beforeEach(installFakeClock);
@@ -195,8 +197,8 @@ describe('getEditableSession', () => {
     const { biteTimeRange } = await sessionService.getEditableSession(session.id);
 
     expect(biteTimeRange).toEqual({
-      firstCaughtAt: parseTime('2026-10-09 22:00'),
-      lastCaughtAt: NOW,
+      first: parseZonedTime('2026-10-09 22:00'),
+      last: parseZonedTime('2026-10-10 06:00'),
     });
   });
 });

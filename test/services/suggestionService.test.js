@@ -41,7 +41,7 @@ describe('listSpecies', () => {
 
     expect(await suggestionService.listSpecies()).toEqual([
       'Koi',
-      'tench',
+      'Tench',
       'Common carp',
       'Mirror carp',
       'Grass carp',

@@ -160,7 +160,7 @@ describe('resumeAllRods', () => {
 });
 
 describe('undoRecast', () => {
-  it('restores the earlier reminder when the rod was running', async () => {
+  it('reverts to the earlier reminder when the rod was running', async () => {
     const { timerService, adapters } = await launchWithRunningRod();
     advanceMinutes(20);
     const change = await timerService.startRod('rod-1');
@@ -172,7 +172,7 @@ describe('undoRecast', () => {
     ]);
   });
 
-  it('restores the remaining time when the rod was paused', async () => {
+  it('reverts to the remaining time when the rod was paused', async () => {
     const { timerService, store } = await launchWithRunningRod();
     advanceMinutes(40);
     await timerService.pauseRod('rod-1');

@@ -152,7 +152,7 @@ describe('a write beyond max_page_count', () => {
   // An id that is longer than a page makes the insert need new pages.
   const launchWithFullDatabase = async () => {
     const app = await launchWithEveryRecord();
-    await app.database.execAsync('PRAGMA max_page_count = 1');
+    await app.database.execAsync('VACUUM; PRAGMA max_page_count = 1');
     return { ...app, largeBite: { ...app.newBite, id: 'x'.repeat(20_000) } };
   };
 

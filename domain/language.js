@@ -1,0 +1,30 @@
+import 'intl-pluralrules';
+import { i18n } from '@lingui/core';
+import { compileMessage } from '@lingui/message-utils/compileMessage';
+import { de } from 'date-fns/locale/de';
+import { enUS } from 'date-fns/locale/en-US';
+import { fr } from 'date-fns/locale/fr';
+import { pl } from 'date-fns/locale/pl';
+
+const DEFAULT_LANGUAGE = 'en';
+
+/** Each language by its code. `name` is its own name, and `dayPattern` a date-fns pattern. */
+export const LANGUAGES = {
+  en: { name: 'English', numberLocale: 'en-GB', dateLocale: enUS, dayPattern: 'd' },
+  de: { name: 'Deutsch', numberLocale: 'de-DE', dateLocale: de, dayPattern: 'd.' },
+  fr: { name: 'Français', numberLocale: 'fr-FR', dateLocale: fr, dayPattern: 'd' },
+  pl: { name: 'Polski', numberLocale: 'pl-PL', dateLocale: pl, dayPattern: 'd' },
+};
+
+/** Makes `language`, a key of LANGUAGES, that of every message, date and number from now on. */
+export const activateLanguage = (language) =>
+  i18n.loadAndActivate({
+    locale: language,
+    locales: [LANGUAGES[language].numberLocale],
+    messages: {},
+  });
+
+export const getActiveLanguage = () => i18n.locale;
+
+i18n.setMessagesCompiler(compileMessage);
+activateLanguage(DEFAULT_LANGUAGE);

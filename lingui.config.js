@@ -1,0 +1,22 @@
+const { formatter } = require('@lingui/format-po');
+
+module.exports = {
+  sourceLocale: 'en',
+  locales: ['en', 'de', 'fr', 'pl'],
+  catalogs: [
+    {
+      path: '<rootDir>/locales/{locale}',
+      include: [
+        'App.jsx',
+        'adapters',
+        'app',
+        'components',
+        'domain',
+        'feedback',
+        'hooks',
+        'services',
+      ],
+    },
+  ],
+  format: formatter({ lineNumbers: false }),
+};

@@ -1,14 +1,13 @@
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 import AppShell from './app/app-shell';
 import ThemeProvider from './components/common/ThemeProvider';
 import FailureScreen from './components/states/FailureScreen';
 import { fontAssets } from './config/fontAssets';
 import { ServicesContext } from './context/ServicesContext';
 import { Appearance } from './domain/appearance';
-import { isStorageFullError } from './domain/errors';
-import { createServices } from './services/createServices';
+import { isStorageFullError, reportError } from './domain/errors';
 
 SplashScreen.preventAutoHideAsync();
 
@@ -19,31 +18,24 @@ const describeStartupError = (error) =>
 
 /**
  * Starts the services behind the splash screen, then displays the app or the startup failure.
- * @param {object} adapters - The device adapters, or their stand-ins.
+ * @param {function} startServices - Calls `createServices` with the device adapters or stand-ins.
  */
-const App = ({ adapters }) => {
+const App = ({ startServices }) => {
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
+  const [attemptIndex, setAttemptIndex] = useState(0);
   const [startup, setStartup] = useState(null);
-  const isStartingRef = useRef(false);
   // After a font error the app is still usable in the system font.
   const isReady = startup !== null && (areFontsLoaded || fontError !== null);
 
-  const startServices = useCallback(() => {
-    // A double tap on "Try again" would start two write queues on one database.
-    if (isStartingRef.current) {
-      return;
-    }
-    isStartingRef.current = true;
-    createServices(adapters).then(
+  useEffect(() => {
+    startServices().then(
       (services) => setStartup({ services }),
       (error) => {
-        isStartingRef.current = false;
-        setStartup({ error });
+        reportError(error);
+        setStartup({ error, attemptIndex });
       },
     );
-  }, [adapters]);
-
-  useEffect(startServices, [startServices]);
+  }, [attemptIndex, startServices]);
 
   useEffect(() => {
     if (isReady) {
@@ -60,7 +52,8 @@ const App = ({ adapters }) => {
         <FailureScreen
           title="Could not open your log"
           message={describeStartupError(startup.error)}
-          onRetry={startServices}
+          // A second tap sets the same index, so it cannot start a second write queue.
+          onRetry={() => setAttemptIndex(startup.attemptIndex + 1)}
         />
       </ThemeProvider>
     );

@@ -1,6 +1,7 @@
 const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const globals = require('globals');
+const noCompilerBailout = require('./scripts/noCompilerBailout');
 
 /** For each product directory, the other directories that it may import. */
 const ALLOWED_IMPORTS = {
@@ -16,7 +17,7 @@ const ALLOWED_IMPORTS = {
   app: ['components', 'hooks', 'feedback', 'domain', 'config'],
 };
 const PRODUCT_DIRECTORIES = Object.keys(ALLOWED_IMPORTS);
-const TOOLING_DIRECTORIES = ['dev', 'test', 'e2e', 'benchmarks'];
+const TOOLING_DIRECTORIES = ['dev', 'test', 'e2e', 'benchmarks', 'scripts'];
 
 const layerZones = Object.entries(ALLOWED_IMPORTS).map(([target, allowedDirectories]) => ({
   target,
@@ -68,6 +69,21 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['App.jsx', '{adapters,app,components}/**/*.jsx', 'hooks/**'],
+    plugins: { rodwatch: { rules: { 'no-compiler-bailout': noCompilerBailout } } },
+    rules: {
+      'rodwatch/no-compiler-bailout': 'error',
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'react',
+          importNames: ['memo', 'useCallback', 'useMemo'],
+          message: 'The React Compiler memoizes.',
+        },
+      ],
+    },
+  },
+  {
     files: ['{domain,database,services}/**'],
     rules: {
       'no-restricted-imports': [
@@ -77,7 +93,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['**/*.config.js', '{plugins,test,e2e,benchmarks}/**'],
+    files: ['**/*.config.js', '{plugins,test,e2e,benchmarks,scripts}/**'],
     languageOptions: { globals: globals.node },
   },
   { files: ['test/**'], languageOptions: { globals: globals.jest } },

@@ -1,9 +1,8 @@
-import { useCallback } from 'react';
 import BackHeader from '../components/layout/BackHeader';
 import Screen from '../components/layout/Screen';
 import QueryPlaceholder from '../components/states/QueryPlaceholder';
 import { createSessionForm } from '../domain/forms/sessionForm';
-import { useDatabaseQuery } from '../hooks/useDatabaseQuery';
+import { useFormQuery } from '../hooks/useLogQuery';
 import { useServices } from '../hooks/useServices';
 import { useValidatedForm } from '../hooks/useValidatedForm';
 import SessionForm from './session-form';
@@ -24,8 +23,8 @@ const EditSessionForm = ({ session, biteTimeRange, onSaved }) => {
 /** The screen that edits the session with the route parameter `sessionId`. */
 const EditSessionScreen = ({ navigation, route }) => {
   const { sessionId } = route.params;
-  const query = useDatabaseQuery(
-    useCallback(({ sessionService }) => sessionService.getEditableSession(sessionId), [sessionId]),
+  const query = useFormQuery(['editableSession', sessionId], ({ sessionService }) =>
+    sessionService.getEditableSession(sessionId),
   );
 
   return (

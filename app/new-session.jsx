@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import BackHeader from '../components/layout/BackHeader';
 import Screen from '../components/layout/Screen';
@@ -6,7 +6,7 @@ import PreviousRodsCard from '../components/sessions/PreviousRodsCard';
 import QueryPlaceholder from '../components/states/QueryPlaceholder';
 import { buildNewSessionDetails, createSessionForm } from '../domain/forms/sessionForm';
 import { isSameText } from '../domain/text';
-import { useDatabaseQuery } from '../hooks/useDatabaseQuery';
+import { useFormQuery } from '../hooks/useLogQuery';
 import { useServices } from '../hooks/useServices';
 import { useValidatedForm } from '../hooks/useValidatedForm';
 import { openSessionTab } from './navigation';
@@ -20,8 +20,8 @@ const NewSessionScreen = ({ navigation, route }) => {
     createSessionForm(buildNewSessionDetails(initialLocation, Date.now()), null, formats),
   );
   const location = useWatch({ control: form.control, name: 'location' });
-  const previousRodsQuery = useDatabaseQuery(
-    useCallback(() => sessionService.listPreviousRods(location), [location, sessionService]),
+  const previousRodsQuery = useFormQuery(['previousRods', location], () =>
+    sessionService.listPreviousRods(location),
   );
   const previousRods = previousRodsQuery.data ?? [];
   // The choice applies only to the location that it was made for.

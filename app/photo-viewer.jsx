@@ -1,4 +1,3 @@
-import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import CatchPhoto from '../components/bites/CatchPhoto';
@@ -8,15 +7,13 @@ import Screen from '../components/layout/Screen';
 import QueryPlaceholder from '../components/states/QueryPlaceholder';
 import { spacing } from '../config/theme';
 import { Appearance } from '../domain/appearance';
-import { useDatabaseQuery } from '../hooks/useDatabaseQuery';
+import { useLogQuery } from '../hooks/useLogQuery';
 
 /** The full-screen photo of the bite with the route parameter `biteId`. It is always dark. */
 const PhotoViewerScreen = ({ navigation, route }) => {
   const { biteId } = route.params;
   const { top, bottom } = useSafeAreaInsets();
-  const query = useDatabaseQuery(
-    useCallback(({ biteService }) => biteService.getBite(biteId), [biteId]),
-  );
+  const query = useLogQuery(['bite', biteId], ({ biteService }) => biteService.getBite(biteId));
 
   return (
     <ThemeProvider appearance={Appearance.DARK}>

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import AppButton from '../components/common/AppButton';
 import FormContainer from '../components/forms/FormContainer';
@@ -6,9 +6,8 @@ import FormFooter from '../components/forms/FormFooter';
 import DiscardChangesDialog from '../components/overlays/DiscardChangesDialog';
 import SessionFields from '../components/sessions/SessionFields';
 import { spacing } from '../config/theme';
-import { useDatabaseQuery } from '../hooks/useDatabaseQuery';
-import { useDiscardDialog } from '../hooks/useDiscardDialog';
-import { useRemovalGuard } from '../hooks/useRemovalGuard';
+import { useDiscardGuard } from '../hooks/useDiscardGuard';
+import { useFormQuery } from '../hooks/useLogQuery';
 
 const queryLocations = ({ suggestionService }) => suggestionService.listLocations();
 
@@ -19,26 +18,23 @@ const queryLocations = ({ suggestionService }) => suggestionService.listLocation
  * @param {function} onSaved - Leaves the screen.
  */
 const SessionForm = ({ form, onSave, onSaved, children }) => {
-  const { data: locations } = useDatabaseQuery(queryLocations);
-  const isSavedRef = useRef(false);
-  const { isDialogOpen, dialogKey, openDialog, closeDialog } = useDiscardDialog();
+  const { data: locations } = useFormQuery(['locationSuggestions'], queryLocations);
+  const [isSaved, setIsSaved] = useState(false);
+  const { discardRequest } = useDiscardGuard({ hasChanges: form.isDirty && !isSaved });
+  const leaveScreen = useEffectEvent(onSaved);
 
-  const { resumeNavigation } = useRemovalGuard({
-    isGuarded: form.formState.isDirty,
-    onBlocked: (resume) => (isSavedRef.current ? resume() : openDialog()),
-  });
+  // The guard is released only by the render that follows the save.
+  useEffect(() => {
+    if (isSaved) {
+      leaveScreen();
+    }
+  }, [isSaved]);
 
   const handleSaveSession = () =>
     form.submitForm(async (details) => {
       await onSave(details);
-      isSavedRef.current = true;
-      onSaved();
+      setIsSaved(true);
     });
-
-  const handleDiscardChanges = () => {
-    closeDialog();
-    resumeNavigation();
-  };
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.form}>
@@ -51,13 +47,7 @@ const SessionForm = ({ form, onSave, onSaved, children }) => {
       <FormFooter>
         <AppButton title="Save" onPress={handleSaveSession} />
       </FormFooter>
-      {isDialogOpen && (
-        <DiscardChangesDialog
-          key={dialogKey}
-          onConfirm={handleDiscardChanges}
-          onCancel={closeDialog}
-        />
-      )}
+      {discardRequest && <DiscardChangesDialog request={discardRequest} />}
     </KeyboardAvoidingView>
   );
 };

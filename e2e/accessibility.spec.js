@@ -19,6 +19,10 @@ const listSmallControls = (page) =>
     .filter({ visible: true })
     .evaluateAll((controls) =>
       controls
+        // A system switch has the system's size, and the rest of its row also toggles it.
+        .map((control) =>
+          control.role === 'switch' ? control.parentElement.parentElement : control,
+        )
         .filter((control) => Math.min(control.offsetWidth, control.offsetHeight) < 48)
         .map((control) => control.ariaLabel ?? control.textContent),
     );

@@ -1,4 +1,5 @@
-import { useSyncExternalStore } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
 // Each rod's second changes at its own moment, so a once-a-second tick would skip digits.
@@ -33,9 +34,25 @@ const subscribeToTicks = (listener) => {
   };
 };
 
+/** Subscribes `listener` to the ticks that occur while the screen of `navigation` is visible. */
+const subscribeOnScreen = (navigation, listener) => {
+  const removeFocusListener = navigation.addListener('focus', listener);
+  const removeTickListener = subscribeToTicks(() => navigation.isFocused() && listener());
+  return () => {
+    removeFocusListener();
+    removeTickListener();
+  };
+};
+
 /**
  * Returns `selectValue(now)` and renders again only when that value changes. It must be a primitive
  * that changes at most once a second. All callers share one interval, which stops in the background.
+ * A hidden screen catches up when it is shown.
  */
-export const useCurrentTime = (selectValue) =>
-  useSyncExternalStore(subscribeToTicks, () => selectValue(Date.now()));
+export const useCurrentTime = (selectValue) => {
+  // The content of a sheet is outside every screen.
+  const navigation = useContext(NavigationContext);
+  const subscribe = (listener) =>
+    navigation ? subscribeOnScreen(navigation, listener) : subscribeToTicks(listener);
+  return useSyncExternalStore(subscribe, () => selectValue(Date.now()));
+};

@@ -1,15 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo } from 'react';
 
-/** Returns stable functions that open a session or a photo, so that list rows stay memoized. */
+/** Returns functions that open a session or a photo. */
 export const useNavigationActions = () => {
   const navigation = useNavigation();
 
-  return useMemo(
-    () => ({
-      openSession: (sessionId) => navigation.navigate('SessionDetail', { sessionId }),
-      viewPhoto: (biteId) => navigation.navigate('PhotoViewer', { biteId }),
-    }),
-    [navigation],
-  );
+  return {
+    openSession: (sessionId) => navigation.navigate('SessionDetail', { sessionId }),
+    viewPhoto: (biteId) => navigation.navigate('PhotoViewer', { biteId }),
+  };
 };

@@ -22,21 +22,17 @@ export const usePhotoPicker = () => {
 
   const pickPhoto = async (source) => {
     setIsPicking(true);
-    try {
-      const uri = await photoService.pickPhoto(source);
-      if (uri === null) {
-        return null;
-      }
-      // The form can close while the photo is being resized.
-      if (!isMountedRef.current) {
-        await photoService.discardPickedPhotos([uri]);
-        return null;
-      }
-      pickedUrisRef.current.push(uri);
-      return uri;
-    } finally {
-      setIsPicking(false);
+    const uri = await photoService.pickPhoto(source).finally(() => setIsPicking(false));
+    if (uri === null) {
+      return null;
     }
+    // The form can close while the photo is being resized.
+    if (!isMountedRef.current) {
+      await photoService.discardPickedPhotos([uri]);
+      return null;
+    }
+    pickedUrisRef.current.push(uri);
+    return uri;
   };
 
   return { pickPhoto, isPicking };

@@ -1,15 +1,16 @@
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { ReminderAction } from '../domain/reminders';
 import { runCommand } from '../feedback/runCommand';
 import { showToast } from '../feedback/showToast';
 import { useServices } from './useServices';
 
 /**
- * Handles taps on reminders, including the one that launched the app: calls `onOpen`, which must be
- * stable, and recasts the rod when the tap was on the Recast button.
+ * Handles taps on reminders, including the one that launched the app: calls `onOpen`, and
+ * recasts the rod when the tap was on the Recast button.
  */
 export const useReminderResponses = (onOpen) => {
   const { reminderService, timerService } = useServices();
+  const notifyOpen = useEffectEvent(onOpen);
 
   useEffect(() => {
     const recastRod = async (rodId, fireAt) => {
@@ -20,10 +21,10 @@ export const useReminderResponses = (onOpen) => {
     };
 
     return reminderService.subscribeToResponses(({ action, rodId, fireAt }) => {
-      onOpen();
+      notifyOpen();
       if (action === ReminderAction.RECAST) {
         runCommand(() => recastRod(rodId, fireAt));
       }
     });
-  }, [onOpen, reminderService, timerService]);
+  }, [reminderService, timerService]);
 };

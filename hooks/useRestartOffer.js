@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { MS_PER_MINUTE } from '../domain/time';
 import { useCurrentTime } from './useCurrentTime';
 
@@ -45,10 +45,8 @@ export const useRestartOffer = (rods) => {
     setOffers((queue) => [newOffer, ...queue.filter((entry) => entry.rod.id !== bite.rodId)]);
   };
 
-  const withdrawOffer = useCallback(
-    (biteId) => setOffers((queue) => queue.filter((entry) => entry.biteId !== biteId)),
-    [],
-  );
+  const withdrawOffer = (biteId) =>
+    setOffers((queue) => queue.filter((entry) => entry.biteId !== biteId));
 
   return { offer, offerRestart, withdrawOffer, declineOffer: () => setDeclinedOffer(offer) };
 };

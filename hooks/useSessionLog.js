@@ -1,8 +1,7 @@
-import { useCallback } from 'react';
-import { useDatabaseQuery } from './useDatabaseQuery';
+import { useLogQuery } from './useLogQuery';
 
 /** Queries `{ session, rods, bites, totals }`. The data is null once the session is deleted. */
 export const useSessionLog = (sessionId) =>
-  useDatabaseQuery(
-    useCallback(({ sessionService }) => sessionService.getSessionLog(sessionId), [sessionId]),
+  useLogQuery(['sessionLog', sessionId], ({ sessionService }) =>
+    sessionService.getSessionLog(sessionId),
   );

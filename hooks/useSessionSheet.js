@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useServices } from './useServices';
 
 export const SheetKind = Object.freeze({
@@ -9,24 +9,23 @@ export const SheetKind = Object.freeze({
   SAVED_BITE: 'savedBite',
 });
 
-/** Returns the open rod or bite sheet of `session`, or null, and stable functions that change it. */
+/** Returns the open rod or bite sheet of `session`, or null, and functions that change it. */
 export const useSessionSheet = (session) => {
   const { biteService } = useServices();
   const [sheet, setSheet] = useState(null);
 
-  const sheetActions = useMemo(() => {
-    // A second tap, before the backdrop covers the screen, must not replace the opening sheet.
-    const openSheet = (newSheet) => setSheet((currentSheet) => currentSheet ?? newSheet);
-    return {
-      addRod: () => openSheet({ kind: SheetKind.NEW_ROD }),
-      editRod: (rod) => openSheet({ kind: SheetKind.SAVED_ROD, rod }),
-      logBite: (rod) =>
-        openSheet({ kind: SheetKind.NEW_BITE, bite: biteService.buildUnsavedBite(session, rod) }),
-      finishDraft: (draft) => openSheet({ kind: SheetKind.DRAFT_BITE, bite: draft }),
-      editBite: (bite) => openSheet({ kind: SheetKind.SAVED_BITE, bite }),
-      closeSheet: () => setSheet(null),
-    };
-  }, [biteService, session]);
+  // A second tap, before the backdrop covers the screen, must not replace the opening sheet.
+  const openSheet = (newSheet) => setSheet((currentSheet) => currentSheet ?? newSheet);
+
+  const sheetActions = {
+    addRod: () => openSheet({ kind: SheetKind.NEW_ROD }),
+    editRod: (rod) => openSheet({ kind: SheetKind.SAVED_ROD, rod }),
+    logBite: (rod) =>
+      openSheet({ kind: SheetKind.NEW_BITE, bite: biteService.buildUnsavedBite(session, rod) }),
+    finishDraft: (draft) => openSheet({ kind: SheetKind.DRAFT_BITE, bite: draft }),
+    editBite: (bite) => openSheet({ kind: SheetKind.SAVED_BITE, bite }),
+    closeSheet: () => setSheet(null),
+  };
 
   return [sheet, sheetActions];
 };

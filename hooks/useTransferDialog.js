@@ -1,8 +1,8 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { describeTransferError } from '../domain/backup/transferMessages';
 import { playErrorHaptic, playSuccessHaptic } from '../feedback/playHaptics';
 import { showToast } from '../feedback/showToast';
-import { useRemovalGuard } from './useRemovalGuard';
 
 /**
  * Holds the props of the `TransferDialog` of a backup, restore or export, or null. Every step uses
@@ -13,7 +13,7 @@ export const useTransferDialog = () => {
   const isRunningRef = useRef(false);
 
   // A tap on a reminder would otherwise close the screen, and hide the outcome with it.
-  useRemovalGuard({ isGuarded: dialog !== null });
+  usePreventRemove(dialog !== null, () => {});
 
   const closeDialog = () => setDialog(null);
 
@@ -72,18 +72,17 @@ export const useTransferDialog = () => {
       return null;
     }
     isRunningRef.current = true;
+    let result = null;
     try {
-      const result = await task((percent) => showProgress(texts, percent));
+      result = await task((percent) => showProgress(texts, percent));
       if (result === null) {
         showToast({ variant: 'info', title: texts.cancellationTitle });
       }
-      return result;
     } catch (error) {
       showFailure(texts.failureTitle, error);
-      return null;
-    } finally {
-      isRunningRef.current = false;
     }
+    isRunningRef.current = false;
+    return result;
   };
 
   return { dialog, runTransfer, showSuccess, showConfirmation, closeDialog };

@@ -8,25 +8,35 @@ import { useDisplayFormats } from './useDisplayFormats';
 
 /**
  * Connects a form definition from `domain/` to react-hook-form. `createDefinition(formats)` runs once,
- * when the form opens. Returns the result of `useForm` with the `definition` and:
+ * when the form opens. Returns members of `useForm`, `isDirty`, the `definition` and:
  * - `submitForm(saveResult, schema)`: validates the fields, then runs `saveResult` as a command.
  * - `changeValues(values)`: sets fields as if the user had edited them.
  */
 export const useValidatedForm = (createDefinition) => {
   const formats = useDisplayFormats();
   const [definition] = useState(() => createDefinition(formats));
-  const schemaRef = useRef(definition.schema);
+  // Nothing is validated until a submission has chosen the schema.
+  const submittedSchemaRef = useRef(null);
   const isLockedRef = useRef(false);
-  const form = useForm({
+  const {
+    control,
+    formState,
+    getValues,
+    getFieldState,
+    setFocus,
+    setValue,
+    trigger,
+    handleSubmit,
+  } = useForm({
     defaultValues: definition.defaultValues,
-    resolver: (...parameters) => yupResolver(schemaRef.current)(...parameters),
+    resolver: (values, context, options) =>
+      yupResolver(submittedSchemaRef.current ?? definition.schema)(values, context, options),
   });
-  // react-hook-form updates only the form state that is read during render.
-  const { isSubmitted } = form.formState;
+  const { isDirty } = formState;
 
-  const submitForm = (saveResult, schema = definition.schema) => {
-    schemaRef.current = schema;
-    return form.handleSubmit(async (values) => {
+  const submitForm = (saveResult, schema) => {
+    submittedSchemaRef.current = schema ?? definition.schema;
+    return handleSubmit(async (values) => {
       if (isLockedRef.current) {
         return;
       }
@@ -44,12 +54,21 @@ export const useValidatedForm = (createDefinition) => {
 
   const changeValues = (values) => {
     for (const [name, value] of Object.entries(values)) {
-      form.setValue(name, value, { shouldDirty: true });
+      setValue(name, value, { shouldDirty: true });
     }
-    if (isSubmitted) {
-      form.trigger();
+    if (submittedSchemaRef.current !== null) {
+      trigger();
     }
   };
 
-  return { ...form, definition, submitForm, changeValues };
+  return {
+    control,
+    isDirty,
+    getValues,
+    getFieldState,
+    setFocus,
+    definition,
+    submitForm,
+    changeValues,
+  };
 };

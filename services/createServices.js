@@ -2,6 +2,7 @@ import { prepareDatabase } from '../database/prepareDatabase';
 import { createBackupService } from './backup/backupService';
 import { createRestoreService } from './backup/restoreService';
 import { createBiteService } from './biteService';
+import { createQueryClient } from './createQueryClient';
 import { createExportService } from './csv/exportService';
 import { createHistoryService } from './historyService';
 import { createLifecycleService } from './lifecycleService';
@@ -50,6 +51,7 @@ export const createServices = async (adapters) => {
 
   return {
     store,
+    queryClient: createQueryClient(store),
     system,
     DateTimePicker,
     ...sharedServices,

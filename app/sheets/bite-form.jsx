@@ -13,8 +13,8 @@ import { isSessionActive } from '../../domain/sessions';
 import { runCommand } from '../../feedback/runCommand';
 import { showToast } from '../../feedback/showToast';
 import { useBitePhoto } from '../../hooks/useBitePhoto';
-import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { useDisplayFormats } from '../../hooks/useDisplayFormats';
+import { useFormQuery } from '../../hooks/useLogQuery';
 import { useServices } from '../../hooks/useServices';
 import { SheetKind } from '../../hooks/useSessionSheet';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
@@ -45,7 +45,7 @@ const BiteFormSheet = ({ kind, bite, session, rods, onBiteLogged, onClose }) => 
 
   const { biteService } = useServices();
   const { weightUnit } = useDisplayFormats();
-  const { data: speciesSuggestions } = useDatabaseQuery(querySpecies);
+  const { data: speciesSuggestions } = useFormQuery(['speciesSuggestions'], querySpecies);
   const form = useValidatedForm((formats) => createBiteForm({ bite, session, rods }, formats));
   const { attachPhoto, isPicking, hasCameraDraft } = useBitePhoto({ form, bite, canStoreDraft });
   const sheetRef = useRef(null);
@@ -113,7 +113,7 @@ const BiteFormSheet = ({ kind, bite, session, rods, onBiteLogged, onClose }) => 
   };
   const footer = (
     <>
-      {kind === SheetKind.DRAFT_BITE && form.formState.isDirty && (
+      {kind === SheetKind.DRAFT_BITE && form.isDirty && (
         <AppButton variant="neutral" size="regular" {...postponeButton} />
       )}
       <ButtonPair secondary={isNew ? postponeButton : removeButton} primary={saveButton} />
@@ -126,7 +126,7 @@ const BiteFormSheet = ({ kind, bite, session, rods, onBiteLogged, onClose }) => 
         ref={sheetRef}
         title={title}
         footer={footer}
-        hasChanges={form.formState.isDirty || hasCameraDraft || isPicking}
+        hasChanges={form.isDirty || hasCameraDraft || isPicking}
         onOpen={isSaved ? undefined : () => form.setFocus('weight')}
         onDiscard={handleDiscardChanges}
         onClose={onClose}

@@ -1,4 +1,4 @@
-import { useCallback, useRef } from 'react';
+import { useRef } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import ButtonPair from '../../components/common/ButtonPair';
@@ -9,26 +9,24 @@ import AppSheet from '../../components/overlays/AppSheet';
 import { createFilterForm } from '../../domain/forms/filterForm';
 import { EMPTY_FILTERS } from '../../domain/history';
 import { formatCount } from '../../domain/text';
-import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { useDisplayFormats } from '../../hooks/useDisplayFormats';
+import { useFormQuery } from '../../hooks/useLogQuery';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 
 const queryLocations = ({ historyService }) => historyService.listLocations();
 
-/** Returns how many sessions match the current input; undefined while it is invalid or loading. */
+/** Returns how many sessions match the current input; null while it is invalid or loading. */
 const useMatchCount = (form) => {
   const { weightUnit } = useDisplayFormats();
   const values = useWatch({ control: form.control });
   const { schema, buildResult } = form.definition;
+  const filters = schema.isValidSync(values) ? buildResult(schema.cast(values)) : null;
 
-  const queryMatchCount = useCallback(
-    async ({ historyService }) =>
-      schema.isValidSync(values)
-        ? historyService.countSessions({ filters: buildResult(schema.cast(values)), weightUnit })
-        : undefined,
-    [buildResult, schema, values, weightUnit],
+  const query = useFormQuery(
+    ['matchCount', filters, weightUnit],
+    ({ historyService }) => filters && historyService.countSessions({ filters, weightUnit }),
   );
-  return useDatabaseQuery(queryMatchCount).data;
+  return query.data ?? null;
 };
 
 /**
@@ -38,7 +36,7 @@ const useMatchCount = (form) => {
  * @param {function} onClose
  */
 const HistoryFiltersSheet = ({ filters, onChange, onClose }) => {
-  const { data: locations = [] } = useDatabaseQuery(queryLocations);
+  const { data: locations = [] } = useFormQuery(['historyLocations'], queryLocations);
   const form = useValidatedForm((formats) => createFilterForm(filters, formats));
   const matchCount = useMatchCount(form);
   const sheetRef = useRef(null);
@@ -52,8 +50,7 @@ const HistoryFiltersSheet = ({ filters, onChange, onClose }) => {
     <ButtonPair
       secondary={{ title: 'Clear filters', onPress: () => applyFilters(EMPTY_FILTERS) }}
       primary={{
-        title:
-          matchCount === undefined ? 'Show sessions' : `Show ${formatCount(matchCount, 'session')}`,
+        title: matchCount === null ? 'Show sessions' : `Show ${formatCount(matchCount, 'session')}`,
         onPress: () => form.submitForm(applyFilters),
       }}
     />
@@ -64,7 +61,7 @@ const HistoryFiltersSheet = ({ filters, onChange, onClose }) => {
       ref={sheetRef}
       title="Filters"
       footer={footer}
-      hasChanges={form.formState.isDirty}
+      hasChanges={form.isDirty}
       onClose={onClose}
     >
       <LocationFilter form={form} locations={locations} />

@@ -9,7 +9,7 @@ import { createRodForm } from '../../domain/forms/rodForm';
 import { getNextRodNumber, getNextRodSetup } from '../../domain/rods';
 import { TimerState } from '../../domain/timer';
 import { runCommand } from '../../feedback/runCommand';
-import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
+import { useFormQuery } from '../../hooks/useLogQuery';
 import { useServices } from '../../hooks/useServices';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 
@@ -25,7 +25,7 @@ const querySuggestions = ({ suggestionService }) => suggestionService.listBaitsA
  */
 const RodFormSheet = ({ session, rods, rod, deleteDisabledReason, onClose }) => {
   const { rodService } = useServices();
-  const { data: suggestions } = useDatabaseQuery(querySuggestions);
+  const { data: suggestions } = useFormQuery(['rodSuggestions'], querySuggestions);
   const form = useValidatedForm((formats) => createRodForm(rod ?? getNextRodSetup(rods), formats));
   const sheetRef = useRef(null);
   // Saving a new rod changes the next number while the sheet is still closing.
@@ -68,7 +68,7 @@ const RodFormSheet = ({ session, rods, rod, deleteDisabledReason, onClose }) => 
         ref={sheetRef}
         title={`Rod ${rodNumber}`}
         footer={footer}
-        hasChanges={form.formState.isDirty}
+        hasChanges={form.isDirty}
         onClose={onClose}
       >
         <RodFields

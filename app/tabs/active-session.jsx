@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import BiteLog from '../../components/bites/BiteLog';
 import RestartOffer from '../../components/bites/RestartOffer';
 import Screen from '../../components/layout/Screen';
@@ -43,14 +43,11 @@ const ActiveSessionScreen = ({ session }) => {
     }
   };
 
-  const handleEditBite = useCallback(
-    (bite) => {
-      // An edit can invalidate the personal best that the offer announces.
-      withdrawOffer(bite.id);
-      sheetActions.editBite(bite);
-    },
-    [sheetActions, withdrawOffer],
-  );
+  const handleEditBite = (bite) => {
+    // An edit can invalidate the personal best that the offer announces.
+    withdrawOffer(bite.id);
+    sheetActions.editBite(bite);
+  };
 
   const handleFinishDraft = (draft) => {
     setIsConfirmingEnd(false);

@@ -35,7 +35,7 @@ const HistoryScreen = () => {
     if (!query.data) {
       return <QueryPlaceholder query={query} subject="your history" />;
     }
-    if (query.data.counts.totalCount === 0) {
+    if (query.data.totalCount === 0) {
       return (
         <EmptyState
           title="No completed sessions yet."
@@ -43,7 +43,7 @@ const HistoryScreen = () => {
         />
       );
     }
-    if (query.data.counts.matchCount === 0) {
+    if (query.data.matchCount === 0) {
       return (
         <EmptyState
           title="No matches"
@@ -55,7 +55,7 @@ const HistoryScreen = () => {
     return (
       <SessionList
         request={query.data.request}
-        sessions={query.data.sessions}
+        sessions={query.data.items}
         hasNextPage={query.hasNextPage}
         nextPageError={query.nextPageError}
         onLoadNextPage={query.loadNextPage}
@@ -69,7 +69,7 @@ const HistoryScreen = () => {
     <Screen>
       <HistoryHeader
         request={request}
-        counts={query.data?.counts}
+        counts={query.data}
         onChangeView={(view) => savePreference('historyView', view)}
         onOpenFilters={() => setOpenSheetName('filters')}
         onOpenSort={() => setOpenSheetName('sort')}

@@ -9,7 +9,7 @@ import LakeHeader from '../../components/sessions/LakeHeader';
 import SessionCard from '../../components/sessions/SessionCard';
 import QueryPlaceholder from '../../components/states/QueryPlaceholder';
 import { radii, spacing } from '../../config/theme';
-import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
+import { useLogQuery } from '../../hooks/useLogQuery';
 import { useNavigationActions } from '../../hooks/useNavigationActions';
 
 const queryLastSession = ({ historyService }) => historyService.getLastSession();
@@ -18,7 +18,7 @@ const queryLastSession = ({ historyService }) => historyService.getLastSession()
 const NoSessionScreen = () => {
   const navigation = useNavigation();
   const { openSession } = useNavigationActions();
-  const lastSessionQuery = useDatabaseQuery(queryLastSession);
+  const lastSessionQuery = useLogQuery(['lastSession'], queryLastSession);
 
   return (
     <Screen hasDarkHeader>

@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import Screen from '../../components/layout/Screen';
 import EmptyState from '../../components/states/EmptyState';
@@ -12,43 +12,33 @@ import { spacing } from '../../config/theme';
 import { ALL_TIME } from '../../domain/periods';
 import { buildHourBars, buildMonthBars, TacticDimension } from '../../domain/stats';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
-import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { useDisplayFormats } from '../../hooks/useDisplayFormats';
+import { useLogQuery } from '../../hooks/useLogQuery';
 import { useNavigationActions } from '../../hooks/useNavigationActions';
 
 const queryYears = ({ statsService }) => statsService.listYears();
 
 const useYearStats = (year) =>
-  useDatabaseQuery(
-    useCallback(
-      async ({ statsService }) => {
-        const [summary, distribution] = await Promise.all([
-          statsService.getYearSummary(year),
-          statsService.getBiteDistribution(year),
-        ]);
-        return { year, ...summary, ...distribution };
-      },
-      [year],
-    ),
-  );
+  useLogQuery(['yearStats', year], async ({ statsService }) => {
+    const [summary, distribution] = await Promise.all([
+      statsService.getYearSummary(year),
+      statsService.getBiteDistribution(year),
+    ]);
+    return { year, ...summary, ...distribution };
+  });
 
 const useTactics = (year, dimension, distanceUnit) =>
-  useDatabaseQuery(
-    useCallback(
-      async ({ statsService }) => ({
-        dimension,
-        tactics: await statsService.listTactics(year, dimension, distanceUnit),
-      }),
-      [dimension, distanceUnit, year],
-    ),
-  );
+  useLogQuery(['tactics', year, dimension, distanceUnit], async ({ statsService }) => ({
+    dimension,
+    tactics: await statsService.listTactics(year, dimension, distanceUnit),
+  }));
 
 /** The Stats tab. */
 const StatsScreen = () => {
   const { clockFormat, distanceUnit } = useDisplayFormats();
   const { viewPhoto } = useNavigationActions();
   const currentYear = useCurrentTime((now) => new Date(now).getFullYear());
-  const yearsQuery = useDatabaseQuery(queryYears);
+  const yearsQuery = useLogQuery(['years'], queryYears);
   const [chosenYear, setChosenYear] = useState(null);
   const [dimension, setDimension] = useState(TacticDimension.BAIT);
 

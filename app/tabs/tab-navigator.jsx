@@ -1,5 +1,4 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useCallback } from 'react';
 import { useReminderResponses } from '../../hooks/useReminderResponses';
 import { openSessionTab } from '../navigation';
 import HistoryScreen from './history';
@@ -13,7 +12,7 @@ const renderTabBar = (tabBarProps) => <TabBar {...tabBarProps} />;
 
 /** The three tabs. It stays mounted, so it also receives the taps on reminders. */
 const TabNavigator = ({ navigation }) => {
-  useReminderResponses(useCallback(() => openSessionTab(navigation), [navigation]));
+  useReminderResponses(() => openSessionTab(navigation));
 
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radii, spacing } from '../../config/theme';
 import { joinDetails } from '../../domain/text';
@@ -92,4 +91,4 @@ const styles = StyleSheet.create({
   texts: { flex: 1, alignSelf: 'center', gap: 2 },
 });
 
-export default memo(BiteItem);
+export default BiteItem;

@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { SectionList, StyleSheet } from 'react-native';
 import { spacing } from '../../config/theme';
 import { groupBitesByDay } from '../../domain/bites';
@@ -27,7 +26,7 @@ const renderDayHeading = ({ section }) => (
  * @param {function} onViewPhoto - Receives the id of the bite.
  */
 const BiteLog = ({ bites, onEditBite, onViewPhoto, ...listProps }) => {
-  const sections = useMemo(() => buildSections(bites ?? []), [bites]);
+  const sections = buildSections(bites ?? []);
 
   return (
     <SectionList

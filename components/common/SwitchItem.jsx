@@ -1,44 +1,42 @@
-import { StyleSheet, View } from 'react-native';
-import { radii, spacing } from '../../config/theme';
+import { Pressable, StyleSheet, Switch } from 'react-native';
+import { sizes, spacing } from '../../config/theme';
 import { useTheme } from '../../hooks/useTheme';
-import AppPressable from './AppPressable';
 import AppText from './AppText';
+import Row from './Row';
 
 /**
- * Displays a label and a switch. The whole row is the touch target.
+ * Displays a label and a switch. A tap on the label also toggles it.
  * @param {string} label
  * @param {boolean} value
  * @param {function} onChange - Receives the new value.
  */
 const SwitchItem = ({ label, value, onChange }) => {
   const { colors } = useTheme();
-  const trackStyle = value
-    ? { backgroundColor: colors.primary, alignItems: 'flex-end' }
-    : { backgroundColor: colors.inputBorder };
 
   return (
-    <AppPressable
-      role="switch"
-      aria-label={label}
-      aria-checked={value}
-      onPress={() => onChange(!value)}
-      style={styles.row}
-    >
-      <AppText variant="subheading" style={styles.label}>
-        {label}
-      </AppText>
-      <View style={[styles.track, trackStyle]}>
-        <View style={[styles.thumb, { backgroundColor: colors.switchThumb }]} />
-      </View>
-    </AppPressable>
+    <Row gap="xs">
+      <Pressable aria-hidden tabIndex={-1} onPress={() => onChange(!value)} style={styles.label}>
+        <AppText variant="subheading">{label}</AppText>
+      </Pressable>
+      <Switch
+        aria-label={label}
+        value={value}
+        onValueChange={onChange}
+        trackColor={{ false: colors.inputBorder, true: colors.primary }}
+        ios_backgroundColor={colors.inputBorder}
+        thumbColor={colors.switchThumb}
+      />
+    </Row>
   );
 };
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  label: { flex: 1 },
-  track: { width: 52, padding: 2, borderRadius: radii.round },
-  thumb: { width: 28, height: 28, borderRadius: radii.round },
+  label: {
+    flex: 1,
+    justifyContent: 'center',
+    minHeight: sizes.touchTarget,
+    paddingRight: spacing.sm,
+  },
 });
 
 export default SwitchItem;

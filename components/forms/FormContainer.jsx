@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useRef } from 'react';
+import { useRef } from 'react';
 import { ScrollView, TextInput, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import { FormContainerContext } from '../../context/FormContainerContext';
@@ -24,19 +24,16 @@ const FormContainer = ({ ScrollComponent = ScrollView, InputComponent = TextInpu
   const contentRef = useRef(null);
   const focusedViewRef = useRef(null);
 
-  const scrollToOffset = useCallback((y) => scrollRef.current?.scrollTo({ y: Math.max(0, y) }), []);
+  const scrollToOffset = (y) => scrollRef.current?.scrollTo({ y: Math.max(0, y) });
 
-  const container = useMemo(
-    () => ({
-      InputComponent,
-      scrollToView: (view) =>
-        view.measureLayout(contentRef.current, (x, y) => scrollToOffset(y - spacing.lg)),
-      setFocusedView: (view) => {
-        focusedViewRef.current = view;
-      },
-    }),
-    [InputComponent, scrollToOffset],
-  );
+  const container = {
+    InputComponent,
+    scrollToView: (view) =>
+      view.measureLayout(contentRef.current, (x, y) => scrollToOffset(y - spacing.lg)),
+    setFocusedView: (view) => {
+      focusedViewRef.current = view;
+    },
+  };
 
   // The keyboard shrinks the viewport, and iOS does not scroll to keep the focused field in it.
   const revealFocusedView = ({ nativeEvent: { layout: viewport } }) =>

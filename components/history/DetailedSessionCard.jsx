@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { radii, spacing } from '../../config/theme';
 import { formatDistance } from '../../domain/distance';
@@ -84,4 +83,4 @@ const styles = StyleSheet.create({
   biggestFish: { marginBottom: spacing.xs, padding: spacing.md, borderRadius: radii.control },
 });
 
-export default memo(DetailedSessionCard);
+export default DetailedSessionCard;

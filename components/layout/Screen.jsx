@@ -4,6 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../hooks/useTheme';
 
+const FocusedStatusBar = ({ style }) => useIsFocused() && <StatusBar style={style} />;
+
 /**
  * The root of a screen: its background, side insets and status bar.
  * @param {boolean} [hasDarkHeader] - Requests light status bar content in the light theme too.
@@ -12,7 +14,6 @@ import { useTheme } from '../../hooks/useTheme';
 const Screen = ({ hasDarkHeader = false, background = 'background', children }) => {
   const { colorScheme, colors } = useTheme();
   const { left, right } = useSafeAreaInsets();
-  const isFocused = useIsFocused();
 
   return (
     <View
@@ -21,9 +22,7 @@ const Screen = ({ hasDarkHeader = false, background = 'background', children }) 
         { backgroundColor: colors[background], paddingLeft: left, paddingRight: right },
       ]}
     >
-      {isFocused && (
-        <StatusBar style={hasDarkHeader || colorScheme === 'dark' ? 'light' : 'dark'} />
-      )}
+      <FocusedStatusBar style={hasDarkHeader || colorScheme === 'dark' ? 'light' : 'dark'} />
       {children}
     </View>
   );

@@ -1,13 +1,20 @@
 import BottomSheet from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
-import { useContext, useEffect, useImperativeHandle, useRef, useState } from 'react';
+import {
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { radii, spacing } from '../../config/theme';
 import { SheetHostContext } from '../../context/SheetHostContext';
-import { useDiscardDialog } from '../../hooks/useDiscardDialog';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useLeaveListener } from '../../hooks/useLeaveListener';
 import { useTheme } from '../../hooks/useTheme';
 import DiscardChangesDialog from './DiscardChangesDialog';
 import SheetBackdrop from './SheetBackdrop';
@@ -16,6 +23,12 @@ import SheetLayout from './SheetLayout';
 
 const OPEN_INDEX = 0;
 const ANIMATION = { duration: 250 };
+
+const Phase = Object.freeze({ OPENING: 'opening', OPEN: 'open', CLOSING: 'closing' });
+
+// The library can omit its onChange, and omits its onClose when the sheet has not begun to open or
+// when a swipe interrupts. A timeout therefore also ends each moving phase.
+const PHASE_TIMEOUTS_MS = { [Phase.OPENING]: 1000, [Phase.CLOSING]: ANIMATION.duration };
 
 // While the sheet opens, the second tap of a double tap would land on the backdrop and close it.
 const InertBackdrop = (backdropProps) => <SheetBackdrop {...backdropProps} pressBehavior="none" />;
@@ -44,62 +57,53 @@ const AppSheet = ({
   const { top } = useSafeAreaInsets();
   const setIsSheetOpen = useContext(SheetHostContext);
   const sheetRef = useRef(null);
-  const [isInteractive, setIsInteractive] = useState(false);
-  const closeTimeoutRef = useRef(null);
-  const [snapPoints, setSnapPoints] = useState([SHEET_HANDLE_HEIGHT]);
-  const { isDialogOpen, dialogKey, openDialog, closeDialog } = useDiscardDialog();
+  const [phase, setPhase] = useState(Phase.OPENING);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isInteractive = phase === Phase.OPEN;
+  const needsConfirmation = hasChanges && phase !== Phase.CLOSING;
 
-  const isClosing = () => closeTimeoutRef.current !== null;
-  const needsConfirmation = () => hasChanges && !isClosing();
-
-  const closeSheet = () => {
-    // The library omits its onClose when the sheet has not begun to open, or when a swipe interrupts.
-    closeTimeoutRef.current ??= setTimeout(onClose, ANIMATION.duration);
-    setIsInteractive(false);
-    sheetRef.current?.forceClose();
-    Keyboard.dismiss();
-  };
-
-  const requestConfirmation = () => {
-    Keyboard.dismiss();
-    openDialog();
-  };
-
-  const requestClose = () => (needsConfirmation() ? requestConfirmation() : closeSheet());
-
-  const { resumeNavigation, cancelNavigation } = useLeaveGuard({
-    hasChanges,
-    onLeave: requestClose,
-  });
-
-  const handleChangeIndex = (index) => {
-    if (index === OPEN_INDEX && !isInteractive && !isClosing()) {
-      setIsInteractive(true);
+  const finishOpening = () => {
+    if (phase === Phase.OPENING) {
+      setPhase(Phase.OPEN);
       onOpen?.();
     }
   };
 
+  const closeSheet = () => {
+    setPhase(Phase.CLOSING);
+    sheetRef.current?.forceClose();
+    Keyboard.dismiss();
+  };
+
+  const { askToDiscard, discardRequest } = useDiscardGuard({
+    hasChanges: needsConfirmation,
+    onDiscard: () => {
+      onDiscard?.();
+      closeSheet();
+    },
+  });
+  const requestClose = needsConfirmation ? askToDiscard : closeSheet;
+  useLeaveListener(requestClose);
+
   // A swipe or the backdrop cannot be intercepted, so a sheet with changes returns afterwards.
   const handleSheetOffScreen = () => {
-    if (needsConfirmation()) {
-      sheetRef.current.snapToIndex(OPEN_INDEX);
-      requestConfirmation();
+    if (needsConfirmation) {
+      sheetRef.current?.snapToIndex(OPEN_INDEX);
+      askToDiscard();
     } else {
       onClose();
     }
   };
 
-  const handleKeepEditing = () => {
-    closeDialog();
-    cancelNavigation();
-  };
+  const endPhase = useEffectEvent(phase === Phase.CLOSING ? onClose : finishOpening);
 
-  const handleDiscardChanges = () => {
-    closeDialog();
-    onDiscard?.();
-    closeSheet();
-    resumeNavigation();
-  };
+  useEffect(() => {
+    if (phase === Phase.OPEN) {
+      return undefined;
+    }
+    const timeoutId = setTimeout(() => endPhase(), PHASE_TIMEOUTS_MS[phase]);
+    return () => clearTimeout(timeoutId);
+  }, [phase]);
 
   useImperativeHandle(ref, () => ({ close: closeSheet }));
 
@@ -109,14 +113,12 @@ const AppSheet = ({
     return () => setIsSheetOpen(false);
   }, [setIsSheetOpen]);
 
-  useEffect(() => () => clearTimeout(closeTimeoutRef.current), []);
-
   // BottomSheetModal would unmount its content, and so the input, when it is swiped away.
   return (
     <Portal>
       <BottomSheet
         ref={sheetRef}
-        snapPoints={snapPoints}
+        snapPoints={[SHEET_HANDLE_HEIGHT + contentHeight]}
         enableDynamicSizing={false}
         enablePanDownToClose={isInteractive}
         topInset={top + spacing.sm}
@@ -130,25 +132,19 @@ const AppSheet = ({
         backgroundComponent={null}
         backdropComponent={isInteractive ? SheetBackdrop : InertBackdrop}
         style={[styles.sheet, !isInteractive && styles.inert, { backgroundColor: colors.surface }]}
-        onChange={handleChangeIndex}
+        onChange={(index) => index === OPEN_INDEX && finishOpening()}
         onClose={handleSheetOffScreen}
       >
         <SheetLayout
           title={title}
           footer={footer}
           onRequestClose={requestClose}
-          onMeasure={(height) => setSnapPoints([SHEET_HANDLE_HEIGHT + height])}
+          onMeasure={setContentHeight}
         >
           {children}
         </SheetLayout>
       </BottomSheet>
-      {isDialogOpen && (
-        <DiscardChangesDialog
-          key={dialogKey}
-          onConfirm={handleDiscardChanges}
-          onCancel={handleKeepEditing}
-        />
-      )}
+      {discardRequest && <DiscardChangesDialog request={discardRequest} />}
     </Portal>
   );
 };

@@ -2,17 +2,18 @@ import DeleteDialog from './DeleteDialog';
 
 /**
  * Asks before a changed form closes.
- * @param {function} onConfirm
- * @param {function} onCancel
+ * @param {object} request - The `discardRequest` of `useDiscardGuard`.
  */
-const DiscardChangesDialog = ({ onConfirm, onCancel }) => (
+const DiscardChangesDialog = ({ request }) => (
   <DeleteDialog
+    // iOS refuses a dialog while another modal is presented, and only a remount tries again.
+    key={request.requestCount}
     title="Discard changes?"
     message="What you entered hasn’t been saved."
     confirmTitle="Discard changes"
     cancelTitle="Keep editing"
-    onConfirm={onConfirm}
-    onCancel={onCancel}
+    onConfirm={request.discardChanges}
+    onCancel={request.keepEditing}
   />
 );
 

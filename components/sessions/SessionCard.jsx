@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import { formatSessionDates } from '../../domain/sessions';
@@ -39,4 +38,4 @@ const styles = StyleSheet.create({
   thumbnail: { width: 60, height: 60 },
 });
 
-export default memo(SessionCard);
+export default SessionCard;

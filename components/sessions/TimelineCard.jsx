@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import { selectBitesOnRod } from '../../domain/bites';
@@ -79,4 +78,4 @@ const styles = StyleSheet.create({
   laneLabel: { paddingVertical: 5 },
 });
 
-export default memo(TimelineCard);
+export default TimelineCard;

@@ -6,7 +6,7 @@ import EmptyState from './EmptyState';
 
 /**
  * Stands in for content whose query has no data: a spinner, or the error with a retry button.
- * @param {object} query - The result of `useDatabaseQuery`.
+ * @param {object} query - The result of `useLogQuery`.
  * @param {string} subject - Completes "Could not load", such as "your history".
  * @param {'screen'|'section'} [variant] - How much of the screen the content occupies.
  */

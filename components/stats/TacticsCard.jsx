@@ -47,7 +47,7 @@ const TacticList = ({ dimension, tactics }) => {
 
 /**
  * Displays "What worked": the results by bait, hook, distance or location.
- * @param {object} query - A `useDatabaseQuery` result whose data is `{ dimension, tactics }`.
+ * @param {object} query - A `useLogQuery` result whose data is `{ dimension, tactics }`.
  * @param {string} selectedDimension - A TacticDimension value.
  * @param {function} onSelectDimension
  */

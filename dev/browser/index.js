@@ -5,7 +5,7 @@ import { TextInput } from 'react-native';
 import App from '../../App';
 import { loadFixture } from '../fixtures/loadFixture';
 import { createBrowserAdapters } from './createBrowserAdapters';
-import { injectFailures } from './injectFailures';
+import { startServicesWithFailures } from './injectFailures';
 import PhoneSafeAreaProvider from './PhoneSafeAreaProvider';
 
 // BottomSheetTextInput calls this React Native method on blur, and react-native-web lacks it.
@@ -31,11 +31,11 @@ const startApp = async () => {
   const browserAdapters = await (fixtureName
     ? createFixtureAdapters(fixtureName)
     : createBrowserAdapters());
-  const adapters = injectFailures(browserAdapters, searchParams);
+  const startServices = () => startServicesWithFailures(browserAdapters, searchParams);
 
   const BrowserRoot = () => (
     <PhoneSafeAreaProvider>
-      <App adapters={adapters} />
+      <App startServices={startServices} />
     </PhoneSafeAreaProvider>
   );
   registerRootComponent(BrowserRoot);

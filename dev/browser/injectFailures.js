@@ -1,5 +1,6 @@
 import { PhotoPermissionError } from '../../domain/errors';
 import { ReminderPermission } from '../../domain/reminders';
+import { createServices } from '../../services/createServices';
 
 const denyReminders = ({ reminders }) => ({
   reminders: {
@@ -45,25 +46,17 @@ const failQueries = ({ openDatabase }) => ({
   }),
 });
 
-const failMatchingQueries = (openDatabase, isMatch) => ({
-  async openDatabase() {
-    const database = await openDatabase();
-    const selectRows = database.getAllAsync.bind(database);
-    database.getAllAsync = (sql, parameters = []) =>
-      isMatch(sql, parameters) ? rejectQuery() : selectRows(sql, parameters);
-    return database;
-  },
-});
+const failSectionQueries = ({ historyService, sessionService, statsService }) => {
+  historyService.getLastSession = rejectQuery;
+  sessionService.getSessionLog = rejectQuery;
+  statsService.listTactics = rejectQuery;
+};
 
-// Matches the queries of the last session, a session's bite log and "What worked".
-const SECTION_QUERY_PATTERN = /coverPhotoFileName|FROM bites WHERE session_id = \?|GROUP BY key/;
-
-const failSectionQueries = ({ openDatabase }) =>
-  failMatchingQueries(openDatabase, (sql) => SECTION_QUERY_PATTERN.test(sql));
-
-const isNextPageQuery = (sql, parameters) => sql.endsWith('OFFSET ?') && parameters.at(-1) > 0;
-
-const failNextPage = ({ openDatabase }) => failMatchingQueries(openDatabase, isNextPageQuery);
+const failNextPage = ({ historyService }) => {
+  const { listSessions } = historyService;
+  historyService.listSessions = (request, page) =>
+    page.offset > 0 ? rejectQuery() : listSessions(request, page);
+};
 
 const createPendingPromise = () => new Promise(() => {});
 
@@ -95,23 +88,26 @@ const denyPhotos = ({ photoPicker }) => ({
   },
 });
 
+/** `createOverrides` returns adapters that replace others. `changeServices` replaces operations. */
 const FAILURES = [
   { parameter: 'reminders', value: 'denied', createOverrides: denyReminders },
   { parameter: 'reminders', value: 'failing', createOverrides: failScheduling },
   { parameter: 'failure', value: 'database', createOverrides: failDatabaseOpen },
   { parameter: 'failure', value: 'storage-full', createOverrides: fillStorage },
   { parameter: 'failure', value: 'query', createOverrides: failQueries },
-  { parameter: 'failure', value: 'section-query', createOverrides: failSectionQueries },
-  { parameter: 'failure', value: 'next-page', createOverrides: failNextPage },
+  { parameter: 'failure', value: 'section-query', changeServices: failSectionQueries },
+  { parameter: 'failure', value: 'next-page', changeServices: failNextPage },
   { parameter: 'failure', value: 'stalled-query', createOverrides: stallQueries },
   { parameter: 'failure', value: 'stalled-transfer', createOverrides: stallTransfer },
   { parameter: 'failure', value: 'render', createOverrides: failRendering },
   { parameter: 'failure', value: 'photo-permission', createOverrides: denyPhotos },
 ];
 
-/** Returns `adapters` with the failures that `searchParams` selects, such as ?reminders=denied. */
-export const injectFailures = (adapters, searchParams) => {
+/** Starts the services with the failures that `searchParams` selects, such as ?reminders=denied. */
+export const startServicesWithFailures = async (adapters, searchParams) => {
   const failures = FAILURES.filter(({ parameter, value }) => searchParams.has(parameter, value));
-  const overrides = failures.map(({ createOverrides }) => createOverrides(adapters));
-  return Object.assign({}, adapters, ...overrides);
+  const overrides = failures.map(({ createOverrides }) => createOverrides?.(adapters));
+  const services = await createServices(Object.assign({}, adapters, ...overrides));
+  failures.forEach(({ changeServices }) => changeServices?.(services));
+  return services;
 };

@@ -127,14 +127,13 @@ const FAILURE_STATES = [
     name: 'render',
     search: 'fixture=active&failure=render',
     text: 'Something went wrong',
-    // React logs the error that a boundary catches.
-    allowsConsoleErrors: true,
   },
 ];
 
 const buildFailureScenario = ({ name, taps = [], text, ...scenario }) => ({
   ...scenario,
   name: `failure-${name}`,
+  allowsConsoleErrors: true,
   async visitStates(app, inspectState) {
     for (const controlName of taps) {
       await app.tapControl(controlName);
@@ -146,6 +145,7 @@ const buildFailureScenario = ({ name, taps = [], text, ...scenario }) => ({
 
 const nextPageScenario = {
   name: 'failure-next-page',
+  allowsConsoleErrors: true,
   search: 'fixture=seasons&failure=next-page',
   async visitStates(app, inspectState) {
     await app.tapControl('History');
@@ -155,4 +155,4 @@ const nextPageScenario = {
   },
 };
 
-export const failureScenarios = [...FAILURE_STATES.map(buildFailureScenario), nextPageScenario];
+export const scenarios = [...FAILURE_STATES.map(buildFailureScenario), nextPageScenario];

@@ -1,7 +1,7 @@
 const openSession = (app, name) =>
   app.getLabel('Sessions').getByRole('button', { name }).first().click();
 
-export const reviewScenarios = [
+export const scenarios = [
   {
     name: 'history',
     search: 'fixture=seasons',

@@ -1,6 +1,6 @@
 const PHOTO_PATH = require.resolve('../support/carp.jpg');
 
-export const sessionScenarios = [
+export const scenarios = [
   {
     name: 'first-launch',
     search: 'fixture=empty',

@@ -11,7 +11,7 @@ const restoreBackup = async (app, backupPath, expectedTitle) => {
   await app.getText(expectedTitle).waitFor();
 };
 
-export const settingsScenarios = [
+export const scenarios = [
   {
     name: 'settings',
     search: 'fixture=active',

@@ -1,16 +1,13 @@
-import { failureScenarios } from '../scenarios/failureScenarios';
-import { reviewScenarios } from '../scenarios/reviewScenarios';
-import { sessionScenarios } from '../scenarios/sessionScenarios';
-import { settingsScenarios } from '../scenarios/settingsScenarios';
+import { readdirSync } from 'node:fs';
+import path from 'node:path';
 import { test } from './test';
 
+const SCENARIO_DIRECTORY = path.join(__dirname, '../scenarios');
+
 /** Each scenario opens the app with `search`, and its `visitStates` walks through states of the app. */
-const SCENARIOS = [
-  ...sessionScenarios,
-  ...reviewScenarios,
-  ...settingsScenarios,
-  ...failureScenarios,
-];
+const SCENARIOS = readdirSync(SCENARIO_DIRECTORY).flatMap(
+  (fileName) => require(path.join(SCENARIO_DIRECTORY, fileName)).scenarios,
+);
 
 // Longer than the sheet, dialog and toast animations.
 const ANIMATION_TIMEOUT_MS = 700;

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { failStatements } from '../helpers/failStatements';
+import { captureReportedErrors } from '../helpers/captureReportedErrors';
 import {
   doubleTapControl,
   getControl,
@@ -9,6 +9,7 @@ import {
 } from '../helpers/interactions';
 import {
   createAppAdapters,
+  failOperation,
   renderApp,
   renderWithActiveSession,
   renderWithSessions,
@@ -18,6 +19,10 @@ const STORAGE_FULL_ERROR = new Error('database or disk is full');
 const DISK_ERROR = new Error('disk I/O error');
 
 const ACTIVE_SESSION = { status: 'active', endAt: null };
+
+beforeEach(() => {
+  captureReportedErrors();
+});
 
 /** Makes each later write to the database or the preferences fail. */
 const failWrites = async (adapters, error) => {
@@ -163,7 +168,8 @@ describe('a failed query', () => {
   });
 
   it('shows the Stats error when only the years cannot be loaded', async () => {
-    await failStatements(await renderWithSessions([MAY_TRIP]), 'SELECT max(start_at) AS time');
+    await renderWithSessions([MAY_TRIP]);
+    failOperation('statsService.listYears');
 
     await tapControl('Stats');
 
@@ -171,7 +177,8 @@ describe('a failed query', () => {
   });
 
   it('shows an error in the session form when the previous rods cannot be loaded', async () => {
-    await failStatements(await renderWithSessions([MAY_TRIP]), 'FROM rods');
+    await renderWithSessions([MAY_TRIP]);
+    failOperation('sessionService.listPreviousRods');
 
     await tapControls(['New session', 'Lock Cut']);
 

@@ -2,7 +2,6 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { subDays } from 'date-fns/subDays';
 import { EMPTY_FILTERS } from '../../domain/history';
 import { parseTime } from '../helpers/factories';
-import { failStatements } from '../helpers/failStatements';
 import { flushUpdates } from '../helpers/flushUpdates';
 import {
   getControl,
@@ -13,7 +12,15 @@ import {
   tapControls,
   typeText,
 } from '../helpers/interactions';
-import { quitApp, renderApp, renderWithSessions, seedPreferences } from '../helpers/renderApp';
+import {
+  failOperation,
+  getServices,
+  quitApp,
+  renderApp,
+  renderWithSessions,
+  seedPreferences,
+} from '../helpers/renderApp';
+import { suspendCalls } from '../helpers/suspendCalls';
 
 const TRIPS = [
   {
@@ -111,8 +118,21 @@ describe('paging', () => {
     expect(listLoadedNames()).toHaveLength(20);
   });
 
+  it('appends the next page when the end is reached while a new order is loading', async () => {
+    await openHistory(FORTY_TRIPS);
+    const resumeQueries = suspendCalls(getServices().historyService, 'listSessions');
+    await tapControls(['Newest first', 'Oldest first']);
+    await scrollToEnd();
+
+    resumeQueries();
+    await flushUpdates();
+
+    expect(listLoadedNames()).toHaveLength(20);
+  });
+
   it('reports the failure below the loaded sessions when the next page fails', async () => {
-    await failStatements(await openHistory(FORTY_TRIPS), 'OFFSET');
+    await openHistory(FORTY_TRIPS);
+    failOperation('historyService.listSessions');
 
     await scrollToEnd();
 

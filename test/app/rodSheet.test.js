@@ -1,5 +1,4 @@
 import { screen } from '@testing-library/react-native';
-import { failStatements } from '../helpers/failStatements';
 import {
   doubleTapControl,
   getControl,
@@ -97,8 +96,7 @@ describe('deleting a rod', () => {
   it('is disabled with an explanation when the bites have not loaded', async () => {
     const adapters = await createAppAdapters();
     await seedActiveSession(adapters);
-    await failStatements(adapters, 'FROM bites WHERE session_id');
-    await renderApp(adapters);
+    await renderApp(adapters, ['sessionService.getSessionLog']);
 
     await tapControl('Edit rod 1');
 

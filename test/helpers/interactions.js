@@ -22,13 +22,21 @@ export const getControl = (name) => {
 /** Returns the visible control with this accessible name, or null when there is none. */
 export const queryControl = (name) => screen.queryByRole(CONTROL_ROLES, { name });
 
+/** Returns the view that takes a tap on a control. For a switch that is its label. */
+const getTouchTarget = (name) => {
+  const control = getControl(name);
+  return control.props.accessibilityRole === 'switch'
+    ? screen.getAllByText(name, { includeHiddenElements: true }).at(-1)
+    : control;
+};
+
 const pressControl = (control) => {
   tapCount += 1;
   fireEvent.press(control);
 };
 
 export const tapControl = async (name) => {
-  pressControl(getControl(name));
+  pressControl(getTouchTarget(name));
   await flushUpdates();
 };
 
@@ -41,7 +49,7 @@ export const tapControls = async (names) => {
 
 /** Taps a control again before the command of the first tap has completed. */
 export const doubleTapControl = async (name) => {
-  const control = getControl(name);
+  const control = getTouchTarget(name);
   pressControl(control);
   pressControl(control);
   await flushUpdates();

@@ -2,15 +2,19 @@ import { act, render, screen } from '@testing-library/react-native';
 import { AppState, BackHandler, Dimensions } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import App from '../../App';
+import { createServices } from '../../services/createServices';
 import { createFakeAdapters } from '../fakes/createFakeAdapters';
 import { createFakePreferenceStorage } from '../fakes/createFakePreferenceStorage';
 import FakeDateTimePicker from '../fakes/FakeDateTimePicker';
+import { captureReportedErrors } from './captureReportedErrors';
 import { NOW } from './factories';
 import { flushUpdates } from './flushUpdates';
 import { seedActiveSession, seedSession } from './seedSession';
 
 const appStateListeners = new Set();
 const backButtonListeners = new Set();
+
+let launchedServices = null;
 
 const addListener = (listeners, listener) => {
   listeners.add(listener);
@@ -40,11 +44,31 @@ export const seedPreferences = async (preferences) => {
   return { preferenceStorage };
 };
 
-/** Launches the whole app, with real navigation, sheets and SQLite. */
-export const renderApp = async (adapters) => {
+/** Returns the services of the running app. */
+export const getServices = () => launchedServices;
+
+/** Makes an operation of the running app, such as "historyService.listSessions", reject. Returns its spy. */
+export const failOperation = (operationName) => {
+  captureReportedErrors();
+  const [serviceName, methodName] = operationName.split('.');
+  return jest
+    .spyOn(launchedServices[serviceName], methodName)
+    .mockRejectedValue(new Error('disk I/O error'));
+};
+
+/**
+ * Launches the whole app, with real navigation, sheets and SQLite.
+ * @param {string[]} [failingOperations] - Arguments for `failOperation`, applied before any screen.
+ */
+export const renderApp = async (adapters, failingOperations = []) => {
+  const startServices = async () => {
+    launchedServices = await createServices(adapters);
+    failingOperations.forEach(failOperation);
+    return launchedServices;
+  };
   render(
     <SafeAreaProvider>
-      <App adapters={adapters} />
+      <App startServices={startServices} />
     </SafeAreaProvider>,
   );
   await flushUpdates();

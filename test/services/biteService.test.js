@@ -1,4 +1,4 @@
-import { failStatements } from '../helpers/failStatements';
+import { failTableWrites } from '../helpers/failTableWrites';
 import {
   installFakeClock,
   launchServices,
@@ -187,8 +187,8 @@ describe('postponeBite', () => {
   });
 
   it('stores no draft when its rod cannot be paused', async () => {
-    const { biteService, adapters, database, session, rods } = await launchWithRunningRod();
-    await failStatements(adapters, 'UPDATE rods');
+    const { biteService, database, session, rods } = await launchWithRunningRod();
+    await failTableWrites(database, 'UPDATE', 'rods');
     const newBite = biteService.buildUnsavedBite(session, rods[0]);
 
     await expect(biteService.postponeBite(newBite)).rejects.toThrow('disk I/O error');

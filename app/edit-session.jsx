@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import BackHeader from '../components/layout/BackHeader';
 import Screen from '../components/layout/Screen';
 import QueryPlaceholder from '../components/states/QueryPlaceholder';
@@ -33,7 +34,11 @@ const EditSessionScreen = ({ navigation, route }) => {
       {query.data ? (
         <EditSessionForm {...query.data} onSaved={navigation.goBack} />
       ) : (
-        <QueryPlaceholder query={query} subject="this session" />
+        <QueryPlaceholder
+          query={query}
+          errorTitle={t`Could not load this session`}
+          loadingLabel={t`Loading this session`}
+        />
       )}
     </Screen>
   );

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import BackHeader from '../components/layout/BackHeader';
@@ -46,7 +47,11 @@ const NewSessionScreen = ({ navigation, route }) => {
           />
         )}
         {previousRodsQuery.error && (
-          <QueryPlaceholder variant="section" query={previousRodsQuery} subject="your last rods" />
+          <QueryPlaceholder
+            variant="section"
+            query={previousRodsQuery}
+            errorTitle={t`Could not load your last rods`}
+          />
         )}
       </SessionForm>
     </Screen>

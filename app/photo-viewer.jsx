@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import CatchPhoto from '../components/bites/CatchPhoto';
@@ -25,7 +26,11 @@ const PhotoViewerScreen = ({ navigation, route }) => {
           {query.data ? (
             <CatchPhoto bite={query.data} />
           ) : (
-            <QueryPlaceholder query={query} subject="this photo" />
+            <QueryPlaceholder
+              query={query}
+              errorTitle={t`Could not load this photo`}
+              loadingLabel={t`Loading this photo`}
+            />
           )}
         </View>
       </Screen>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -118,7 +119,11 @@ const SessionDetailScreen = ({ navigation, route }) => {
       {logQuery.data ? (
         <SessionDetail log={logQuery.data} onScroll={handleScrollLog} />
       ) : (
-        <QueryPlaceholder query={logQuery} subject="this session" />
+        <QueryPlaceholder
+          query={logQuery}
+          errorTitle={t`Could not load this session`}
+          loadingLabel={t`Loading this session`}
+        />
       )}
     </Screen>
   );

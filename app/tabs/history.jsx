@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import HistoryHeader from '../../components/history/HistoryHeader';
@@ -33,7 +34,13 @@ const HistoryScreen = () => {
 
   const renderSessions = () => {
     if (!query.data) {
-      return <QueryPlaceholder query={query} subject="your history" />;
+      return (
+        <QueryPlaceholder
+          query={query}
+          errorTitle={t`Could not load your history`}
+          loadingLabel={t`Loading your history`}
+        />
+      );
     }
     if (query.data.totalCount === 0) {
       return (

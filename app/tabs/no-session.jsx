@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import LakeScene from '../../components/artwork/LakeScene';
@@ -48,7 +49,7 @@ const NoSessionScreen = () => {
             <QueryPlaceholder
               variant="section"
               query={lastSessionQuery}
-              subject="your last session"
+              errorTitle={t`Could not load your last session`}
             />
           )}
         </View>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import Screen from '../../components/layout/Screen';
@@ -59,7 +60,13 @@ const StatsScreen = () => {
   const renderYearStats = () => {
     const error = statsQuery.error ?? yearsQuery.error;
     if (error || !statsQuery.data) {
-      return <QueryPlaceholder query={{ error, retry: retryQueries }} subject="your stats" />;
+      return (
+        <QueryPlaceholder
+          query={{ error, retry: retryQueries }}
+          errorTitle={t`Could not load your stats`}
+          loadingLabel={t`Loading your stats`}
+        />
+      );
     }
     const { year, totals, biggestFish, monthCounts, hourCounts } = statsQuery.data;
     if (totals.biteCount === 0) {

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useEffect, useRef } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
@@ -39,7 +40,7 @@ const SessionList = ({
   const footer = nextPageError ? (
     <QueryPlaceholder
       variant="section"
-      subject="more sessions"
+      errorTitle={t`Could not load more sessions`}
       query={{ error: nextPageError, retry: onLoadNextPage }}
     />
   ) : (

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import Card from '../common/Card';
@@ -14,7 +15,12 @@ const ActiveLogSummary = ({ logQuery }) => {
   if (!logQuery.data) {
     return (
       <View style={styles.summary}>
-        <QueryPlaceholder variant="section" query={logQuery} subject="the bite log" />
+        <QueryPlaceholder
+          variant="section"
+          query={logQuery}
+          errorTitle={t`Could not load the bite log`}
+          loadingLabel={t`Loading the bite log`}
+        />
       </View>
     );
   }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { spacing } from '../../config/theme';
 import { useTheme } from '../../hooks/useTheme';
@@ -7,17 +8,18 @@ import EmptyState from './EmptyState';
 /**
  * Stands in for content whose query has no data: a spinner, or the error with a retry button.
  * @param {object} query - The result of `useLogQuery`.
- * @param {string} subject - Completes "Could not load", such as "your history".
+ * @param {string} errorTitle - Such as "Could not load your history".
+ * @param {string} [loadingLabel] - The accessible name of the spinner.
  * @param {'screen'|'section'} [variant] - How much of the screen the content occupies.
  */
-const QueryPlaceholder = ({ query, subject, variant = 'screen' }) => {
+const QueryPlaceholder = ({ query, errorTitle, loadingLabel, variant = 'screen' }) => {
   const { colors } = useTheme();
 
   if (query.error) {
     const content = {
-      title: `Could not load ${subject}`,
-      message: 'Nothing in your log has changed.',
-      action: { title: 'Try again', onPress: query.retry },
+      title: errorTitle,
+      message: t`Nothing in your log has changed.`,
+      action: { title: t`Try again`, onPress: query.retry },
     };
     return variant === 'screen' ? (
       <EmptyState isError {...content} />
@@ -29,7 +31,7 @@ const QueryPlaceholder = ({ query, subject, variant = 'screen' }) => {
     <ActivityIndicator
       size="large"
       color={colors.primary}
-      aria-label={`Loading ${subject}`}
+      aria-label={loadingLabel}
       style={styles.spinner}
     />
   );

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { formatTacticName, TacticDimension } from '../../domain/stats';
 import { useDisplayFormats } from '../../hooks/useDisplayFormats';
@@ -63,7 +64,12 @@ const TacticsCard = ({ query, selectedDimension, onSelectDimension }) => (
     {query.data ? (
       <TacticList key={query.data.dimension} {...query.data} />
     ) : (
-      <QueryPlaceholder variant="section" query={query} subject="what worked" />
+      <QueryPlaceholder
+        variant="section"
+        query={query}
+        errorTitle={t`Could not load what worked`}
+        loadingLabel={t`Loading what worked`}
+      />
     )}
   </Card>
 );

@@ -10,6 +10,7 @@ import { createPhotoService } from './photoService';
 import { createPreferenceService, readPreferences } from './preferenceService';
 import { createReminderService } from './reminderService';
 import { createRodService } from './rodService';
+import { createSessionEndService } from './sessionEndService';
 import { createSessionService } from './sessionService';
 import { createStatsService } from './statsService';
 import { createAppStore } from './store';
@@ -57,6 +58,7 @@ export const createServices = async (adapters) => {
     ...sharedServices,
     lifecycleService,
     sessionService: createSessionService(dependencies),
+    sessionEndService: createSessionEndService(dependencies),
     rodService: createRodService(dependencies),
     biteService: createBiteService(dependencies),
     suggestionService: createSuggestionService(dependencies),

@@ -1,5 +1,4 @@
 import { findBiteTimeRange, getSessionTotals, listBites } from '../database/bites';
-import { completeSession } from '../database/completeSession';
 import { insertRod, listRods } from '../database/rods';
 import {
   deleteSession,
@@ -10,14 +9,11 @@ import {
 } from '../database/sessions';
 import { SessionStatus } from '../domain/sessions';
 import { IDLE_TIMER } from '../domain/timer';
-import { getPhoneTime } from '../domain/zonedTime';
 
 /** Commands and queries for one session. `details` are the result of the session form. */
 export const createSessionService = ({
   database,
-  store,
   writer,
-  reminderService,
   photoService,
   preferenceService,
   createId,
@@ -57,19 +53,6 @@ export const createSessionService = ({
       if (session !== null) {
         await writer.commitInQueue(() => updateSession(database, { ...session, ...details }));
         await preferenceService.pruneLocationFilter();
-      }
-    }),
-
-  /** Completes the active session: stops its timers, cancels its reminders, discards its drafts. */
-  endSession: () =>
-    writer.enqueue(async () => {
-      const session = store.getState().activeSession;
-      if (session !== null) {
-        await photoService.commitAndPrunePhotosInQueue(session.id, () =>
-          completeSession(database, session, getPhoneTime(Date.now())),
-        );
-        await reminderService.cancelAllRemindersInQueue(session.id);
-        await reminderService.syncRemindersInQueue();
       }
     }),
 

@@ -24,7 +24,7 @@ import RodDashboard from './rod-dashboard';
  */
 const ActiveSessionScreen = ({ session }) => {
   const navigation = useNavigation();
-  const { sessionService } = useServices();
+  const { sessionEndService } = useServices();
   const rods = useAppStore((state) => state.rods);
   const drafts = useAppStore((state) => state.drafts);
   const logQuery = useSessionLog(session.id);
@@ -38,7 +38,7 @@ const ActiveSessionScreen = ({ session }) => {
 
   const handleEndSession = async () => {
     setIsConfirmingEnd(false);
-    if (await runCommand(sessionService.endSession)) {
+    if (await runCommand(sessionEndService.endSession)) {
       openSession(session.id);
     }
   };

@@ -40,7 +40,7 @@ const APP_COMMANDS = {
   resumeAllRods: ({ timerService }) => timerService.resumeAllRods(),
   setDistanceUnit: ({ preferenceService, variant }) =>
     preferenceService.setPreference('distanceUnit', ['m', 'yd', 'wraps'][variant]),
-  endSession: ({ sessionService }) => sessionService.endSession(),
+  endSession: ({ sessionEndService }) => sessionEndService.endSession(),
   startSession: ({ sessionService }) =>
     sessionService.startSession(buildSession(), INITIAL_RODS.map(buildRod)),
   enterForeground: ({ lifecycleService }) => lifecycleService.enterForeground(),

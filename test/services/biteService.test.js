@@ -153,8 +153,8 @@ describe('saveDraft', () => {
   });
 
   it('stores no draft when the session has ended', async () => {
-    const { biteService, sessionService, database, newBite } = await launchWithNewBite();
-    await sessionService.endSession();
+    const { biteService, sessionEndService, database, newBite } = await launchWithNewBite();
+    await sessionEndService.endSession();
 
     await biteService.saveDraft(newBite);
 

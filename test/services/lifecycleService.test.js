@@ -57,7 +57,7 @@ describe('enterForeground', () => {
 
   it.each([
     ['a deleted rod', (app) => app.rodService.removeRod('rod-1')],
-    ['an ended session', (app) => app.sessionService.endSession()],
+    ['an ended session', (app) => app.sessionEndService.endSession()],
   ])('removes the reminder of %s when its cancellation had failed', async (_, runCommand) => {
     const app = await launchWithRunningRod();
     const { reminders } = app.adapters;

@@ -76,7 +76,7 @@ describe('commitAndPrunePhotosInQueue', () => {
 
   it.each([
     ['it is discarded', ({ biteService, draft }) => biteService.discardDraft(draft)],
-    ['the session ends', ({ sessionService }) => sessionService.endSession()],
+    ['the session ends', ({ sessionEndService }) => sessionEndService.endSession()],
   ])('deletes the file of a draft when %s', async (_, runCommand) => {
     const app = await launchWithPhotoDraft();
 

@@ -87,7 +87,7 @@ describe('syncRemindersInQueue', () => {
 
   it.each([
     ['the rod is deleted', (app) => app.rodService.removeRod('rod-1')],
-    ['the session ends', (app) => app.sessionService.endSession()],
+    ['the session ends', (app) => app.sessionEndService.endSession()],
   ])('clears a scheduling failure when %s', async (_, runCommand) => {
     const app = await launchWithIdleRod();
     jest.spyOn(app.adapters.reminders, 'schedule').mockRejectedValue(new Error('Service busy'));

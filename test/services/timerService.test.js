@@ -222,7 +222,7 @@ describe('recastFromReminder', () => {
     ['the rod was recast', (app) => app.timerService.startRod('rod-1')],
     ['the rod was paused', (app) => app.timerService.pauseRod('rod-1')],
     ['the rod was deleted', (app) => app.rodService.removeRod('rod-1')],
-    ['the session has ended', (app) => app.sessionService.endSession()],
+    ['the session has ended', (app) => app.sessionEndService.endSession()],
   ])('recasts nothing when %s', async (_, runEarlierCommand) => {
     const app = await launchWithRunningRod();
     advanceMinutes(44);

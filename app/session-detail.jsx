@@ -74,7 +74,13 @@ const SessionDetail = ({ log, onScroll }) => {
         // A bounce would open a gap between the toolbar and the summary.
         bounces={false}
         onScroll={onScroll}
-        ListHeaderComponent={<SessionOverview log={log} onAddBite={sheetActions.logBite} />}
+        ListHeaderComponent={
+          <SessionOverview
+            log={log}
+            onAddBite={sheetActions.logBite}
+            onEditNotes={sheetActions.editNotes}
+          />
+        }
         ListFooterComponent={footer}
       />
       {sheet && (

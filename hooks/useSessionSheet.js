@@ -7,9 +7,10 @@ export const SheetKind = Object.freeze({
   NEW_BITE: 'newBite',
   DRAFT_BITE: 'draftBite',
   SAVED_BITE: 'savedBite',
+  NOTES: 'notes',
 });
 
-/** Returns the open rod or bite sheet of `session`, or null, and functions that change it. */
+/** Returns the open sheet of `session`, or null, and functions that change it. */
 export const useSessionSheet = (session) => {
   const { biteService } = useServices();
   const [sheet, setSheet] = useState(null);
@@ -24,6 +25,7 @@ export const useSessionSheet = (session) => {
       openSheet({ kind: SheetKind.NEW_BITE, bite: biteService.buildUnsavedBite(session, rod) }),
     finishDraft: (draft) => openSheet({ kind: SheetKind.DRAFT_BITE, bite: draft }),
     editBite: (bite) => openSheet({ kind: SheetKind.SAVED_BITE, bite }),
+    editNotes: () => openSheet({ kind: SheetKind.NOTES }),
     closeSheet: () => setSheet(null),
   };
 

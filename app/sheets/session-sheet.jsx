@@ -1,10 +1,11 @@
 import { getDeleteDisabledReason } from '../../domain/rods';
 import { SheetKind } from '../../hooks/useSessionSheet';
 import BiteFormSheet from './bite-form';
+import NotesFormSheet from './notes-form';
 import RodFormSheet from './rod-form';
 
 /**
- * Displays the rod or bite sheet that `useSessionSheet` has opened.
+ * Displays the sheet that `useSessionSheet` has opened.
  * @param {object} sheet
  * @param {object} session
  * @param {object[]} rods
@@ -17,6 +18,8 @@ const SessionSheet = ({ sheet, session, rods, bites, drafts = [], onBiteLogged, 
   const sharedProps = { session, rods, onClose };
 
   switch (sheet.kind) {
+    case SheetKind.NOTES:
+      return <NotesFormSheet session={session} onClose={onClose} />;
     case SheetKind.NEW_ROD:
       return <RodFormSheet {...sharedProps} />;
     case SheetKind.SAVED_ROD:

@@ -3,6 +3,7 @@ import { spacing } from '../../config/theme';
 import AppButton from '../common/AppButton';
 import NoticeCard from '../common/NoticeCard';
 import SectionHeading from '../common/SectionHeading';
+import NotesCard from './NotesCard';
 import SessionSummary from './SessionSummary';
 import TimelineCard from './TimelineCard';
 
@@ -10,8 +11,9 @@ import TimelineCard from './TimelineCard';
  * Displays everything above the bite log of a completed session.
  * @param {{session, rods, bites, totals}} log - From `getSessionLog`.
  * @param {function} onAddBite - Receives the first rod.
+ * @param {function} onEditNotes
  */
-const SessionOverview = ({ log, onAddBite }) => {
+const SessionOverview = ({ log, onAddBite, onEditNotes }) => {
   const hasRods = log.rods.length > 0;
   const hasBites = log.bites.length > 0;
 
@@ -20,6 +22,7 @@ const SessionOverview = ({ log, onAddBite }) => {
       <SessionSummary session={log.session} totals={log.totals} />
       <View style={styles.content}>
         {hasBites && <TimelineCard log={log} />}
+        <NotesCard notes={log.session.notes} variant="full" onEdit={onEditNotes} />
         <SectionHeading title="Bite log">
           {hasRods && (
             <AppButton

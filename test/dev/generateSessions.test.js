@@ -1,4 +1,5 @@
 import { generateSessions } from '../../dev/fixtures/generateSessions';
+import { findCoveringCast } from '../../domain/casts';
 import { parseTime } from '../helpers/factories';
 
 const generateRecords = (overrides) =>
@@ -65,6 +66,13 @@ describe('generateSessions', () => {
       .filter((session, previousIndex) => session.startAt < sessions[previousIndex].endAt);
 
     expect(overlappingSessions).toEqual([]);
+  });
+
+  it('gives each covered bite the bait of its cast', () => {
+    const listMismatchedBites = ({ casts, bites }) =>
+      bites.filter((bite) => (findCoveringCast(casts, bite) ?? bite).bait !== bite.bait);
+
+    expect(generateRecords().flatMap(listMismatchedBites)).toEqual([]);
   });
 
   it('adds no photo before the latest photoSessionCount sessions', () => {

@@ -53,3 +53,9 @@ export const splitYearIntoSegments = (year) => {
   }
   return segments;
 };
+
+/** Returns the half-open range of `year` as clock readings, the unit of the `local_*` columns. */
+export const getLocalYearRange = (year) => ({
+  startMs: Date.UTC(year, 0),
+  endMs: Date.UTC(year + 1, 0),
+});

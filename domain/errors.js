@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 /** A file operation failed because the device has no free space. */
 export class StorageFullError extends Error {}
 
@@ -26,8 +28,8 @@ const SQLITE_FULL_MESSAGE = 'database or disk is full';
 export const isStorageFullError = (error) =>
   error instanceof StorageFullError || getErrorMessage(error).includes(SQLITE_FULL_MESSAGE);
 
-/** What the user reads after a write fails on a full disk. */
-export const STORAGE_FULL_MESSAGE = Object.freeze({
-  title: 'Could not save – storage full',
-  message: 'Free up some space and try again.',
+/** Returns what the user reads after a write fails on a full disk. */
+export const describeStorageFull = () => ({
+  title: t`Could not save – storage full`,
+  message: t`Free up some space and try again.`,
 });

@@ -3,7 +3,7 @@ import {
   isStorageFullError,
   PhotoPermissionError,
   reportError,
-  STORAGE_FULL_MESSAGE,
+  describeStorageFull,
 } from '../domain/errors';
 import { PhotoSource } from '../domain/photos';
 import { playErrorHaptic } from './playHaptics';
@@ -17,7 +17,7 @@ const describeError = (error, defaultTitle) => {
     };
   }
   if (isStorageFullError(error)) {
-    return STORAGE_FULL_MESSAGE;
+    return describeStorageFull();
   }
   reportError(error);
   return { title: defaultTitle, message: 'Please try again.' };

@@ -1,19 +1,28 @@
-import { usePreventRemove } from '@react-navigation/native';
+import { t } from '@lingui/core/macro';
 import { useRef, useState } from 'react';
-import { describeTransferError } from '../domain/backup/transferMessages';
+import { describeStorageFull, isStorageFullError, reportError } from '../domain/errors';
 import { playErrorHaptic, playSuccessHaptic } from '../feedback/playHaptics';
 import { showToast } from '../feedback/showToast';
 
+const describeFailure = (texts, error) => {
+  const expectedMessage = texts.describeError?.(error);
+  if (expectedMessage) {
+    return { title: texts.failureTitle, message: expectedMessage };
+  }
+  if (isStorageFullError(error)) {
+    return describeStorageFull();
+  }
+  reportError(error);
+  return { title: texts.failureTitle, message: t`Your log hasn’t changed. Please try again.` };
+};
+
 /**
- * Holds the props of the `TransferDialog` of a backup, restore or export, or null. Every step uses
- * the same dialog, because iOS cannot present a modal while another one is closing.
+ * Holds the props of the `TransferDialog` of a task that reads or writes files, or null. Every step
+ * uses the same dialog, because iOS cannot present a modal while another one is closing.
  */
 export const useTransferDialog = () => {
   const [dialog, setDialog] = useState(null);
   const isRunningRef = useRef(false);
-
-  // A tap on a reminder would otherwise close the screen, and hide the outcome with it.
-  usePreventRemove(dialog !== null, () => {});
 
   const closeDialog = () => setDialog(null);
 
@@ -21,7 +30,7 @@ export const useTransferDialog = () => {
     setDialog({
       icon,
       title: progressTitle,
-      message: 'Keep Rodwatch open until this finishes.',
+      message: t`Keep Rodwatch open until this finishes.`,
       percent,
       actions: [],
       onDismiss: () => {
@@ -29,36 +38,32 @@ export const useTransferDialog = () => {
       },
     });
 
-  const showSuccess = (title, content) => {
+  const showSuccess = (title, { onDone, ...content }) => {
     playSuccessHaptic();
-    const actions = [{ title: 'Done', onPress: closeDialog }];
+    const handleDone = () => {
+      closeDialog();
+      onDone?.();
+    };
     setDialog({
       icon: 'checkmark',
       variant: 'success',
       title,
       ...content,
-      actions,
-      onDismiss: closeDialog,
+      actions: [{ title: t`Done`, onPress: handleDone }],
+      onDismiss: handleDone,
     });
   };
 
-  const showFailure = (title, error) => {
+  const showFailure = (content) => {
     playErrorHaptic();
-    const actions = [{ title: 'Close', variant: 'neutral', onPress: closeDialog }];
-    setDialog({
-      icon: 'alert',
-      variant: 'danger',
-      title,
-      ...describeTransferError(error),
-      actions,
-      onDismiss: closeDialog,
-    });
+    const actions = [{ title: t`Close`, variant: 'neutral', onPress: closeDialog }];
+    setDialog({ icon: 'alert', variant: 'danger', ...content, actions, onDismiss: closeDialog });
   };
 
   const showConfirmation = ({ confirmTitle, onConfirm, onCancel, ...content }) => {
     const actions = [
       { title: confirmTitle, onPress: onConfirm },
-      { title: 'Cancel', variant: 'neutral', onPress: onCancel },
+      { title: t`Cancel`, variant: 'neutral', onPress: onCancel },
     ];
     setDialog({ ...content, actions, onDismiss: onCancel });
   };
@@ -66,6 +71,8 @@ export const useTransferDialog = () => {
   /**
    * Runs `task(onProgress)` and returns its result. After displaying a failure or a cancelled
    * picker, and for a second tap while a transfer runs, it returns null.
+   * @param {object} texts - `icon`, `progressTitle`, `failureTitle`, `cancellationTitle` and,
+   *   optionally, `describeError(error)`, which returns the message of an expected error or null.
    */
   const runTransfer = async (texts, task) => {
     if (isRunningRef.current) {
@@ -79,7 +86,7 @@ export const useTransferDialog = () => {
         showToast({ variant: 'info', title: texts.cancellationTitle });
       }
     } catch (error) {
-      showFailure(texts.failureTitle, error);
+      showFailure(describeFailure(texts, error));
     }
     isRunningRef.current = false;
     return result;

@@ -1,119 +1,49 @@
+import { t } from '@lingui/core/macro';
 import ListCard from '../../components/common/ListCard';
 import ActionItem from '../../components/settings/ActionItem';
 import TransferDialog from '../../components/settings/TransferDialog';
-import {
-  describeBackupContents,
-  describeBackupResult,
-  describeExportResult,
-  describeRestoreResult,
-} from '../../domain/backup/transferMessages';
 import { formatCalendarDate } from '../../domain/timeFormats';
 import { getPhoneTime } from '../../domain/zonedTime';
-import { showToast } from '../../feedback/showToast';
+import { useBackupFlow } from '../../hooks/useBackupFlow';
+import { useRestoreFlow } from '../../hooks/useRestoreFlow';
+import { useScreenTransferDialog } from '../../hooks/useScreenTransferDialog';
 import { useServices } from '../../hooks/useServices';
-import { useTransferDialog } from '../../hooks/useTransferDialog';
 
-const BACKUP = {
-  icon: 'download-outline',
-  progressTitle: 'Backing up…',
-  failureTitle: 'Could not back up',
-  cancellationTitle: 'Backup cancelled',
-};
-const RESTORE = {
-  icon: 'folder-open-outline',
-  progressTitle: 'Restoring…',
-  failureTitle: 'Could not restore',
-  cancellationTitle: 'Restore cancelled',
-};
-const VALIDATION = { ...RESTORE, progressTitle: 'Checking the backup…' };
-const EXPORT = {
-  icon: 'document-text-outline',
-  progressTitle: 'Exporting bites…',
-  failureTitle: 'Could not export',
-  cancellationTitle: 'Export cancelled',
+const describeLastBackup = (lastBackupAt) => {
+  if (lastBackupAt === null) {
+    return t`No backup yet`;
+  }
+  const date = formatCalendarDate(getPhoneTime(lastBackupAt));
+  return t`Last backup ${date}`;
 };
 
 /**
- * The backup, restore and export rows of Settings, with their dialog.
+ * The backup and restore rows of Settings, with their dialog.
  * @param {?number} lastBackupAt
  */
 const BackupActions = ({ lastBackupAt }) => {
-  const { backupService, restoreService, exportService } = useServices();
-  const { dialog, runTransfer, showSuccess, showConfirmation, closeDialog } = useTransferDialog();
-
-  const handleCreateBackup = async () => {
-    const result = await runTransfer(BACKUP, backupService.createBackup);
-    if (result) {
-      showSuccess('Backup saved', describeBackupResult(result));
-    }
-  };
-
-  const handleExportBites = async () => {
-    const result = await runTransfer(EXPORT, exportService.exportBites);
-    if (result) {
-      showSuccess('Bites exported', describeExportResult(result));
-    }
-  };
-
-  const confirmRestore = async (backup) => {
-    const result = await runTransfer(RESTORE, (onProgress) =>
-      restoreService.restoreBackup(backup, onProgress),
-    );
-    if (result) {
-      showSuccess(
-        result.addedCount > 0 ? 'Backup restored' : 'Nothing to add',
-        describeRestoreResult(result),
-      );
-    }
-  };
-
-  const cancelRestore = (backup) => {
-    closeDialog();
-    restoreService.closeBackup(backup);
-    showToast({ variant: 'info', title: RESTORE.cancellationTitle });
-  };
-
-  const handleOpenBackup = async () => {
-    const backup = await runTransfer(VALIDATION, restoreService.openBackup);
-    if (backup) {
-      showConfirmation({
-        icon: RESTORE.icon,
-        title: 'Restore this backup?',
-        ...describeBackupContents(backup.summary),
-        confirmTitle: 'Restore',
-        onConfirm: () => confirmRestore(backup),
-        onCancel: () => cancelRestore(backup),
-      });
-    }
-  };
+  const { restoreService } = useServices();
+  const transfer = useScreenTransferDialog();
+  const startBackup = useBackupFlow(transfer);
+  const startRestore = useRestoreFlow({ transfer, restoreService });
 
   return (
     <>
       <ListCard>
         <ActionItem
-          icon={BACKUP.icon}
-          title="Back up"
-          description={
-            lastBackupAt === null
-              ? 'No backup yet'
-              : `Last backup ${formatCalendarDate(getPhoneTime(lastBackupAt))}`
-          }
-          onPress={handleCreateBackup}
+          icon="download-outline"
+          title={t`Back up`}
+          description={describeLastBackup(lastBackupAt)}
+          onPress={startBackup}
         />
         <ActionItem
-          icon={RESTORE.icon}
-          title="Restore a backup"
-          description="Adds sessions that aren’t on this phone"
-          onPress={handleOpenBackup}
-        />
-        <ActionItem
-          icon={EXPORT.icon}
-          title="Export bites"
-          description="A CSV file for your spreadsheet"
-          onPress={handleExportBites}
+          icon="folder-open-outline"
+          title={t`Restore a backup`}
+          description={t`Adds whatever isn’t on this phone`}
+          onPress={startRestore}
         />
       </ListCard>
-      {dialog && <TransferDialog {...dialog} />}
+      {transfer.dialog && <TransferDialog {...transfer.dialog} />}
     </>
   );
 };

@@ -15,6 +15,7 @@ import { useAppStore } from '../../hooks/useAppStore';
 import { useServices } from '../../hooks/useServices';
 import { useSettingsCommands } from '../../hooks/useSettingsCommands';
 import BackupActions from './backup-actions';
+import SpreadsheetActions from './spreadsheet-actions';
 
 /** The Settings screen. */
 const SettingsScreen = ({ navigation }) => {
@@ -54,6 +55,7 @@ const SettingsScreen = ({ navigation }) => {
           />
         </ListCard>
         <BackupActions lastBackupAt={preferences.lastBackupAt} />
+        <SpreadsheetActions />
         <AppText variant="detail" color="textMuted" style={styles.version}>
           {`Rodwatch ${appConfig.expo.version}\nNo account, no ads, no tracking.`}
         </AppText>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { radii, spacing } from '../../config/theme';
@@ -8,7 +9,7 @@ import Row from '../common/Row';
 import AppDialog from '../overlays/AppDialog';
 
 /**
- * Displays one step of a backup, restore or export. Other props go to `AppDialog`.
+ * Displays one step of a task that reads or writes files. Other props go to `AppDialog`.
  * @param {string} title
  * @param {number} [percent] - The progress, while the transfer runs.
  * @param {{label: string, value: string}[]} [summaryRows]
@@ -27,7 +28,7 @@ const TransferDialog = ({ title, percent, summaryRows, ...dialogProps }) => {
           fraction={percent / 100}
           accessible
           role="progressbar"
-          aria-label="Progress"
+          aria-label={t`Progress`}
           aria-valuemin={0}
           aria-valuemax={100}
           aria-valuenow={percent}
@@ -43,10 +44,10 @@ const TransferDialog = ({ title, percent, summaryRows, ...dialogProps }) => {
               role="group"
               aria-label={`${label}: ${value}`}
             >
-              <AppText variant="bodySmall" color="textMuted">
+              <AppText variant="bodySmall" color="textMuted" style={styles.text}>
                 {label}
               </AppText>
-              <AppText variant="label" style={styles.value}>
+              <AppText variant="label" style={styles.text}>
                 {value}
               </AppText>
             </Row>
@@ -59,7 +60,7 @@ const TransferDialog = ({ title, percent, summaryRows, ...dialogProps }) => {
 
 const styles = StyleSheet.create({
   summaryRows: { gap: spacing.sm, padding: spacing.md, borderRadius: radii.control },
-  value: { flexShrink: 1 },
+  text: { flexShrink: 1 },
 });
 
 export default TransferDialog;

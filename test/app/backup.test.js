@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { backUpSessions } from '../helpers/backups';
+import { captureReportedErrors } from '../helpers/captureReportedErrors';
 import { flushUpdates } from '../helpers/flushUpdates';
 import { doubleTapControl, tapControl, tapControls, tapReminder } from '../helpers/interactions';
 import { advanceTime, renderWithSessions } from '../helpers/renderApp';
@@ -146,6 +147,7 @@ describe('restoring', () => {
   });
 
   it('reports the failure when a photo cannot be written', async () => {
+    captureReportedErrors();
     const { photoStorage } = await pickBackup(backupBytes);
     jest.spyOn(photoStorage, 'writePhoto').mockRejectedValue(new Error('I/O error'));
 

@@ -1,4 +1,3 @@
-import { isStorageFullError, STORAGE_FULL_MESSAGE } from '../errors';
 import { formatInteger } from '../numbers';
 import { formatCount } from '../text';
 import { formatDateRange } from '../timeFormats';
@@ -34,15 +33,11 @@ const buildContentRows = ({ sessionCount, biteCount, photoCount }) => [
   buildCountRow('Photos', photoCount),
 ];
 
-export const describeTransferError = (error) => {
-  if (error instanceof InvalidBackupError) {
-    return { message: `${PROBLEM_MESSAGES[error.reason]} Your log hasn’t changed.` };
-  }
-  if (isStorageFullError(error)) {
-    return STORAGE_FULL_MESSAGE;
-  }
-  return { message: 'Your log hasn’t changed. Please try again.' };
-};
+/** Returns why a file was refused, or null when `error` is not a refusal. */
+export const describeBackupProblem = (error) =>
+  error instanceof InvalidBackupError
+    ? `${PROBLEM_MESSAGES[error.reason]} Your log hasn’t changed.`
+    : null;
 
 export const describeBackupResult = (result) => {
   const summaryRows = buildContentRows(result);
@@ -88,7 +83,3 @@ export const describeRestoreResult = ({ addedCount, skippedCount, sessionsWithMo
     ],
   };
 };
-
-export const describeExportResult = ({ fileName, biteCount }) => ({
-  message: `Saved ${formatCount(biteCount, 'bite')} to ${fileName}.`,
-});

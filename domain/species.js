@@ -43,6 +43,13 @@ export const getSpeciesKey = (name) => getTextKey(translateSpecies(name, 'en'));
 /** Returns a built-in species in the active language, and any other `name` unchanged. */
 export const formatSpecies = (name) => translateSpecies(name, getActiveLanguage());
 
+/** Returns the keys of the built-in species that have `searchKey` in a name of any language. */
+export const findBuiltInSpeciesKeys = (searchKey) => [
+  ...new Set(
+    [...SPECIES_BY_TEXT_KEY.keys()].filter((key) => key.includes(searchKey)).map(getSpeciesKey),
+  ),
+];
+
 /** Returns the built-in species in the active language. */
 export const listBuiltInSpecies = () =>
   BUILT_IN_SPECIES.map((species) => species[getActiveLanguage()][0]);

@@ -1,6 +1,15 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useRoute } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useServices } from './useServices';
+
+/**
+ * Returns the options of a query that runs only while its screen is visible. Its key includes the
+ * screen, so that no other screen starts with the outdated result of a hidden one.
+ */
+export const useScreenQueryOptions = (key) => ({
+  queryKey: ['log', useRoute().key, ...key],
+  enabled: useIsFocused(),
+});
 
 const useServiceQuery = (runQuery, options) => {
   const services = useServices();
@@ -20,7 +29,7 @@ const useServiceQuery = (runQuery, options) => {
  * @param {object} [options] - Further options of `useQuery`.
  */
 export const useLogQuery = (key, runQuery, options) =>
-  useServiceQuery(runQuery, { queryKey: ['log', ...key], enabled: useIsFocused(), ...options });
+  useServiceQuery(runQuery, { ...useScreenQueryOptions(key), ...options });
 
 /** A `useLogQuery` that ignores changes to the log, so that saving a form reloads nothing in it. */
 export const useFormQuery = (key, runQuery) =>

@@ -1,5 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery } from '@tanstack/react-query';
+import { useScreenQueryOptions } from './useLogQuery';
 import { useServices } from './useServices';
 
 const mergePages = ({ pages }) => ({ ...pages[0], items: pages.flatMap((page) => page.items) });
@@ -18,9 +18,8 @@ export const usePagedLogQuery = (key, queryPage) => {
   const { data, error, isFetchNextPageError, isRefetching, refetch, fetchNextPage } =
     useInfiniteQuery(
       {
-        queryKey: ['log', ...key],
+        ...useScreenQueryOptions(key),
         queryFn: ({ pageParam }) => queryPage(services, pageParam),
-        enabled: useIsFocused(),
         initialPageParam: 0,
         getNextPageParam: (_lastPage, pages) => getNextOffset(mergePages({ pages })),
         select: mergePages,

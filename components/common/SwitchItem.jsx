@@ -2,6 +2,7 @@ import { Pressable, StyleSheet, Switch } from 'react-native';
 import { sizes, spacing } from '../../config/theme';
 import { useTheme } from '../../hooks/useTheme';
 import AppText from './AppText';
+import { isWithinDoubleTapInterval } from './doubleTapGuard';
 import Row from './Row';
 
 /**
@@ -13,15 +14,19 @@ import Row from './Row';
 const SwitchItem = ({ label, value, onChange }) => {
   const { colors } = useTheme();
 
+  // A system switch does not report where it was touched.
+  const toggleValue = () => !isWithinDoubleTapInterval() && onChange(!value);
+
   return (
     <Row gap="xs">
-      <Pressable aria-hidden tabIndex={-1} onPress={() => onChange(!value)} style={styles.label}>
+      <Pressable aria-hidden tabIndex={-1} onPress={toggleValue} style={styles.label}>
         <AppText variant="subheading">{label}</AppText>
       </Pressable>
       <Switch
+        accessible
         aria-label={label}
         value={value}
-        onValueChange={onChange}
+        onValueChange={toggleValue}
         trackColor={{ false: colors.inputBorder, true: colors.primary }}
         ios_backgroundColor={colors.inputBorder}
         thumbColor={colors.switchThumb}

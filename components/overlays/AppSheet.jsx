@@ -9,6 +9,7 @@ import {
   useState,
 } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { radii, spacing } from '../../config/theme';
@@ -22,6 +23,7 @@ import SheetHandle, { SHEET_HANDLE_HEIGHT } from './SheetHandle';
 import SheetLayout from './SheetLayout';
 
 const OPEN_INDEX = 0;
+const CLOSED_INDEX = -1;
 const ANIMATION = { duration: 250 };
 
 const Phase = Object.freeze({ OPENING: 'opening', OPEN: 'open', CLOSING: 'closing' });
@@ -29,9 +31,6 @@ const Phase = Object.freeze({ OPENING: 'opening', OPEN: 'open', CLOSING: 'closin
 // The library can omit its onChange, and omits its onClose when the sheet has not begun to open or
 // when a swipe interrupts. A timeout therefore also ends each moving phase.
 const PHASE_TIMEOUTS_MS = { [Phase.OPENING]: 1000, [Phase.CLOSING]: ANIMATION.duration };
-
-// While the sheet opens, the second tap of a double tap would land on the backdrop and close it.
-const InertBackdrop = (backdropProps) => <SheetBackdrop {...backdropProps} pressBehavior="none" />;
 
 /**
  * Displays a bottom sheet, which opens when it mounts. It ignores touches while it opens or closes.
@@ -57,6 +56,7 @@ const AppSheet = ({
   const { top } = useSafeAreaInsets();
   const setIsSheetOpen = useContext(SheetHostContext);
   const sheetRef = useRef(null);
+  const sheetIndex = useSharedValue(CLOSED_INDEX);
   const [phase, setPhase] = useState(Phase.OPENING);
   const [contentHeight, setContentHeight] = useState(0);
   const isInteractive = phase === Phase.OPEN;
@@ -116,7 +116,9 @@ const AppSheet = ({
   // BottomSheetModal would unmount its content, and so the input, when it is swiped away.
   return (
     <Portal>
+      <SheetBackdrop sheetIndex={sheetIndex} onPress={() => isInteractive && requestClose()} />
       <BottomSheet
+        animatedIndex={sheetIndex}
         ref={sheetRef}
         snapPoints={[SHEET_HANDLE_HEIGHT + contentHeight]}
         enableDynamicSizing={false}
@@ -130,7 +132,6 @@ const AppSheet = ({
         accessibilityLabel={null}
         handleComponent={SheetHandle}
         backgroundComponent={null}
-        backdropComponent={isInteractive ? SheetBackdrop : InertBackdrop}
         style={[styles.sheet, !isInteractive && styles.inert, { backgroundColor: colors.surface }]}
         onChange={(index) => index === OPEN_INDEX && finishOpening()}
         onClose={handleSheetOffScreen}

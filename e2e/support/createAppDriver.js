@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { DOUBLE_TAP_INTERVAL_MS } from '../../components/common/doubleTapGuard';
 
 const CONTROL_ROLES = ['button', 'checkbox', 'radio', 'switch', 'tab'];
 
@@ -10,7 +11,11 @@ export const createAppDriver = (page, textScale = 1) => {
       .reduce((anyLocator, locator) => anyLocator.or(locator))
       .last();
 
-  const tapControl = (name) => getControl(name).click();
+  /** Taps a control, then waits until the app no longer takes a further tap for a double tap. */
+  const tapControl = async (name) => {
+    await getControl(name).click();
+    await page.waitForTimeout(DOUBLE_TAP_INTERVAL_MS);
+  };
 
   const waitForLaunch = () => page.getByRole('button').first().waitFor({ timeout: 150_000 });
 

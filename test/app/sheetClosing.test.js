@@ -74,9 +74,9 @@ describe('a sheet that is still opening', () => {
     fireEvent.press(getControl('Log bite on rod 1'));
     await flushUpdates({ animationMs: 100 });
 
-    await tapControl('Fish lost');
+    await tapControl('Tench');
 
-    expect(getControl('Fish lost')).not.toBeChecked();
+    expect(getControl('Tench')).not.toBeChecked();
   });
 
   it('closes when Back is pressed before its first layout', async () => {

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 import { flushUpdates } from './flushUpdates';
 
@@ -8,28 +8,28 @@ const SWIPE_UP_EVENTS = [{ translationY: 0 }, { translationY: -20, velocityY: -2
 const querySheet = () =>
   screen.UNSAFE_queryAllByType('View').find((view) => view.props.role === 'dialog');
 
-/** Sends `events` to the nearest `handlerName` gesture at or above `node`, if there is one. */
-const sendGesture = (node, handlerName, events) => {
-  if (node.props.gesture?.handlerName === handlerName) {
+/** Sends `events` to the nearest pan gesture at or above `node`, if there is one. */
+const sendGesture = (node, events) => {
+  if (node.props.gesture?.handlerName === 'PanGestureHandler') {
     fireGestureHandler(node.props.gesture, events);
   } else if (node.parent) {
-    sendGesture(node.parent, handlerName, events);
+    sendGesture(node.parent, events);
   }
 };
 
-const performGesture = async (node, handlerName, events) => {
-  await act(async () => sendGesture(node, handlerName, events));
+const performGesture = async (node, events) => {
+  await act(async () => sendGesture(node, events));
   await flushUpdates();
 };
 
 /** Returns the title of the open sheet, or null when none is open. */
 export const getSheetTitle = () => querySheet()?.props['aria-label'] ?? null;
 
-export const tapBackdrop = () =>
-  performGesture(screen.getByLabelText('Close sheet'), 'TapGestureHandler');
+export const tapBackdrop = async () => {
+  fireEvent.press(screen.getByLabelText('Close sheet'));
+  await flushUpdates();
+};
 
-export const swipeSheetDown = () =>
-  performGesture(querySheet(), 'PanGestureHandler', SWIPE_DOWN_EVENTS);
+export const swipeSheetDown = () => performGesture(querySheet(), SWIPE_DOWN_EVENTS);
 
-export const swipeSheetUp = () =>
-  performGesture(querySheet(), 'PanGestureHandler', SWIPE_UP_EVENTS);
+export const swipeSheetUp = () => performGesture(querySheet(), SWIPE_UP_EVENTS);

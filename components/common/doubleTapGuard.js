@@ -1,0 +1,34 @@
+// A tap often opens, closes or moves something, so the second tap of a double tap reaches a control
+// that the user has not seen yet. Every control asks this module whether to ignore a tap.
+
+export const DOUBLE_TAP_INTERVAL_MS = 400;
+const DOUBLE_TAP_RADIUS = 24;
+
+let previousTap = null;
+
+/** Returns whether a tap now would be the second of a double tap, wherever it lands. */
+export const isWithinDoubleTapInterval = () =>
+  previousTap !== null && Math.abs(Date.now() - previousTap.time) < DOUBLE_TAP_INTERVAL_MS;
+
+const isStrayTap = ({ x, y, control, name }) =>
+  isWithinDoubleTapInterval() &&
+  Math.hypot(x - previousTap.x, y - previousTap.y) < DOUBLE_TAP_RADIUS &&
+  (control !== previousTap.control || name !== previousTap.name);
+
+/**
+ * Records a press `event` on the control with the accessible `name`. Returns false when it is the
+ * second tap of a double tap whose first tap was on another control, or on this one under another name.
+ */
+export const acceptTap = (event, name) => {
+  // A screen reader activates a control without a touch.
+  if (event?.nativeEvent.pageX === undefined) {
+    return true;
+  }
+  const { pageX, pageY } = event.nativeEvent;
+  const tap = { x: pageX, y: pageY, control: event.currentTarget, name, time: Date.now() };
+  if (isStrayTap(tap)) {
+    return false;
+  }
+  previousTap = tap;
+  return true;
+};

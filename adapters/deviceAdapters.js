@@ -4,6 +4,7 @@ import AndroidDateTimePicker from './AndroidDateTimePicker';
 import { backupFiles } from './backupFiles';
 import { createDatabaseOpener } from './createDatabaseOpener';
 import IosDateTimePicker from './IosDateTimePicker';
+import { photoLibrary } from './photoLibrary';
 import { photoPicker } from './photoPicker';
 import { photoStorage } from './photoStorage';
 import { preferenceStorage } from './preferenceStorage';
@@ -15,6 +16,7 @@ export const deviceAdapters = {
   openDatabase: createDatabaseOpener('rodwatch.db'),
   createId: randomUUID,
   reminders,
+  photoLibrary,
   photoPicker,
   photoStorage,
   preferenceStorage,

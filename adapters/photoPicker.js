@@ -2,7 +2,7 @@ import { File } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 import { Platform } from 'react-native';
 import { PhotoPermissionError } from '../domain/errors';
-import { PhotoSource } from '../domain/photos';
+import { parseCaptureTime, PhotoSource } from '../domain/photos';
 import { deleteFile } from './deleteFile';
 import { runDiskWrite } from './diskSpace';
 import { resizePhoto } from './resizePhoto';
@@ -18,21 +18,11 @@ const launchCamera = async () => {
 };
 
 // The system photo picker runs outside the app and needs no permission.
-const launchLibrary = () => runDiskWrite(() => ImagePicker.launchImageLibraryAsync(PICKER_OPTIONS));
+const launchLibrary = () =>
+  runDiskWrite(() => ImagePicker.launchImageLibraryAsync({ ...PICKER_OPTIONS, exif: true }));
 
-/** Returns the uri of a full-size cache copy of the image from `source`, or null on cancel. */
-const pickOriginal = async (source) => {
-  const launchPicker = source === PhotoSource.CAMERA ? launchCamera : launchLibrary;
-  try {
-    const { canceled, assets } = await launchPicker();
-    return canceled ? null : assets[0].uri;
-  } catch (error) {
-    // On Android 7 to 9 the picker itself requests the storage permission. On a nearly full disk,
-    // `runDiskWrite` has wrapped that denial.
-    const { code } = error.cause ?? error;
-    throw code === 'ERR_USER_REJECTED_PERMISSIONS' ? new PhotoPermissionError(source) : error;
-  }
-};
+const parsePickerResult = ({ canceled, assets }) =>
+  canceled ? null : { uri: assets[0].uri, captureTime: parseCaptureTime(assets[0].exif) };
 
 const hasJpegEndMarker = (bytes) => bytes.at(-2) === 0xff && bytes.at(-1) === 0xd9;
 
@@ -46,25 +36,38 @@ const createResizedCopy = async (originalUri) => {
   return file.uri;
 };
 
+/** The camera and the system's photo picker. An original is a full-size file in the cache. */
 export const photoPicker = {
   /**
-   * Returns the uri of a resized JPEG in the cache, or null when the user cancels.
+   * Returns the original as `{ uri, captureTime }`, or null when the user cancels.
    * @param {string} source - A PhotoSource value.
    * @throws {PhotoPermissionError | StorageFullError}
    */
   async pickPhoto(source) {
-    const originalUri = await pickOriginal(source);
-    if (originalUri === null) {
-      return null;
-    }
+    const launchPicker = source === PhotoSource.CAMERA ? launchCamera : launchLibrary;
     try {
-      return await runDiskWrite(() => createResizedCopy(originalUri));
-    } finally {
-      deleteFile(new File(originalUri));
+      return parsePickerResult(await launchPicker());
+    } catch (error) {
+      // On Android 7 to 9 the picker itself requests the storage permission. On a nearly full disk,
+      // `runDiskWrite` has wrapped that denial.
+      const code = error?.cause?.code ?? error?.code;
+      throw code === 'ERR_USER_REJECTED_PERMISSIONS' ? new PhotoPermissionError(source) : error;
     }
   },
 
-  /** Deletes the cache file that `pickPhoto` returned. */
+  /** Returns, once, the original of a pick during which Android closed the app, or null. */
+  async takePendingPhoto() {
+    const result = await ImagePicker.getPendingResultAsync();
+    return result?.assets ? parsePickerResult(result) : null;
+  },
+
+  /**
+   * Returns the uri of a resized JPEG in the cache.
+   * @throws {StorageFullError}
+   */
+  resizePhoto: (originalUri) => runDiskWrite(() => createResizedCopy(originalUri)),
+
+  /** Deletes an original or a resized copy from the cache. */
   async discardPhoto(uri) {
     deleteFile(new File(uri));
   },

@@ -13,6 +13,8 @@ export const DEFAULT_PREFERENCES = Object.freeze({
   lastFilters: EMPTY_FILTERS,
   lastSort: DEFAULT_SORT,
   lastBackupAt: null,
+  savesToLibrary: true,
+  cameraBiteId: null,
 });
 
 const createEnumSchema = (enumeration) => string().required().oneOf(Object.values(enumeration));
@@ -47,6 +49,8 @@ const PREFERENCE_SCHEMAS = {
     direction: createEnumSchema(SortDirection),
   }),
   lastBackupAt: timeSchema,
+  savesToLibrary: boolean().required(),
+  cameraBiteId: string().defined().nullable(),
 };
 
 /** A JSON reviver. Version 1 stored the dates of the History filter as instants. */

@@ -2,7 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useServices } from './useServices';
 
 /**
- * Returns `pickPhoto(source)`, which resolves to a URI or to null on cancel, and `isPicking`. Picked
+ * Returns `pickPhoto(source)`, which resolves as `photoService.pickPhoto`, and `isPicking`. Picked
  * files stay in the cache until the caller unmounts, so that a failed save can be retried.
  */
 export const usePhotoPicker = () => {
@@ -22,17 +22,17 @@ export const usePhotoPicker = () => {
 
   const pickPhoto = async (source) => {
     setIsPicking(true);
-    const uri = await photoService.pickPhoto(source).finally(() => setIsPicking(false));
-    if (uri === null) {
+    const photo = await photoService.pickPhoto(source).finally(() => setIsPicking(false));
+    if (photo === null) {
       return null;
     }
     // The form can close while the photo is being resized.
     if (!isMountedRef.current) {
-      await photoService.discardPickedPhotos([uri]);
+      await photoService.discardPickedPhotos([photo.uri]);
       return null;
     }
-    pickedUrisRef.current.push(uri);
-    return uri;
+    pickedUrisRef.current.push(photo.uri);
+    return photo;
   };
 
   return { pickPhoto, isPicking };

@@ -1,12 +1,22 @@
 import { listReferencedPhotos, listSessionPhotos } from '../database/photoReferences';
+import { PhotoPermissionError, reportError } from '../domain/errors';
+import { LibraryStatus, PhotoSource } from '../domain/photos';
 
 /** Keeps the files in photo storage equal to the files that bites and drafts reference. */
-export const createPhotoService = ({ database, writer, photoPicker, photoStorage, createId }) => {
+export const createPhotoService = ({
+  database,
+  store,
+  writer,
+  photoLibrary,
+  photoPicker,
+  photoStorage,
+  createId,
+}) => {
   const createFileName = () => `${createId()}.jpg`;
 
   /** Never rejects: a file that cannot be deleted now is deleted as an orphan at the next launch. */
   const deletePhotos = (fileNames) =>
-    Promise.allSettled(fileNames.map((fileName) => photoStorage.deletePhoto(fileName)));
+    Promise.all(fileNames.map((fileName) => photoStorage.deletePhoto(fileName).catch(reportError)));
 
   const deleteUnreferencedPhotos = (fileNames, referencedFileNames) => {
     const references = new Set(referencedFileNames);
@@ -49,7 +59,44 @@ export const createPhotoService = ({ database, writer, photoPicker, photoStorage
 
   /** Deletes picked files from the cache. Never rejects: the system also purges that directory. */
   const discardPickedPhotos = (pickedUris) =>
-    Promise.allSettled(pickedUris.map((uri) => photoPicker.discardPhoto(uri)));
+    Promise.all(pickedUris.map((uri) => photoPicker.discardPhoto(uri).catch(reportError)));
+
+  /** Returns a LibraryStatus. Never rejects, so that the bite gets its photo in every outcome. */
+  const saveOriginalToLibrary = async (uri, source) => {
+    if (source !== PhotoSource.CAMERA || !store.getState().preferences.savesToLibrary) {
+      return LibraryStatus.SKIPPED;
+    }
+    try {
+      await photoLibrary.addPhoto(uri);
+      return LibraryStatus.SAVED;
+    } catch (error) {
+      if (error instanceof PhotoPermissionError) {
+        return LibraryStatus.DENIED;
+      }
+      reportError(error);
+      return LibraryStatus.FAILED;
+    }
+  };
+
+  /**
+   * Replaces an original from the picker with a resized copy in the cache. Returns
+   * `{ uri, captureTime, libraryStatus }`.
+   */
+  const importOriginal = async (original, source) => {
+    // The library comes first, so that a failure to resize does not lose the photo.
+    const libraryStatus = await saveOriginalToLibrary(original.uri, source);
+    try {
+      return { ...original, uri: await photoPicker.resizePhoto(original.uri), libraryStatus };
+    } finally {
+      await discardPickedPhotos([original.uri]);
+    }
+  };
+
+  /** Returns the result of `importOriginal` for the user's photo, or null on cancel. */
+  const pickPhoto = async (source) => {
+    const original = await photoPicker.pickPhoto(source);
+    return original && importOriginal(original, source);
+  };
 
   return {
     createFileName,
@@ -58,7 +105,10 @@ export const createPhotoService = ({ database, writer, photoPicker, photoStorage
     storePickedPhoto,
     deleteOrphanedPhotos,
     discardPickedPhotos,
-    pickPhoto: (source) => photoPicker.pickPhoto(source),
+    importOriginal,
+    pickPhoto,
+    /** Adds a stored photo to the photo library. A denial rejects with PhotoPermissionError. */
+    saveToLibrary: (fileName) => photoLibrary.addPhoto(photoStorage.getPhotoUri(fileName)),
     getPhotoUri: (fileName) => photoStorage.getPhotoUri(fileName),
   };
 };

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { createDatabaseOpener } from '../../adapters/createDatabaseOpener';
 import BrowserDateTimePicker from './BrowserDateTimePicker';
+import { browserPhotoLibrary } from './browserPhotoLibrary';
 import { browserPhotoPicker } from './browserPhotoPicker';
 import { browserSystem } from './browserSystem';
 import { createBrowserBackupFiles } from './createBrowserBackupFiles';
@@ -16,6 +17,7 @@ export const createBrowserAdapters = async (namespace = 'default') => ({
   openDatabase: createDatabaseOpener(`rodwatch-${namespace}.db`),
   createId: randomUUID,
   reminders: createBrowserReminders(),
+  photoLibrary: browserPhotoLibrary,
   photoPicker: browserPhotoPicker,
   photoStorage: await createBrowserPhotoStorage(`rodwatch-${namespace}-photos`),
   preferenceStorage: {

@@ -1,3 +1,4 @@
+import { captureReportedErrors } from '../helpers/captureReportedErrors';
 import {
   installFakeClock,
   launchServices,
@@ -7,14 +8,18 @@ import {
 /** Launches with `bite`, whose photo is old.jpg, and with `pickedPhotoUri` in the cache. */
 const launchWithPhotoBite = async () => {
   const app = await launchWithActiveSession({ bites: [{ photoFileName: 'old.jpg' }] });
-  return { ...app, bite: app.bites[0], pickedPhotoUri: await app.photoService.pickPhoto('camera') };
+  return {
+    ...app,
+    bite: app.bites[0],
+    pickedPhotoUri: (await app.photoService.pickPhoto('camera')).uri,
+  };
 };
 
 const launchWithPhotoDraft = async () => {
   const app = await launchWithActiveSession();
   await app.biteService.saveDraft({
     ...app.biteService.buildUnsavedBite(app.session, app.rods[0]),
-    pickedPhotoUri: await app.photoService.pickPhoto('camera'),
+    pickedPhotoUri: (await app.photoService.pickPhoto('camera')).uri,
   });
   return { ...app, draft: app.store.getState().drafts[0] };
 };
@@ -96,6 +101,7 @@ describe('commitAndPrunePhotosInQueue', () => {
   it('deletes the bite when its file cannot be deleted', async () => {
     const { biteService, adapters, bite } = await launchWithPhotoBite();
     jest.spyOn(adapters.photoStorage, 'deletePhoto').mockRejectedValue(new Error('File is busy'));
+    captureReportedErrors();
 
     await biteService.removeBite(bite);
 

@@ -19,7 +19,7 @@ const launchWithEveryRecord = async () => {
   await timerService.startRod('paused');
   await timerService.pauseRod('paused');
   const recast = await timerService.startRod('running');
-  const pickedPhotoUri = await photoService.pickPhoto('camera');
+  const { uri: pickedPhotoUri } = await photoService.pickPhoto('camera');
   await biteService.saveDraft({
     ...biteService.buildUnsavedBite(session, rods[0]),
     pickedPhotoUri,

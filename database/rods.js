@@ -29,9 +29,23 @@ export const listRods = (database, sessionId) =>
     sessionId,
   ]);
 
+/** Returns the rods with `castAt`, the time of their last Start or Recast, or null without one. */
+export const listRodsWithCastTime = (database, sessionId) =>
+  database.getAllAsync(
+    `SELECT ${ROD_COLUMNS}, (
+       SELECT start_at FROM casts WHERE rod_id = rods.id AND NOT is_setup_change
+       ORDER BY start_at DESC LIMIT 1
+     ) AS castAt
+     FROM rods WHERE session_id = ? ORDER BY number`,
+    [sessionId],
+  );
+
 export const insertRod = (database, rod) => insertRow(database, 'rods', buildRodRow(rod));
 
 export const updateRod = (database, rod) => updateRow(database, 'rods', buildRodRow(rod));
+
+export const updateNotificationId = (database, rodId, notificationId) =>
+  updateRow(database, 'rods', { id: rodId, notification_id: notificationId });
 
 /** Deletes the rod. A foreign key rejects this while a bite or a draft references it. */
 export const deleteRod = (database, rodId) =>

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { listDrafts } from '../database/drafts';
-import { listRods } from '../database/rods';
+import { listRodsWithCastTime } from '../database/rods';
 import { findActiveSession } from '../database/sessions';
 import { ReminderStatus } from '../domain/reminders';
 
@@ -14,6 +14,8 @@ export const createAppStore = ({ preferences, clockFormat }) =>
     activeSession: null,
     rods: [],
     drafts: [],
+    recastUndos: [],
+    restartOffers: [],
     reminderStatus: ReminderStatus.OK,
     preferences,
     clockFormat,
@@ -27,7 +29,7 @@ export const readActiveSessionState = async (database) => {
     return { activeSession, rods: [], drafts: [] };
   }
   const [rods, drafts] = await Promise.all([
-    listRods(database, activeSession.id),
+    listRodsWithCastTime(database, activeSession.id),
     listDrafts(database, activeSession.id),
   ]);
   return { activeSession, rods, drafts };

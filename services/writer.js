@@ -22,18 +22,24 @@ export const createWriter = ({ database, store }) => {
     return result;
   };
 
-  /** Runs `writeRows` in a transaction, publishes the change and returns its result. */
-  const commitInQueue = async (writeRows) => {
+  const commitAndPublish = async (writeRows, revision) => {
     const { result, activeSessionState } = await runTransaction(database, async () => ({
       result: await writeRows(),
       activeSessionState: await readActiveSessionState(database),
     }));
     // An unchanged session, rod or draft keeps its identity, so its components do not render again.
     store.setState((state) =>
-      replaceEqualDeep(state, { ...state, ...activeSessionState, revision: state.revision + 1 }),
+      replaceEqualDeep(state, { ...state, ...activeSessionState, revision }),
     );
     return result;
   };
+
+  /** Runs `writeRows` in a transaction, publishes the change and returns its result. */
+  const commitInQueue = (writeRows) => commitAndPublish(writeRows, store.getState().revision + 1);
+
+  /** A `commitInQueue` for timers. Screens read those from the store, so no query runs again. */
+  const commitWithoutRevisionInQueue = (writeRows) =>
+    commitAndPublish(writeRows, store.getState().revision);
 
   /**
    * Stores rods of the active session whose timer fields changed. Screens read timers from the
@@ -50,5 +56,5 @@ export const createWriter = ({ database, store }) => {
     }));
   };
 
-  return { enqueue, commitInQueue, commitTimersInQueue };
+  return { enqueue, commitInQueue, commitWithoutRevisionInQueue, commitTimersInQueue };
 };

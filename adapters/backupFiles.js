@@ -80,6 +80,8 @@ const createWorkspace = async (workspaceId) => {
     appendText: (fileName, text) =>
       runDiskWrite(() => getFile(fileName).write(text, { append: true })),
 
+    readBytes: (fileName) => getFile(fileName).bytes(),
+
     /** Stores the result of `pickFile` as `fileName`, and returns its size in bytes. */
     async importFile(pickedFile, fileName) {
       const file = getFile(fileName);
@@ -130,6 +132,15 @@ export const backupFiles = {
     const { canceled, result } = await File.pickFileAsync({ mimeTypes: ['*/*'] });
     return canceled ? null : result;
   },
+
+  /**
+   * Returns `{ fileName, byteCount }` for the result of `pickFile`. `fileName` is null when Android
+   * gives an opaque id instead, and `byteCount` is 0 when the provider streams the file.
+   */
+  getFileInfo: ({ name, size }) => ({
+    fileName: /[^:]+\.\w+$/.exec(name)?.[0] ?? null,
+    byteCount: size,
+  }),
 
   getAvailableBytes: async () => Paths.availableDiskSpace,
 

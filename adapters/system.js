@@ -1,4 +1,4 @@
-import { getCalendars } from 'expo-localization';
+import { getCalendars, getLocales } from 'expo-localization';
 import { Linking, Appearance as NativeAppearance } from 'react-native';
 import { Appearance } from '../domain/appearance';
 import { ClockFormat } from '../domain/time';
@@ -14,6 +14,9 @@ export const system = {
     const [{ uses24hourClock }] = getCalendars();
     return uses24hourClock ? ClockFormat.HOURS_24 : ClockFormat.HOURS_12;
   },
+
+  /** Returns "." or ",", as the phone's region writes decimals. */
+  getDecimalSeparator: () => getLocales()[0].decimalSeparator,
 
   /** Applies `appearance` to the app, including its keyboard and system dialogs. */
   setAppearance(appearance) {

@@ -4,8 +4,8 @@ import { formatCount } from './text';
 
 export const DistanceUnit = Object.freeze({ METERS: 'm', YARDS: 'yd', WRAPS: 'wraps' });
 
-const MIN_DISTANCE_CM = 100;
-const MAX_DISTANCE_CM = 30_000;
+export const MIN_DISTANCE_CM = 100;
+export const MAX_DISTANCE_CM = 30_000;
 
 /**
  * `step` is the smallest amount that is entered or displayed, and `bandWidth` is the amount that
@@ -31,6 +31,8 @@ const UNIT_DEFINITIONS = {
     formatError: 'Use quarter wraps, like 16 or 16.25',
   },
 };
+
+export const getCmPerUnit = (unit) => UNIT_DEFINITIONS[unit].cmPerUnit;
 
 /** Converts `distanceCm` to the nearest step of `unit`. */
 export const convertDistance = (distanceCm, unit) => {

@@ -4,9 +4,9 @@ import { formatQuantity } from './text';
 
 export const WeightUnit = Object.freeze({ KILOGRAMS: 'kg', POUNDS: 'lb' });
 
-const GRAMS_PER_KILOGRAM = 1000;
-const GRAMS_PER_OUNCE = 28.349523125;
-const OUNCES_PER_POUND = 16;
+export const GRAMS_PER_KILOGRAM = 1000;
+export const GRAMS_PER_OUNCE = 28.349523125;
+export const OUNCES_PER_POUND = 16;
 
 /** The smallest displayed difference between two weights. */
 export const GRAMS_PER_STEP = { [WeightUnit.KILOGRAMS]: 10, [WeightUnit.POUNDS]: GRAMS_PER_OUNCE };

@@ -8,6 +8,9 @@ export const browserSystem = {
     return hourFormat.resolvedOptions().hour12 ? ClockFormat.HOURS_12 : ClockFormat.HOURS_24;
   },
 
+  getDecimalSeparator: () =>
+    new Intl.NumberFormat().formatToParts(0.5).find((part) => part.type === 'decimal').value,
+
   /** Applies `appearance` to the browser's own controls, such as scroll bars. */
   setAppearance(appearance) {
     document.documentElement.style.colorScheme =

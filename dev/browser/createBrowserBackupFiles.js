@@ -57,6 +57,7 @@ const createWorkspace = async () => {
     async appendText(fileName, text) {
       blobsByFileName.set(fileName, new Blob([blobsByFileName.get(fileName) ?? '', text]));
     },
+    readBytes: async (fileName) => new Uint8Array(await (await readBlob(fileName)).arrayBuffer()),
     async importFile(pickedFile, fileName) {
       blobsByFileName.set(fileName, pickedFile);
       return pickedFile.size;
@@ -74,6 +75,7 @@ const createWorkspace = async () => {
 export const createBrowserBackupFiles = () => ({
   pickDirectory: async () => 'downloads',
   pickFile,
+  getFileInfo: ({ name, size }) => ({ fileName: name, byteCount: size }),
   async getAvailableBytes() {
     const { quota, usage } = await navigator.storage.estimate();
     return quota - usage;

@@ -1,4 +1,4 @@
-import { getCalendars } from 'expo-localization';
+import { getCalendars, getLocales } from 'expo-localization';
 import { Appearance, Linking } from 'react-native';
 import { system } from '../../adapters/system';
 
@@ -11,6 +11,14 @@ describe('getClockFormat', () => {
     getCalendars.mockReturnValue([{ uses24hourClock }]);
 
     expect(system.getClockFormat()).toBe(expectedFormat);
+  });
+});
+
+describe('getDecimalSeparator', () => {
+  it('returns the separator of the first locale', () => {
+    getLocales.mockReturnValue([{ decimalSeparator: ',' }, { decimalSeparator: '.' }]);
+
+    expect(system.getDecimalSeparator()).toBe(',');
   });
 });
 

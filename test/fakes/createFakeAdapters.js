@@ -21,6 +21,7 @@ export const createFakeAdapters = async (overrides) => {
     backupFiles: createFakeBackupFiles(),
     system: {
       getClockFormat: () => ClockFormat.HOURS_24,
+      getDecimalSeparator: () => '.',
       setAppearance: () => {},
       openSettings: async () => {},
     },

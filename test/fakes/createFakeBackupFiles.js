@@ -39,6 +39,7 @@ export const createFakeBackupFiles = () => {
       async appendText(fileName, text) {
         chunksByFileName.set(fileName, [...getChunks(fileName), Buffer.from(text)]);
       },
+      readBytes: async (fileName) => readFile(fileName),
       async importFile(pickedFile, fileName) {
         chunksByFileName.set(fileName, [pickedFile]);
         return pickedFile.length;
@@ -60,6 +61,7 @@ export const createFakeBackupFiles = () => {
   return {
     pickDirectory: () => resolvePick('file:///picked/'),
     pickFile: () => resolvePick(pickedBytes ?? [...savedBytesByFileName.values()].at(-1) ?? null),
+    getFileInfo: (pickedFile) => ({ fileName: 'catches.csv', byteCount: pickedFile.length }),
     getAvailableBytes: async () => availableBytes,
     // sql.js lacks SQLite's backup API, but its connections share one in-memory file system.
     async copyDatabase(sourceDatabase, destDatabase) {

@@ -1,20 +1,23 @@
+import { t } from '@lingui/core/macro';
 import * as Notifications from 'expo-notifications';
+import { reportError } from '../domain/errors';
 import { ReminderAction } from '../domain/reminders';
 
 export const RECAST_CATEGORY_ID = 'recastReminder';
 
+const BUTTON_ACTIONS = [ReminderAction.RECAST, ReminderAction.LATER];
+
+// A killed app receives the response only when the action launches it.
+const BUTTON_OPTIONS = { opensAppToForeground: true };
+
 // A cold-start response is both stored and emitted as an event.
 const handledResponseKeys = new Set();
 
-/** Registers the notification category that adds the Recast button to a reminder. */
+/** Registers the notification category that adds the buttons to a reminder. */
 export const registerRecastCategory = () =>
   Notifications.setNotificationCategoryAsync(RECAST_CATEGORY_ID, [
-    {
-      identifier: ReminderAction.RECAST,
-      buttonTitle: 'Recast',
-      // A killed app receives the response only when the action launches it.
-      options: { opensAppToForeground: true },
-    },
+    { identifier: ReminderAction.RECAST, buttonTitle: t`Recast`, options: BUTTON_OPTIONS },
+    { identifier: ReminderAction.LATER, buttonTitle: t`10 more minutes`, options: BUTTON_OPTIONS },
   ]);
 
 /**
@@ -32,10 +35,10 @@ export const subscribeToResponses = (listener) => {
     handledResponseKeys.add(responseKey);
     Notifications.clearLastNotificationResponse();
     // Android keeps a notification in the tray after a tap on its action button.
-    Notifications.dismissNotificationAsync(identifier).catch(console.warn);
+    Notifications.dismissNotificationAsync(identifier).catch(reportError);
 
-    const isRecast = actionIdentifier === ReminderAction.RECAST;
-    listener({ action: isRecast ? ReminderAction.RECAST : ReminderAction.OPEN, rodId, fireAt });
+    const isButton = BUTTON_ACTIONS.includes(actionIdentifier);
+    listener({ action: isButton ? actionIdentifier : ReminderAction.OPEN, rodId, fireAt });
   };
 
   const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);

@@ -1,9 +1,9 @@
 import * as Notifications from 'expo-notifications';
-import { getNotificationId, ReminderPermission } from '../domain/reminders';
+import { getDeliveryTime, getNotificationId, ReminderPermission } from '../domain/reminders';
 import { MS_PER_SECOND } from '../domain/time';
 import {
   createReminderChannel,
-  isReminderChannelBlocked,
+  getChannelPermission,
   REMINDER_CHANNEL_ID,
 } from './reminderChannel';
 import {
@@ -25,8 +25,8 @@ Notifications.setNotificationHandler({
 });
 
 // iOS truncates the trigger date to whole seconds and rejects a past date; Android drops one.
-const getTriggerTime = (fireAt) => {
-  const earliestTime = Math.max(fireAt, Date.now() + MIN_TRIGGER_DELAY_MS);
+const getTriggerTime = (deliveryTime) => {
+  const earliestTime = Math.max(deliveryTime, Date.now() + MIN_TRIGGER_DELAY_MS);
   return Math.ceil(earliestTime / MS_PER_SECOND) * MS_PER_SECOND;
 };
 
@@ -35,15 +35,19 @@ const buildResponseFields = (rodId, fireAt) =>
     ? { data: { fireAt } }
     : { data: { rodId, fireAt }, categoryIdentifier: RECAST_CATEGORY_ID };
 
+/** Registers the channel and the buttons, with their texts in the active language. */
+const configureNotifications = async () => {
+  await Promise.all([createReminderChannel(), registerRecastCategory()]);
+};
+
 /**
  * Schedules or replaces the reminder of `rodId`, and returns its notification id. A null `rodId`
- * schedules the test reminder, which has no Recast button.
+ * schedules the test reminder, which has no buttons. With `repeatMin`, it schedules the repeat
+ * that many minutes after `fireAt`.
  */
-const schedule = async (rodId, fireAt, title, body) => {
-  await createReminderChannel();
-  await registerRecastCategory();
-  return Notifications.scheduleNotificationAsync({
-    identifier: getNotificationId(rodId),
+const schedule = (rodId, fireAt, title, body, repeatMin) =>
+  Notifications.scheduleNotificationAsync({
+    identifier: getNotificationId(rodId, repeatMin),
     content: {
       title,
       body,
@@ -56,11 +60,10 @@ const schedule = async (rodId, fireAt, title, body) => {
     },
     trigger: {
       type: Notifications.SchedulableTriggerInputTypes.DATE,
-      date: getTriggerTime(fireAt),
+      date: getTriggerTime(getDeliveryTime(fireAt, repeatMin)),
       channelId: REMINDER_CHANNEL_ID,
     },
   });
-};
 
 /** Cancels the pending reminder with `notificationId`, and dismisses the delivered one. */
 const cancel = async (notificationId) => {
@@ -77,9 +80,11 @@ const cancelAll = async () => {
 /** Returns the ReminderPermission without prompting. */
 const getPermission = async () => {
   // On Android 13+, only `status` reflects the app's notification switch; `granted` does not.
-  const { status } = await Notifications.getPermissionsAsync();
-  const isAllowed = status === 'granted' && !(await isReminderChannelBlocked());
-  return isAllowed ? ReminderPermission.GRANTED : ReminderPermission.DENIED;
+  const { status, ios } = await Notifications.getPermissionsAsync();
+  if (status !== 'granted') {
+    return ReminderPermission.DENIED;
+  }
+  return ios?.allowsSound === false ? ReminderPermission.MUTED : getChannelPermission();
 };
 
 /** Prompts when the system still allows it, and returns the resulting ReminderPermission. */
@@ -95,6 +100,7 @@ const requestPermission = async () => {
 
 /** Implements the Reminders interface with local notifications. */
 export const reminders = {
+  configureNotifications,
   schedule,
   cancel,
   cancelAll,

@@ -13,6 +13,7 @@ export const DEFAULT_PREFERENCES = Object.freeze({
   lastFilters: EMPTY_FILTERS,
   lastSort: DEFAULT_SORT,
   lastBackupAt: null,
+  repeatsReminders: false,
   savesToLibrary: true,
   cameraBiteId: null,
 });
@@ -49,6 +50,7 @@ const PREFERENCE_SCHEMAS = {
     direction: createEnumSchema(SortDirection),
   }),
   lastBackupAt: timeSchema,
+  repeatsReminders: boolean().required(),
   savesToLibrary: boolean().required(),
   cameraBiteId: string().defined().nullable(),
 };

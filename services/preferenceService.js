@@ -37,6 +37,9 @@ export const createPreferenceService = ({
       // The body of a pending reminder contains a distance.
       await reminderService.refreshReminders();
     }
+    if (name === 'repeatsReminders') {
+      await reminderService.rebuildReminders();
+    }
     await preferenceStorage.setItem(name, JSON.stringify(value));
   };
 

@@ -1,142 +1,177 @@
+import { t } from '@lingui/core/macro';
+import { updateNotificationId } from '../database/rods';
+import { reportError } from '../domain/errors';
 import {
-  buildReminderContent,
-  getNotificationId,
   ReminderPermission,
   ReminderStatus,
   TEST_REMINDER_DELAY_SECONDS,
 } from '../domain/reminders';
 import { MS_PER_SECOND } from '../domain/time';
 import { getTimerState, TimerState } from '../domain/timer';
+import { createReminderScheduler } from './reminderScheduler';
+import { withTimeout } from './withTimeout';
+
+const TIMEOUT_MS = 3000;
+
+const FAILED_OUTCOME = Object.freeze({ hasFailed: true, notificationIdsByRodId: {} });
+
+const isDue = (rod) => getTimerState(rod, Date.now()) === TimerState.DUE;
 
 /**
- * Derives the system's reminders from the rods in the store. A failed Reminders call never fails a
- * command: it sets `reminderStatus`, and the next synchronization repeats the call.
+ * Derives the system's reminders from the rods in the store. A Reminders call that fails or times
+ * out never fails a command: it sets `reminderStatus`, and the next synchronization repeats it.
+ *
+ * A due rod keeps its `notificationId` until a command on it cancels its repeats.
  */
-export const createReminderService = ({ reminders, store, writer }) => {
+export const createReminderService = ({ database, reminders, store, writer }) => {
+  const scheduler = createReminderScheduler({ reminders, store });
+  let permission = null;
   let hasRequestedPermission = false;
   // Until the first timer start, a missing permission is not a denial.
   let isPermissionExpected = false;
-  // A failed cancellation can leave a reminder whose rod is no longer in the store.
-  let hasFailedCancellation = false;
+  let latestSync = { isRunning: false };
+  // A synchronization that ends after a newer one started may have undone the newer one's work.
+  let hasOverlappedSync = false;
 
-  /** Returns whether `call` succeeded. */
-  const runReminderCall = async (call) => {
+  const getStatus = ({ hasFailed }) => {
+    if (permission === ReminderPermission.DENIED && isPermissionExpected) {
+      return ReminderStatus.DENIED;
+    }
+    if (hasFailed) {
+      return ReminderStatus.FAILED;
+    }
+    return permission === ReminderPermission.MUTED ? ReminderStatus.MUTED : ReminderStatus.OK;
+  };
+
+  const setStatus = (reminderStatus) => {
+    if (reminderStatus !== store.getState().reminderStatus) {
+      store.setState({ reminderStatus });
+    }
+  };
+
+  /** Stores the status, and each notification id that `outcome` of `sync` changed. */
+  const storeOutcomeInQueue = async (sync, outcome) => {
+    const getNotificationId = (rod) => outcome.notificationIdsByRodId[rod.id] ?? null;
+    const changedRods = store
+      .getState()
+      .rods.filter(
+        (rod) => sync.changedRodIds.includes(rod.id) || (sync.coversAllRods && !isDue(rod)),
+      )
+      .filter((rod) => rod.notificationId !== getNotificationId(rod));
     try {
-      await call();
-      return true;
-    } catch {
-      store.setState({ reminderStatus: ReminderStatus.FAILED });
-      return false;
-    }
-  };
-
-  /** Cancels the pending reminder of a rod and dismisses its delivered one. */
-  const cancelReminderInQueue = async (rodId) => {
-    const isCancelled = await runReminderCall(() => reminders.cancel(getNotificationId(rodId)));
-    if (!isCancelled) {
-      hasFailedCancellation = true;
-    }
-  };
-
-  const cancelAllRemindersInQueue = async (sessionId) => {
-    const isCancelled = await runReminderCall(() => reminders.cancelAll(sessionId));
-    hasFailedCancellation = !isCancelled;
-  };
-
-  const scheduleReminder = (rod) => {
-    const { title, body } = buildReminderContent(rod, store.getState().preferences.distanceUnit);
-    return reminders.schedule(rod.id, rod.endsAt, title, body);
-  };
-
-  /** Schedules or cancels the reminder of `rod`, and returns its notification id or null. */
-  const syncRodReminder = async (rod, permission) => {
-    const timerState = getTimerState(rod, Date.now());
-    if (timerState === TimerState.DUE) {
-      // Cancelling would race the delivery, and scheduling would deliver it again.
-      return rod.notificationId;
-    }
-    if (timerState === TimerState.RUNNING && permission === ReminderPermission.GRANTED) {
-      return scheduleReminder(rod);
-    }
-    await reminders.cancel(getNotificationId(rod.id));
-    return null;
-  };
-
-  /** Makes the reminders of `rods` match their timers. */
-  const syncRemindersInQueue = (rods = store.getState().rods) =>
-    runReminderCall(async () => {
-      const permission = await reminders.getPermission();
-      if (hasFailedCancellation) {
-        await cancelAllRemindersInQueue();
-      }
-      const results = await Promise.allSettled(rods.map((rod) => syncRodReminder(rod, permission)));
-
-      const changedRods = rods
-        .map((rod, index) => ({ ...rod, notificationId: results[index].value ?? null }))
-        .filter((rod, index) => rod.notificationId !== rods[index].notificationId);
       if (changedRods.length > 0) {
-        await writer.commitTimersInQueue(changedRods);
+        await writer.commitWithoutRevisionInQueue(async () => {
+          for (const rod of changedRods) {
+            await updateNotificationId(database, rod.id, getNotificationId(rod));
+          }
+        });
       }
-
-      if (permission === ReminderPermission.DENIED && isPermissionExpected) {
-        store.setState({ reminderStatus: ReminderStatus.DENIED });
-      } else if (hasFailedCancellation || results.some((result) => result.status === 'rejected')) {
-        store.setState({ reminderStatus: ReminderStatus.FAILED });
-      } else {
-        store.setState({ reminderStatus: ReminderStatus.OK });
-      }
-    });
-
-  /** Replaces the pending and delivered reminders of rods whose timers changed or that are deleted. */
-  const replaceRemindersInQueue = async (rodIds) => {
-    await Promise.all(rodIds.map(cancelReminderInQueue));
-    const { rods, reminderStatus } = store.getState();
-    const areOthersCurrent = reminderStatus === ReminderStatus.OK;
-    await syncRemindersInQueue(
-      areOthersCurrent ? rods.filter(({ id }) => rodIds.includes(id)) : rods,
-    );
+      setStatus(getStatus(outcome));
+    } catch (error) {
+      reportError(error);
+      setStatus(ReminderStatus.FAILED);
+    }
   };
 
-  const refreshReminders = () => writer.enqueue(() => syncRemindersInQueue());
+  /** Makes the Reminders calls of `sync`, however long they take, and returns their outcome. */
+  const runSync = async (sync) => {
+    try {
+      const { errors, ...result } = await scheduler.updateReminders(sync);
+      errors.forEach((error) => reportError(error));
+      permission = result.permission;
+      return { ...result, hasFailed: errors.length > 0 };
+    } catch (error) {
+      reportError(error);
+      return FAILED_OUTCOME;
+    } finally {
+      sync.isRunning = false;
+    }
+  };
 
-  /** At launch, replaces whatever a crash, a force-stop or a reboot left of the reminders. */
+  /** Handles the `outcome` of a synchronization that its command did not wait for. */
+  const finishLateSyncInQueue = async (sync, outcome) => {
+    hasOverlappedSync ||= sync !== latestSync;
+    if (!hasOverlappedSync) {
+      await storeOutcomeInQueue(sync, outcome);
+    } else if (!latestSync.isRunning) {
+      hasOverlappedSync = false;
+      await rebuildRemindersInQueue();
+    }
+  };
+
+  /** Starts a synchronization and waits up to TIMEOUT_MS for it. See `updateReminders` for `scope`. */
+  const startSyncInQueue = async (scope) => {
+    // After one timeout, commands do not wait until a synchronization finishes again.
+    const isSystemResponding = !latestSync.isRunning;
+    const sync = { changedRodIds: [], coversAllRods: true, ...scope, isRunning: true };
+    latestSync = sync;
+    const pendingOutcome = runSync(sync);
+    const outcome = isSystemResponding
+      ? await withTimeout(pendingOutcome, TIMEOUT_MS).catch(reportError)
+      : undefined;
+    if (outcome === undefined) {
+      pendingOutcome.then((lateOutcome) =>
+        writer.enqueue(() => finishLateSyncInQueue(sync, lateOutcome)),
+      );
+    }
+    await storeOutcomeInQueue(sync, outcome ?? FAILED_OUTCOME);
+  };
+
+  /** Sends the reminders of all rods again, with the current texts, units and language. */
+  const syncRemindersInQueue = () => startSyncInQueue({});
+
+  /** Cancels every reminder, also those of unknown rods, and schedules the current ones. */
+  const rebuildRemindersInQueue = () => startSyncInQueue({ cancelsAll: true });
+
+  /** After a command on `rodIds`, replaces their reminders. A rod that is due stops repeating. */
+  const replaceRemindersInQueue = (rodIds) => {
+    const { reminderStatus } = store.getState();
+    const areOthersCurrent = [ReminderStatus.OK, ReminderStatus.MUTED].includes(reminderStatus);
+    return startSyncInQueue({ changedRodIds: rodIds, coversAllRods: !areOthersCurrent });
+  };
+
+  const refreshReminders = () => writer.enqueue(syncRemindersInQueue);
+
+  /** Replaces whatever a crash, a force-stop, a reboot or another repeat setting left. */
   const rebuildReminders = () =>
-    writer.enqueue(async () => {
+    writer.enqueue(() => {
       const { rods } = store.getState();
-      isPermissionExpected = rods.some((rod) => rod.timerState !== TimerState.IDLE);
-      await cancelAllRemindersInQueue();
-      await syncRemindersInQueue();
+      isPermissionExpected ||= rods.some((rod) => rod.timerState !== TimerState.IDLE);
+      return rebuildRemindersInQueue();
     });
 
-  /** On the first timer start, shows the system prompt. It waits outside the write queue. */
+  /** On the first timer start, shows the system prompt. It waits outside the queue, with no timeout. */
   const requestPermissionOnce = async () => {
     if (hasRequestedPermission) {
       return;
     }
+    if (permission !== ReminderPermission.DENIED) {
+      isPermissionExpected = true;
+      return;
+    }
     hasRequestedPermission = true;
-    await runReminderCall(() => reminders.requestPermission());
+    await reminders.requestPermission().catch(reportError);
     isPermissionExpected = true;
     await refreshReminders();
   };
 
-  /** Schedules the test reminder. Returns false, and schedules nothing, when reminders are off. */
+  /** Schedules the test reminder, unless the ReminderPermission that it returns is DENIED. */
   const sendTestReminder = async () => {
-    if ((await reminders.requestPermission()) !== ReminderPermission.GRANTED) {
-      return false;
+    let testPermission = await withTimeout(reminders.getPermission(), TIMEOUT_MS);
+    if (testPermission === ReminderPermission.DENIED) {
+      testPermission = await reminders.requestPermission();
     }
-    const fireAt = Date.now() + TEST_REMINDER_DELAY_SECONDS * MS_PER_SECOND;
-    await reminders.schedule(
-      null,
-      fireAt,
-      'Test reminder',
-      'Recast reminders will arrive like this.',
-    );
-    return true;
+    if (testPermission !== ReminderPermission.DENIED) {
+      const fireAt = Date.now() + TEST_REMINDER_DELAY_SECONDS * MS_PER_SECOND;
+      const body = t`Recast reminders will arrive like this.`;
+      await withTimeout(reminders.schedule(null, fireAt, t`Test reminder`, body), TIMEOUT_MS);
+    }
+    return testPermission;
   };
 
   return {
     replaceRemindersInQueue,
-    cancelAllRemindersInQueue,
+    cancelAllRemindersInQueue: rebuildRemindersInQueue,
     syncRemindersInQueue,
     refreshReminders,
     rebuildReminders,

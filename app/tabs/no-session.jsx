@@ -6,6 +6,7 @@ import AppButton from '../../components/common/AppButton';
 import MessageBlock from '../../components/common/MessageBlock';
 import SectionHeading from '../../components/common/SectionHeading';
 import Screen from '../../components/layout/Screen';
+import ReminderBanner from '../../components/rods/ReminderBanner';
 import LakeHeader from '../../components/sessions/LakeHeader';
 import SessionCard from '../../components/sessions/SessionCard';
 import QueryPlaceholder from '../../components/states/QueryPlaceholder';
@@ -29,6 +30,7 @@ const NoSessionScreen = () => {
           <LakeScene anchor="top" />
         </View>
         <View style={styles.content}>
+          <ReminderBanner />
           <MessageBlock
             title="No session running"
             titleVariant="headline"

@@ -1,6 +1,10 @@
+import { t } from '@lingui/core/macro';
 import { StyleSheet, View } from 'react-native';
 import { radii, spacing } from '../../config/theme';
 import { ReminderStatus } from '../../domain/reminders';
+import { useAppStore } from '../../hooks/useAppStore';
+import { useServices } from '../../hooks/useServices';
+import { useSettingsCommands } from '../../hooks/useSettingsCommands';
 import { useTheme } from '../../hooks/useTheme';
 import AppButton from '../common/AppButton';
 import AppIcon from '../common/AppIcon';
@@ -8,34 +12,56 @@ import AppText from '../common/AppText';
 import Row from '../common/Row';
 import SplitRow from '../common/SplitRow';
 
-/**
- * Says that reminders will not arrive, and offers the remedy.
- * @param {string} status - ReminderStatus.DENIED or ReminderStatus.FAILED.
- * @param {function} onOpenSettings
- * @param {function} onRetry
- */
-const ReminderBanner = ({ status, onOpenSettings, onRetry }) => {
+/** Returns the `{ icon, title, message }` for `status`, or null when there is nothing to say. */
+const getBannerContent = ({ status, hasSession }) => {
+  const icon = 'notifications-off-outline';
+  if (status === ReminderStatus.FAILED && !hasSession) {
+    return { icon, title: t`Could not update reminders`, message: t`An old one may still arrive.` };
+  }
+  if (status === ReminderStatus.OK || !hasSession) {
+    return null;
+  }
+  if (status === ReminderStatus.MUTED) {
+    return {
+      icon: 'volume-mute-outline',
+      title: t`Reminders are muted`,
+      message: t`They arrive with no sound.`,
+    };
+  }
+  const title =
+    status === ReminderStatus.DENIED ? t`Reminders are off` : t`Could not set a reminder`;
+  return { icon, title, message: t`Timers still run in the app.` };
+};
+
+/** While reminders are off, muted or failing, says so and offers the remedy. */
+const ReminderBanner = () => {
   const { colors } = useTheme();
-  const isDenied = status === ReminderStatus.DENIED;
+  const { reminderService } = useServices();
+  const { openSystemSettings } = useSettingsCommands();
+  const status = useAppStore((state) => state.reminderStatus);
+  const hasSession = useAppStore((state) => state.activeSession !== null);
+  const content = getBannerContent({ status, hasSession });
+  if (content === null) {
+    return null;
+  }
+  const hasFailed = status === ReminderStatus.FAILED;
 
   return (
     <Row gap="md" style={[styles.banner, { backgroundColor: colors.dangerMuted }]}>
-      <AppIcon name="notifications-off-outline" size={22} color="dangerText" />
+      <AppIcon name={content.icon} size={22} color="dangerText" />
       <SplitRow
         trailing={
           <AppButton
             variant="danger"
             size="compact"
-            title={isDenied ? 'Open settings' : 'Try again'}
-            onPress={isDenied ? onOpenSettings : onRetry}
+            title={hasFailed ? t`Try again` : t`Open settings`}
+            onPress={hasFailed ? reminderService.refreshReminders : openSystemSettings}
           />
         }
       >
         <View accessible role="alert" style={styles.texts}>
-          <AppText variant="label">
-            {isDenied ? 'Reminders are off' : 'Could not set a reminder'}
-          </AppText>
-          <AppText variant="caption">Timers still run in the app.</AppText>
+          <AppText variant="label">{content.title}</AppText>
+          <AppText variant="caption">{content.message}</AppText>
         </View>
       </SplitRow>
     </Row>

@@ -1,4 +1,10 @@
-import { getNotificationId, ReminderAction, ReminderPermission } from '../../domain/reminders';
+import { t } from '@lingui/core/macro';
+import {
+  getDeliveryTime,
+  getNotificationId,
+  ReminderAction,
+  ReminderPermission,
+} from '../../domain/reminders';
 import { showToast } from '../../feedback/showToast';
 
 /**
@@ -10,7 +16,7 @@ export const createBrowserReminders = () => {
   const responseListeners = new Set();
 
   const buildRecastAction = (rodId, fireAt) => ({
-    label: 'Recast',
+    label: t`Recast`,
     onPress: () =>
       responseListeners.forEach((listener) =>
         listener({ action: ReminderAction.RECAST, rodId, fireAt }),
@@ -23,8 +29,10 @@ export const createBrowserReminders = () => {
   };
 
   return {
-    async schedule(rodId, fireAt, title, body) {
-      const notificationId = getNotificationId(rodId);
+    async configureNotifications() {},
+    async schedule(rodId, fireAt, title, body, repeatMin) {
+      const notificationId = getNotificationId(rodId, repeatMin);
+      const delayMs = getDeliveryTime(fireAt, repeatMin) - Date.now();
       const showReminder = () =>
         showToast({
           variant: 'info',
@@ -34,7 +42,7 @@ export const createBrowserReminders = () => {
           action: rodId === null ? undefined : buildRecastAction(rodId, fireAt),
         });
       cancelTimeout(notificationId);
-      timeoutsByNotificationId.set(notificationId, setTimeout(showReminder, fireAt - Date.now()));
+      timeoutsByNotificationId.set(notificationId, setTimeout(showReminder, delayMs));
       return notificationId;
     },
     async cancel(notificationId) {

@@ -34,10 +34,10 @@ describe('subscribeToResponses while the app runs', () => {
     unsubscribe = subscribeToResponses(listener);
   });
 
-  it('reports the Recast button as recast', () => {
-    emitResponse(buildResponse({ actionIdentifier: 'recast' }));
+  it.each(['recast', 'later'])('reports the action of the %s button', (action) => {
+    emitResponse(buildResponse({ actionIdentifier: action }));
 
-    expect(listener).toHaveBeenCalledWith({ action: 'recast', rodId: 'a1', fireAt: 60_250 });
+    expect(listener).toHaveBeenCalledWith({ action, rodId: 'a1', fireAt: 60_250 });
   });
 
   it('reports a tap on the notification as open', () => {

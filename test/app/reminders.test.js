@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createFakeReminders } from '../fakes/createFakeReminders';
+import { captureReportedErrors } from '../helpers/captureReportedErrors';
 import { parseTime } from '../helpers/factories';
 import {
   getControl,
@@ -30,6 +31,7 @@ describe('the reminder banner', () => {
   };
 
   const startRodWithSchedulingError = async () => {
+    captureReportedErrors();
     const { reminders } = await renderWithActiveSession();
     jest.spyOn(reminders, 'schedule').mockRejectedValue(new Error('Scheduling failed'));
     await tapControl('Start rod 1');

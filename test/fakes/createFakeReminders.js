@@ -1,8 +1,10 @@
-import { getNotificationId, ReminderPermission } from '../../domain/reminders';
+import { getDeliveryTime, getNotificationId, ReminderPermission } from '../../domain/reminders';
+
+const isDelivered = ({ fireAt, repeatMin }) => getDeliveryTime(fireAt, repeatMin) <= Date.now();
 
 /**
  * Returns an in-memory implementation of the Reminders interface. A reminder is delivered when the
- * clock, which tests advance with Jest's fake timers, reaches its `fireAt`.
+ * clock, which tests advance with Jest's fake timers, reaches its delivery time.
  * @param {string} promptAnswer - The ReminderPermission that the user chooses in the system prompt.
  */
 export const createFakeReminders = (promptAnswer = ReminderPermission.GRANTED) => {
@@ -15,9 +17,10 @@ export const createFakeReminders = (promptAnswer = ReminderPermission.GRANTED) =
   const listReminders = () => [...remindersById.values()];
 
   return {
-    async schedule(rodId, fireAt, title, body) {
-      const notificationId = getNotificationId(rodId);
-      remindersById.set(notificationId, { rodId, fireAt, title, body });
+    async configureNotifications() {},
+    async schedule(rodId, fireAt, title, body, repeatMin) {
+      const notificationId = getNotificationId(rodId, repeatMin);
+      remindersById.set(notificationId, { rodId, fireAt, title, body, repeatMin });
       return notificationId;
     },
     async cancel(notificationId) {
@@ -48,8 +51,8 @@ export const createFakeReminders = (promptAnswer = ReminderPermission.GRANTED) =
     },
 
     // The members below are test controls, not part of the interface.
-    listPending: () => listReminders().filter(({ fireAt }) => fireAt > Date.now()),
-    listDelivered: () => listReminders().filter(({ fireAt }) => fireAt <= Date.now()),
+    listPending: () => listReminders().filter((reminder) => !isDelivered(reminder)),
+    listDelivered: () => listReminders().filter(isDelivered),
     getPromptCount: () => promptCount,
     /** Simulates a change in the system settings. */
     setPermission(newPermission) {

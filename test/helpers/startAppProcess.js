@@ -2,7 +2,14 @@ import { createServices } from '../../services/createServices';
 import { DATABASE_METHODS } from './databaseMethods';
 import { flushPromises } from './launchServices';
 
-const REMINDER_METHODS = ['schedule', 'cancel', 'cancelAll', 'getPermission', 'requestPermission'];
+const REMINDER_METHODS = [
+  'configureNotifications',
+  'schedule',
+  'cancel',
+  'cancelAll',
+  'getPermission',
+  'requestPermission',
+];
 
 /**
  * Launches the services as a process whose database and Reminders calls stay pending until the test

@@ -1,4 +1,5 @@
 import * as fc from 'fast-check';
+import { captureReportedErrors } from '../helpers/captureReportedErrors';
 import {
   createSequenceAdapters,
   createSequenceArbitrary,
@@ -43,6 +44,7 @@ describe('reminders after any sequence of overlapping commands', () => {
   });
 
   it('match the running rods after a relaunch when calls fail and the process is killed', async () => {
+    captureReportedErrors();
     const adapters = await createSequenceAdapters();
     const sequences = createSequenceArbitrary({ ...REMINDER_FAILURES, ...PROCESS_KILLS });
     const property = fc.asyncProperty(sequences, async (steps) => {
@@ -60,6 +62,7 @@ describe('reminders after any sequence of overlapping commands', () => {
   });
 
   it('match the running rods after the next foreground when calls fail', async () => {
+    captureReportedErrors();
     const adapters = await createSequenceAdapters();
     const property = fc.asyncProperty(createSequenceArbitrary(REMINDER_FAILURES), async (steps) => {
       const { appProcess, unexpectedErrors } = await runCommandSequence(adapters, steps);

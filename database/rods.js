@@ -5,7 +5,7 @@ const ROD_COLUMNS = `
   interval_min AS intervalMin, timer_state AS timerState, ends_at AS endsAt,
   remaining_ms AS remainingMs, duration_ms AS durationMs, notification_id AS notificationId`;
 
-const buildRodRow = (rod) => ({
+export const buildRodRow = (rod) => ({
   id: rod.id,
   session_id: rod.sessionId,
   number: rod.number,

@@ -12,7 +12,7 @@ const SESSION_COLUMNS = `
   has_known_length AS hasKnownLength, is_added_afterwards AS isAddedAfterwards, status,
   created_at AS createdAt`;
 
-const buildSessionRow = (session) =>
+export const buildSessionRow = (session) =>
   addKeys('sessions', {
     id: session.id,
     name: session.name,

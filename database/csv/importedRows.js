@@ -1,0 +1,81 @@
+import { insertBatch } from '../batches';
+import { buildBiteRow } from '../biteRows';
+import { addKeys } from '../keys';
+import { buildRodRow } from '../rods';
+import { buildSessionRow } from '../sessions';
+
+const BATCH_ROW_COUNT = 1000;
+const ID_DIGIT_COUNT = 6;
+
+/**
+ * Returns a function that creates the ids of one import. They share a prefix, by which
+ * `deleteImportedRows` finds them, and they ascend, which keeps index writes sequential.
+ */
+export const createIdSequence = (importId) => {
+  let idCount = 0;
+  return () => {
+    idCount += 1;
+    return `${importId}-${String(idCount).padStart(ID_DIGIT_COUNT, '0')}`;
+  };
+};
+
+const createTableStage = (table, buildRow) => {
+  const batches = [];
+  let rows = [];
+
+  const closeBatch = () => {
+    if (rows.length > 0) {
+      const json = JSON.stringify(rows.map(Object.values));
+      batches.push({ table, columns: Object.keys(rows[0]), json });
+      rows = [];
+    }
+  };
+
+  return {
+    addRecord(record) {
+      rows.push(buildRow(record));
+      if (rows.length === BATCH_ROW_COUNT) {
+        closeBatch();
+      }
+    },
+    listBatches() {
+      closeBatch();
+      return batches;
+    },
+  };
+};
+
+/** Returns a buffer that serializes records ahead of the transaction that inserts them. */
+export const createImportStage = () => {
+  const sessions = createTableStage('sessions', buildSessionRow);
+  const rods = createTableStage('rods', buildRodRow);
+  const bites = createTableStage('bites', (bite) => addKeys('bites', buildBiteRow(bite)));
+
+  return {
+    addSession: sessions.addRecord,
+    addRod: rods.addRecord,
+    addBite: bites.addRecord,
+    /** Returns the arguments for `insertStagedBatch`, in the order that foreign keys need. */
+    listBatches: () => [sessions, rods, bites].flatMap((stage) => stage.listBatches()),
+  };
+};
+
+export const insertStagedBatch = (database, { table, columns, json }) =>
+  insertBatch(database, { table, columns }, json);
+
+/** Deletes what an import added, except the rods and sessions that have gained other bites. */
+export const deleteImportedRows = async (database, importId) => {
+  // "." follows "-" in ASCII.
+  const idRange = [`${importId}-`, `${importId}.`];
+  await database.runAsync('DELETE FROM bites WHERE id BETWEEN ? AND ?', idRange);
+  await database.runAsync(
+    `DELETE FROM rods WHERE id BETWEEN ? AND ?
+       AND NOT EXISTS (SELECT 1 FROM bites WHERE rod_id = rods.id)`,
+    idRange,
+  );
+  await database.runAsync(
+    `DELETE FROM sessions WHERE id BETWEEN ? AND ?
+       AND NOT EXISTS (SELECT 1 FROM bites WHERE session_id = sessions.id)`,
+    idRange,
+  );
+};

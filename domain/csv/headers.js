@@ -1,0 +1,101 @@
+import { getTextKey } from '../text';
+import { findUnit, Unit } from './cells/units';
+import { Field } from './fields';
+
+// English, German, French and Polish. Between two columns of one field, the earlier name wins.
+const HEADER_NAMES = {
+  [Field.DATE]: `Date, Catch date, Date caught, Capture date, Date time, Date and time, Timestamp,
+    Caught, Caught at, Datum, Fangdatum, Datum Uhrzeit, Date de capture, Date et heure, Data,
+    Data połowu, Data i godzina, When, Day, Jour, Dzień`,
+  [Field.TIME]: `Time, Catch time, Time caught, Time of day, Uhrzeit, Fangzeit, Zeit, Heure,
+    Godzina, Czas`,
+  [Field.LOCATION]: `Venue, Lake, Location, Fishery, Body of water, Water body, Gewässer, Gewaesser,
+    Lieu, Plan d'eau, Łowisko, Water, River, See, Fangort, Ort, Lac, Étang, Jezioro, Woda, Miejsce,
+    Place, Where`,
+  [Field.SWIM]: 'Swim, Peg, Angelplatz, Angelstelle, Platz, Stelle, Poste, Stanowisko',
+  [Field.SPECIES]: `Species, Fish species, Fischart, Espèce, Gatunek, Fish, Fisch, Art, Poisson,
+    Ryba`,
+  [Field.WEIGHT]: 'Weight, Fish weight, Wt, Gewicht, Poids, Waga, Masa',
+  [Field.LOST]: 'Lost, Fish lost, Verloren, Perdu, Décroché, Spinka, Stracona, Utracona',
+  [Field.BAIT]: 'Bait, Hookbait, Köder, Koeder, Appât, Esche, Przynęta',
+  [Field.HOOK]: 'Hook, Rig, Haken, Hameçon, Montage, Haczyk, Hak, Przypon, Zestaw',
+  [Field.DISTANCE]: 'Distance, Range, Entfernung, Distanz, Odległość, Dystans',
+  [Field.SPOT]: 'Spot, Miejscówka',
+  [Field.ROD]: 'Rod, Rod number, Rod no, Rute, Canne, Wędka',
+  [Field.COMMENT]: `Comment, Comments, Notes, Note, Remarks, Kommentar, Notizen, Notiz, Bemerkung,
+    Bemerkungen, Commentaire, Commentaires, Remarques, Komentarz, Notatki, Uwagi`,
+  [Field.SESSION_NAME]: 'Session, Session name, Trip, Ansitz, Sortie, Sesja, Zasiadka',
+  [Field.QUANTITY]: 'Quantity, Qty, Count, Anzahl, Stück, Quantité, Nombre, Ilość, Liczba, Sztuk',
+  [Field.SWIM_AND_LOCATION]: 'Fishing spot',
+  [Field.UTC_OFFSET]: 'UTC offset',
+};
+
+// Brackets hold a unit or a format. A temperature stays in the name: "Water (°C)" is no location.
+const BRACKETED_TEXT = /[([][^()[\]°]*[)\]]/g;
+
+const listWords = (header) =>
+  getTextKey(header.replace(/([a-z])([A-Z])/g, '$1 $2')).match(/[a-z0-9]+/g) ?? [];
+
+/** Returns a key that ignores case, accents, punctuation and a unit. */
+const getHeaderKey = (header) =>
+  listWords(header.replace(BRACKETED_TEXT, ' '))
+    .filter((word) => findUnit(word) === null)
+    .join('');
+
+const MATCHES_BY_KEY = new Map(
+  Object.entries(HEADER_NAMES).flatMap(([field, names]) =>
+    names.split(',').map((name, rank) => [getHeaderKey(name), { field, rank }]),
+  ),
+);
+
+/** A header that is only a unit, such as "lb", still shows what its column holds. */
+const FIELDS_BY_UNIT = {
+  [Unit.KILOGRAMS]: Field.WEIGHT,
+  [Unit.POUNDS]: Field.WEIGHT,
+  [Unit.OUNCES]: Field.WEIGHT,
+  [Unit.YARDS]: Field.DISTANCE,
+  [Unit.WRAPS]: Field.DISTANCE,
+};
+
+/** Returns the one Unit that `header` states, or null. "lb/oz" states pounds, and "kg/lb" none. */
+export const findHeaderUnit = (header) => {
+  const units = new Set(listWords(header).map(findUnit).filter(Boolean));
+  if (units.has(Unit.POUNDS)) {
+    units.delete(Unit.OUNCES);
+  }
+  return units.size === 1 ? [...units][0] : null;
+};
+
+const matchHeader = (header) => {
+  const key = getHeaderKey(header);
+  const unit = findHeaderUnit(header);
+  const unitMatch = { field: FIELDS_BY_UNIT[unit], rank: MATCHES_BY_KEY.size };
+  return { ...(key === '' ? unitMatch : MATCHES_BY_KEY.get(key)), unit };
+};
+
+/** Returns the Field of each of `headers`, or null. No field occurs twice. */
+export const matchFields = (headers) => {
+  const matches = headers
+    .map((header, index) => ({ ...matchHeader(header), index }))
+    .filter(({ field }) => field !== undefined)
+    .sort((first, second) => first.rank - second.rank);
+
+  const fields = headers.map(() => null);
+  const setField = ({ index }, field) => {
+    if (!fields.includes(field)) {
+      fields[index] = field;
+    }
+  };
+
+  const ounces = matches.find(({ field, unit }) => field === Field.WEIGHT && unit === Unit.OUNCES);
+  const otherMatches = matches.filter((match) => match !== ounces);
+  otherMatches.forEach((match) => setField(match, match.field));
+
+  const weight = otherMatches.find(({ field }) => field === Field.WEIGHT);
+  if (ounces && !weight) {
+    setField(ounces, Field.WEIGHT);
+  } else if (ounces && [Unit.POUNDS, null].includes(weight.unit)) {
+    setField(ounces, Field.OUNCES);
+  }
+  return fields;
+};

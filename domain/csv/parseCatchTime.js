@@ -1,0 +1,62 @@
+import { getEpochMinute, MS_PER_MINUTE } from '../time';
+import { getLocalMs, getPhoneOffset } from '../zonedTime';
+import { parseDate } from './cells/dates';
+import { parseTimeOfDay, parseUtcOffset } from './cells/times';
+import { isPlaceholder } from './cells/words';
+import { InvalidRowError, RowProblem } from './rowProblems';
+
+const NOON_MINUTE = 12 * 60;
+
+const readDate = (cell, dateOrder) => {
+  const date = parseDate(cell);
+  if (date === null) {
+    throw new InvalidRowError(cell === '' ? RowProblem.NO_DATE : RowProblem.INVALID_DATE, cell);
+  }
+  if (date[dateOrder] === null) {
+    throw new InvalidRowError(RowProblem.OTHER_DATE_ORDER, cell);
+  }
+  return date;
+};
+
+const readMinuteOfDay = (cell) => {
+  if (isPlaceholder(cell)) {
+    return null;
+  }
+  const minuteOfDay = parseTimeOfDay(cell);
+  if (Number.isNaN(minuteOfDay)) {
+    throw new InvalidRowError(RowProblem.INVALID_TIME, cell);
+  }
+  return minuteOfDay;
+};
+
+const readUtcOffset = (cell) => {
+  if (isPlaceholder(cell)) {
+    return null;
+  }
+  const utcOffsetMin = parseUtcOffset(cell);
+  if (Number.isNaN(utcOffsetMin)) {
+    throw new InvalidRowError(RowProblem.INVALID_OFFSET, cell);
+  }
+  return utcOffsetMin;
+};
+
+/**
+ * Returns `{ localMs, hasTime, utcOffsetMin }` for a record. `localMs` is the clock reading at the
+ * lake, noon without a time. `utcOffsetMin` is null when the record does not state it.
+ * @throws {InvalidRowError}
+ */
+export const parseCatchTime = (record, { dateOrder, hasTimeInDate }, now) => {
+  const date = readDate(record.date, dateOrder);
+  const minuteOfDay = readMinuteOfDay(record.time) ?? (hasTimeInDate ? date.minuteOfDay : null);
+  const utcOffsetMin = readUtcOffset(record.utcOffset) ?? date.utcOffsetMin;
+
+  const localNow = getLocalMs({ time: now, utcOffsetMin: utcOffsetMin ?? getPhoneOffset(now) });
+  if (getEpochMinute(date[dateOrder]) + (minuteOfDay ?? 0) > getEpochMinute(localNow)) {
+    throw new InvalidRowError(RowProblem.FUTURE_DATE, `${record.date} ${record.time}`.trim());
+  }
+  return {
+    localMs: date[dateOrder] + (minuteOfDay ?? NOON_MINUTE) * MS_PER_MINUTE,
+    hasTime: minuteOfDay !== null,
+    utcOffsetMin,
+  };
+};

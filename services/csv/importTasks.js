@@ -1,0 +1,98 @@
+import { deleteImportedRows, insertStagedBatch } from '../../database/csv/importedRows';
+import { readStoredLog } from '../../database/csv/storedLog';
+import { checkFileSize } from '../../domain/csv/fileProblems';
+import { getDayRange } from '../../domain/csv/localDays';
+import { parseBites } from '../../domain/csv/parseBites';
+import { parseTable } from '../../domain/csv/parseTable';
+import { planImport } from '../../domain/csv/planImport';
+import { profileRows } from '../../domain/csv/profileRows';
+import { startProgress } from '../progress';
+import { stagePlan } from './stagePlan';
+
+const EMPTY_LOG = { sessions: [], bites: [] };
+
+/** The steps of an import, without its state. Each `scheduler` is from `createScheduler`. */
+export const createImportTasks = ({
+  database,
+  store,
+  writer,
+  backupFiles,
+  workspaceService,
+  createId,
+}) => {
+  const getRevision = () => store.getState().revision;
+
+  const addProfile = async (table, scheduler) => ({
+    ...table,
+    profile: await profileRows(table, scheduler),
+  });
+
+  /** Returns the result of `parseTable`, with the `fileName` and a `profile`. */
+  const readTable = async (pickedFile, scheduler) => {
+    const { fileName, byteCount } = backupFiles.getFileInfo(pickedFile);
+    checkFileSize(byteCount);
+    const bytes = await workspaceService.runInWorkspace(async (workspace) => {
+      // The size of a streamed file is known only after it is copied.
+      checkFileSize(await workspace.importFile(pickedFile, 'import.csv'));
+      return workspace.readBytes('import.csv');
+    });
+    return addProfile({ ...(await parseTable(bytes, scheduler)), fileName }, scheduler);
+  };
+
+  /** Returns the result of `planImport`, with the `revision` of the log that it is valid for. */
+  const createPlan = async ({ table, answers }, scheduler) => {
+    const now = Date.now();
+    const parsedRows = await parseBites({ table, answers, now }, scheduler);
+    const revision = getRevision();
+    const storedLog =
+      parsedRows.bites.length === 0
+        ? EMPTY_LOG
+        : await readStoredLog(database, getDayRange(parsedRows.bites), now);
+    return { ...(await planImport(parsedRows, storedLog, scheduler)), revision };
+  };
+
+  const insertBatchesInQueue = async (batches, scheduler, onProgress) => {
+    const progress = startProgress(onProgress);
+    progress.setStepCount(batches.length);
+    try {
+      await writer.commitInQueue(async () => {
+        for (const batch of batches) {
+          await insertStagedBatch(database, batch);
+          progress.completeStep();
+          scheduler.throwIfAborted();
+        }
+      });
+    } catch (error) {
+      // Screens share the connection, so they may have read rows that are now rolled back.
+      store.setState({ revision: getRevision() + 1 });
+      throw error;
+    }
+  };
+
+  /**
+   * Adds the rows of `plan` in one transaction, after planning again if the log has changed.
+   * Returns the `plan` that was written and its `importId`.
+   */
+  const writePlan = async ({ table, answers, plan }, scheduler, onProgress) => {
+    const importId = createId();
+    const isPlanCurrent = () => plan.revision === getRevision();
+    const batches = isPlanCurrent() ? await stagePlan(plan, importId, scheduler) : [];
+    const isWritten = await writer.enqueue(async () => {
+      if (!isPlanCurrent()) {
+        return false;
+      }
+      await insertBatchesInQueue(batches, scheduler, onProgress);
+      return true;
+    });
+    if (isWritten) {
+      return { plan, importId };
+    }
+    const currentPlan = await createPlan({ table, answers }, scheduler);
+    return writePlan({ table, answers, plan: currentPlan }, scheduler, onProgress);
+  };
+
+  const deleteImport = (importId) =>
+    writer.enqueue(() => writer.commitInQueue(() => deleteImportedRows(database, importId)));
+
+  return { readTable, addProfile, createPlan, writePlan, deleteImport };
+};

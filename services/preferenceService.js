@@ -1,5 +1,7 @@
 import { listCompletedLocations } from '../database/history';
+import { reportError } from '../domain/errors';
 import { DEFAULT_PREFERENCES, parsePreference } from '../domain/preferences';
+import { getTextKey } from '../domain/text';
 
 const readPreference = async (preferenceStorage, name) => {
   try {
@@ -43,23 +45,36 @@ export const createPreferenceService = ({
     await preferenceStorage.setItem(name, JSON.stringify(value));
   };
 
-  /** Drops from the saved History filters each location that no completed session has. */
-  const pruneLocationFilter = async () => {
+  /**
+   * Passes each location key of the saved History filters that no completed session has through
+   * `replaceMissingKey`, and drops the keys that are still missing.
+   */
+  const updateLocationFilter = async (replaceMissingKey) => {
     const { lastFilters } = store.getState().preferences;
     if (lastFilters.locationKeys.length === 0) {
       return;
     }
     const locations = await listCompletedLocations(database);
-    const locationKeys = lastFilters.locationKeys.filter((key) =>
-      locations.some((location) => location.key === key),
-    );
-    if (locationKeys.length === lastFilters.locationKeys.length) {
+    const hasSessions = (key) => locations.some((location) => location.key === key);
+    if (lastFilters.locationKeys.every(hasSessions)) {
       return;
     }
-    await setPreference('lastFilters', { ...lastFilters, locationKeys }).catch(() => {
-      // The store has the pruned filters, and the next launch prunes the saved ones again.
-    });
+    const keys = lastFilters.locationKeys.map((key) =>
+      hasSessions(key) ? key : replaceMissingKey(key),
+    );
+    const locationKeys = [...new Set(keys.filter(hasSessions))];
+    // After a failed write the store has the new filters, and the next launch prunes the saved ones.
+    await setPreference('lastFilters', { ...lastFilters, locationKeys }).catch(reportError);
   };
 
-  return { setPreference, pruneLocationFilter };
+  /** Drops from the saved History filters each location that no completed session has. */
+  const pruneLocationFilter = () => updateLocationFilter((key) => key);
+
+  /** Makes the saved History filters follow `previousLocation` once it has no completed session. */
+  const renameFilteredLocation = (previousLocation, location) =>
+    updateLocationFilter((key) =>
+      key === getTextKey(previousLocation) ? getTextKey(location) : key,
+    );
+
+  return { setPreference, pruneLocationFilter, renameFilteredLocation };
 };

@@ -1,9 +1,10 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTheme } from '../hooks/useTheme';
+import CatchViewerScreen from './catch-viewer';
+import CatchesScreen from './catches';
 import EditSessionScreen from './edit-session';
 import NewSessionScreen from './new-session';
-import PhotoViewerScreen from './photo-viewer';
 import SessionDetailScreen from './session-detail';
 import SettingsScreen from './settings/settings';
 import TabNavigator from './tabs/tab-navigator';
@@ -23,10 +24,12 @@ const RootNavigator = () => {
         <Stack.Screen name="NewSession" component={NewSessionScreen} />
         <Stack.Screen name="EditSession" component={EditSessionScreen} />
         <Stack.Screen name="SessionDetail" component={SessionDetailScreen} />
+        <Stack.Screen name="Catches" component={CatchesScreen} />
         <Stack.Screen
-          name="PhotoViewer"
-          component={PhotoViewerScreen}
-          options={{ animation: 'fade' }}
+          name="CatchViewer"
+          component={CatchViewerScreen}
+          // The iOS back gesture would take the swipe to the previous catch.
+          options={{ animation: 'fade', gestureEnabled: false }}
         />
         <Stack.Screen name="Settings" component={SettingsScreen} />
       </Stack.Navigator>

@@ -82,7 +82,7 @@ export const listCompletedSessions = (database, { criteria, sort, limit, offset 
   return database.getAllAsync(
     `SELECT id, name, location, ${SESSION_TIME_COLUMNS},
             ${BITE_COUNT} AS biteCount, ${TOTAL_WEIGHT} AS totalWeightGrams,
-            ${COVER_PHOTO} AS coverPhotoFileName
+            ${BIGGEST_WEIGHT} AS biggestWeightGrams, ${COVER_PHOTO} AS coverPhotoFileName
      FROM sessions WHERE ${condition.sql} ORDER BY ${buildOrder(sort)}
      LIMIT CAST(? AS INTEGER) OFFSET ?`,
     [...condition.parameters, limit, offset],

@@ -1,3 +1,4 @@
+import { isSameText } from './text';
 import { MS_PER_DAY } from './time';
 import { getRoundingRange } from './weight';
 
@@ -61,3 +62,14 @@ export const buildSessionCriteria = (filters, weightUnit) => {
       maxWeightGrams === null ? null : getRoundingRange(maxWeightGrams, weightUnit).maxGrams,
   };
 };
+
+/**
+ * Returns the first of `rodBaits`, `{ number, bait }`, for each rod and bait. An empty bait is kept
+ * only for a rod that has no other.
+ */
+export const selectDistinctBaits = (rodBaits) =>
+  rodBaits.filter((entry) => {
+    const sameRodEntries = rodBaits.filter(({ number }) => number === entry.number);
+    const isFirst = sameRodEntries.find(({ bait }) => isSameText(bait, entry.bait)) === entry;
+    return isFirst && (entry.bait !== '' || sameRodEntries.every(({ bait }) => bait === ''));
+  });

@@ -2,6 +2,7 @@ import { prepareDatabase } from '../database/prepareDatabase';
 import { createBackupService } from './backup/backupService';
 import { createRestoreService } from './backup/restoreService';
 import { createBiteService } from './biteService';
+import { createCatchService } from './catchService';
 import { createQueryClient } from './createQueryClient';
 import { createExportService } from './csv/exportService';
 import { createHistoryService } from './historyService';
@@ -63,6 +64,7 @@ export const createServices = async (adapters) => {
     biteService: createBiteService(dependencies),
     suggestionService: createSuggestionService(dependencies),
     historyService: createHistoryService(dependencies),
+    catchService: createCatchService(dependencies),
     statsService: createStatsService(dependencies),
     backupService: createBackupService(dependencies),
     restoreService: createRestoreService(dependencies),

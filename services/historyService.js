@@ -4,19 +4,25 @@ import {
   listCompletedSessions,
 } from '../database/history';
 import {
+  listBaitsOfSessions,
   listBiggestFishOfSessions,
   listPhotosOfSessions,
-  listRodsOfSessions,
 } from '../database/historyDetails';
-import { buildSessionCriteria, DEFAULT_SORT, EMPTY_FILTERS, HistoryView } from '../domain/history';
+import {
+  buildSessionCriteria,
+  DEFAULT_SORT,
+  EMPTY_FILTERS,
+  HistoryView,
+  selectDistinctBaits,
+} from '../domain/history';
 import { getSortKey } from '../domain/text';
 
 /** Queries over completed sessions. */
 export const createHistoryService = ({ database }) => {
   const addDetails = async (sessions) => {
     const sessionIds = sessions.map((session) => session.id);
-    const [rods, photos, biggestFish] = await Promise.all([
-      listRodsOfSessions(database, sessionIds),
+    const [baits, photos, biggestFish] = await Promise.all([
+      listBaitsOfSessions(database, sessionIds),
       listPhotosOfSessions(database, sessionIds),
       listBiggestFishOfSessions(database, sessionIds),
     ]);
@@ -24,14 +30,14 @@ export const createHistoryService = ({ database }) => {
       const isInSession = (row) => row.sessionId === session.id;
       return {
         ...session,
-        rods: rods.filter(isInSession),
+        baits: selectDistinctBaits(baits.filter(isInSession)),
         photos: photos.filter(isInSession),
         biggestFish: biggestFish.find(isInSession) ?? null,
       };
     });
   };
 
-  /** Returns a page of sessions. The detailed `view` adds `rods`, `photos` and `biggestFish`. */
+  /** Returns a page of sessions. The detailed `view` adds `baits`, `photos` and `biggestFish`. */
   const listSessions = async ({ filters, weightUnit, sort, view }, { limit, offset }) => {
     const criteria = buildSessionCriteria(filters, weightUnit);
     const sessions = await listCompletedSessions(database, { criteria, sort, limit, offset });

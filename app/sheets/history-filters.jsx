@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import { useRef } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
@@ -8,7 +9,6 @@ import RangeFilters from '../../components/history/RangeFilters';
 import AppSheet from '../../components/overlays/AppSheet';
 import { createFilterForm } from '../../domain/forms/filterForm';
 import { EMPTY_FILTERS } from '../../domain/history';
-import { formatCount } from '../../domain/text';
 import { useDisplayFormats } from '../../hooks/useDisplayFormats';
 import { useFormQuery } from '../../hooks/useLogQuery';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
@@ -48,9 +48,12 @@ const HistoryFiltersSheet = ({ filters, onChange, onClose }) => {
 
   const footer = (
     <ButtonPair
-      secondary={{ title: 'Clear filters', onPress: () => applyFilters(EMPTY_FILTERS) }}
+      secondary={{ title: t`Clear filters`, onPress: () => applyFilters(EMPTY_FILTERS) }}
       primary={{
-        title: matchCount === null ? 'Show sessions' : `Show ${formatCount(matchCount, 'session')}`,
+        title:
+          matchCount === null
+            ? t`Show sessions`
+            : plural(matchCount, { one: 'Show # session', other: 'Show # sessions' }),
         onPress: () => form.submitForm(applyFilters),
       }}
     />
@@ -59,15 +62,15 @@ const HistoryFiltersSheet = ({ filters, onChange, onClose }) => {
   return (
     <AppSheet
       ref={sheetRef}
-      title="Filters"
+      title={t`Filters`}
       footer={footer}
       hasChanges={form.isDirty}
       onClose={onClose}
     >
       <LocationFilter form={form} locations={locations} />
       <View>
-        <SwitchField form={form} name="hasBites" label="Has bites" />
-        <SwitchField form={form} name="hasPhotos" label="Has photos" />
+        <SwitchField form={form} name="hasBites" label={t`Has bites`} />
+        <SwitchField form={form} name="hasPhotos" label={t`Has photos`} />
       </View>
       <RangeFilters form={form} />
     </AppSheet>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useRef } from 'react';
 import SortItem from '../../components/history/SortItem';
 import AppSheet from '../../components/overlays/AppSheet';
@@ -18,7 +19,7 @@ const HistorySortSheet = ({ sort, onChange, onClose }) => {
   };
 
   return (
-    <AppSheet ref={sheetRef} title="Sort by" onClose={onClose}>
+    <AppSheet ref={sheetRef} title={t`Sort by`} onClose={onClose}>
       {Object.values(SortField).map((field) => (
         <SortItem key={field} field={field} sort={sort} onChange={handleChangeSort} />
       ))}

@@ -1,11 +1,14 @@
 import { t } from '@lingui/core/macro';
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
+import HistoryActions from '../../components/history/HistoryActions';
 import HistoryHeader from '../../components/history/HistoryHeader';
 import SessionList from '../../components/history/SessionList';
 import Screen from '../../components/layout/Screen';
 import EmptyState from '../../components/states/EmptyState';
 import QueryPlaceholder from '../../components/states/QueryPlaceholder';
+import { spacing } from '../../config/theme';
 import { EMPTY_FILTERS } from '../../domain/history';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useNavigationActions } from '../../hooks/useNavigationActions';
@@ -22,15 +25,21 @@ const selectRequest = ({ preferences }) => ({
 });
 
 /** The History tab. */
-const HistoryScreen = () => {
+const HistoryScreen = ({ navigation }) => {
   const { savePreference } = useSettingsCommands();
-  const { openSession, viewPhoto } = useNavigationActions();
+  const { openSession, openCatches, viewStripPhoto } = useNavigationActions();
   const request = useAppStore(useShallow(selectRequest));
+  const hasActiveSession = useAppStore((state) => state.activeSession !== null);
   const query = useSessionPages(request);
   const [openSheetName, setOpenSheetName] = useState(null);
 
   const saveFilters = (filters) => savePreference('lastFilters', filters);
   const closeSheet = () => setOpenSheetName(null);
+  const addPastSession = () => navigation.navigate('PastSession');
+
+  const actions = (
+    <HistoryActions onFindCatch={() => openCatches()} onAddPastSession={addPastSession} />
+  );
 
   const renderSessions = () => {
     if (!query.data) {
@@ -42,33 +51,39 @@ const HistoryScreen = () => {
         />
       );
     }
-    if (query.data.totalCount === 0) {
+    if (query.data.matchCount > 0) {
       return (
-        <EmptyState
-          title="No completed sessions yet."
-          message="When you end a session, it’s kept here with its rods, bites and photos."
+        <SessionList
+          query={query}
+          header={actions}
+          onOpenSession={openSession}
+          onViewPhoto={viewStripPhoto}
         />
       );
     }
-    if (query.data.matchCount === 0) {
-      return (
-        <EmptyState
-          title="No matches"
-          message="None of your sessions fit these filters."
-          action={{ title: 'Clear filters', onPress: () => saveFilters(EMPTY_FILTERS) }}
-        />
-      );
-    }
+    const hasCompletedSessions = query.data.totalCount > 0;
+    const canHaveCatches = hasCompletedSessions || hasActiveSession;
     return (
-      <SessionList
-        request={query.data.request}
-        sessions={query.data.items}
-        hasNextPage={query.hasNextPage}
-        nextPageError={query.nextPageError}
-        onLoadNextPage={query.loadNextPage}
-        onOpenSession={openSession}
-        onViewPhoto={viewPhoto}
-      />
+      <>
+        {canHaveCatches && <View style={styles.actions}>{actions}</View>}
+        {hasCompletedSessions ? (
+          <EmptyState
+            title={t`No matches`}
+            message={t`None of your sessions fit these filters.`}
+            action={{ title: t`Clear filters`, onPress: () => saveFilters(EMPTY_FILTERS) }}
+          />
+        ) : (
+          <EmptyState
+            title={t`No completed sessions yet.`}
+            message={t`When you end a session, it’s kept here with its rods, bites and photos.`}
+            action={
+              canHaveCatches
+                ? null
+                : { title: t`Add past session`, icon: 'add', onPress: addPastSession }
+            }
+          />
+        )}
+      </>
     );
   };
 
@@ -99,5 +114,9 @@ const HistoryScreen = () => {
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({
+  actions: { padding: spacing.md },
+});
 
 export default HistoryScreen;

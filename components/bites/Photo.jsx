@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { Image } from 'expo-image';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -7,14 +8,14 @@ import { useTheme } from '../../hooks/useTheme';
 import CarpSilhouette from '../artwork/CarpSilhouette';
 
 /**
- * Displays a photo, or a placeholder when there is none or its file is missing.
+ * Displays a photo, or a placeholder when there is none or its file is missing. Other props go to
+ * `Image`.
  * @param {?string} fileName - A stored photo.
  * @param {?string} [pickedUri] - A photo that is not stored yet. It takes precedence.
- * @param {'cover'|'contain'} [contentFit]
  * @param {function} [onMissing] - Called when the file cannot be loaded.
  * @param {object} style - Must give the photo a size.
  */
-const Photo = ({ fileName, pickedUri, contentFit = 'cover', onMissing, style }) => {
+const Photo = ({ fileName, pickedUri, onMissing, style, ...imageProps }) => {
   const { colors } = useTheme();
   const storedUri = usePhotoUri(fileName);
   const [missingUri, setMissingUri] = useState();
@@ -29,7 +30,7 @@ const Photo = ({ fileName, pickedUri, contentFit = 'cover', onMissing, style }) 
     return (
       <View
         role="img"
-        aria-label={uri === null ? 'No photo' : 'Photo missing'}
+        aria-label={uri === null ? t`No photo` : t`Photo missing`}
         style={[styles.frame, { backgroundColor: colors.primaryMuted }, style]}
       >
         <View style={styles.silhouette}>
@@ -41,12 +42,12 @@ const Photo = ({ fileName, pickedUri, contentFit = 'cover', onMissing, style }) 
   return (
     <Image
       source={{ uri }}
-      accessibilityLabel="Catch photo"
-      contentFit={contentFit}
+      accessibilityLabel={t`Catch photo`}
       // A disk cache would keep a copy of a deleted photo.
       cachePolicy="memory"
       onError={handleLoadError}
       style={[styles.frame, style]}
+      {...imageProps}
     />
   );
 };

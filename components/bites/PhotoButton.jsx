@@ -1,17 +1,23 @@
+import { t } from '@lingui/core/macro';
+import { formatSpecies } from '../../domain/species';
 import AppPressable from '../common/AppPressable';
 import Photo from './Photo';
 
 /**
- * Displays a stored photo that opens full screen.
+ * Displays a stored photo that opens full screen. Other props go to `AppPressable`.
  * @param {string} fileName
- * @param {string} species - Part of the accessible name.
- * @param {function} onPress
+ * @param {string} species - As stored. Part of the accessible name.
  * @param {object} photoStyle - Must give the photo a size.
  */
-const PhotoButton = ({ fileName, species, onPress, photoStyle }) => (
-  <AppPressable aria-label={`View photo of ${species}`} onPress={onPress}>
-    <Photo fileName={fileName} style={photoStyle} />
-  </AppPressable>
-);
+const PhotoButton = ({ fileName, species, photoStyle, children, ...pressableProps }) => {
+  const speciesName = formatSpecies(species);
+
+  return (
+    <AppPressable aria-label={t`View photo of ${speciesName}`} {...pressableProps}>
+      <Photo fileName={fileName} style={photoStyle} />
+      {children}
+    </AppPressable>
+  );
+};
 
 export default PhotoButton;

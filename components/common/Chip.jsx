@@ -10,12 +10,14 @@ import Row from './Row';
  * Displays a pressable pill. Other props go to `AppPressable`.
  * @param {string} label
  * @param {string} [icon] - An Ionicons name.
+ * @param {string} [trailingIcon] - An Ionicons name, after the label.
  * @param {boolean} [isSelected] - Also the checked state when `role` is "radio" or "checkbox".
  * @param {boolean} [isTruncated] - Shortens a long label instead of wrapping it.
  */
 const Chip = ({
   label,
   icon,
+  trailingIcon,
   isSelected = false,
   isTruncated = false,
   role = 'button',
@@ -43,6 +45,7 @@ const Chip = ({
         >
           {label}
         </AppText>
+        {trailingIcon && <AppIcon name={trailingIcon} size={16} color={contentColor} />}
       </Row>
     </AppPressable>
   );

@@ -1,5 +1,5 @@
 import { useContext } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, TextInput } from 'react-native';
 import { fonts, sizes, spacing, typography } from '../../config/theme';
 import { FormContainerContext } from '../../context/FormContainerContext';
 import { useTheme } from '../../hooks/useTheme';
@@ -11,7 +11,7 @@ import AppText from '../common/AppText';
  * @param {string} [unit] - Text after the input.
  */
 const AppTextInput = ({ label, unit, style, ...inputProps }) => {
-  const { InputComponent } = useContext(FormContainerContext);
+  const InputComponent = useContext(FormContainerContext)?.InputComponent ?? TextInput;
   const { colorScheme, colors } = useTheme();
 
   return (

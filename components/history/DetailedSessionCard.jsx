@@ -1,11 +1,14 @@
+import { t } from '@lingui/core/macro';
 import { StyleSheet } from 'react-native';
 import { radii, spacing } from '../../config/theme';
 import { formatDistance } from '../../domain/distance';
 import { formatSessionDates } from '../../domain/sessions';
+import { formatSpecies } from '../../domain/species';
 import { joinDetails } from '../../domain/text';
 import { formatWeight } from '../../domain/weight';
 import { useDisplayFormats } from '../../hooks/useDisplayFormats';
 import { useTheme } from '../../hooks/useTheme';
+import PersonalBestBadge from '../bites/PersonalBestBadge';
 import AppPressable from '../common/AppPressable';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
@@ -16,21 +19,24 @@ import RodSummaryItem from '../rods/RodSummaryItem';
 import SessionResult from '../sessions/SessionResult';
 import PhotoStrip from './PhotoStrip';
 
-const BiggestFishItem = ({ fish }) => {
+const BiggestFishItem = ({ fish, isPersonalBest }) => {
   const { colors } = useTheme();
   const { weightUnit } = useDisplayFormats();
+  const species = formatSpecies(fish.species);
   const weight = formatWeight(fish.weightGrams, weightUnit);
 
   return (
     <Row
-      variant="spread"
+      variant="wrap"
       accessible
       role="group"
-      aria-label={`Biggest fish: ${fish.species}, ${weight}`}
+      aria-label={t`Biggest fish: ${species}, ${weight}`}
+      accessibilityValue={isPersonalBest ? { text: t`Personal best` } : undefined}
       style={[styles.biggestFish, { backgroundColor: colors.primaryMuted }]}
     >
-      <IconLabel icon="trophy" text={fish.species} variant="label" color="primaryText" />
-      <AppText variant="subheading" color="primaryText">
+      <IconLabel icon="fish" text={species} variant="label" color="primaryText" />
+      {isPersonalBest && <PersonalBestBadge variant="short" />}
+      <AppText variant="subheading" color="primaryText" style={styles.weight}>
         {weight}
       </AppText>
     </Row>
@@ -38,12 +44,13 @@ const BiggestFishItem = ({ fish }) => {
 };
 
 /**
- * Displays a completed session with its photos, biggest fish and rods.
+ * Displays a completed session with its photos, biggest fish and the baits of each rod.
  * @param {object} session - From `listSessions` in the detailed view.
+ * @param {string[]} personalBestIds
  * @param {function} onOpen - Receives the id of the session.
  * @param {function} onViewPhoto - Receives the id of the bite.
  */
-const DetailedSessionCard = ({ session, onOpen, onViewPhoto }) => {
+const DetailedSessionCard = ({ session, personalBestIds, onOpen, onViewPhoto }) => {
   const { distanceUnit } = useDisplayFormats();
 
   return (
@@ -59,16 +66,25 @@ const DetailedSessionCard = ({ session, onOpen, onViewPhoto }) => {
         </SplitRow>
       </AppPressable>
       {session.photos.length > 0 && (
-        <PhotoStrip photos={session.photos} onViewPhoto={onViewPhoto} />
+        <PhotoStrip
+          photos={session.photos}
+          personalBestIds={personalBestIds}
+          onViewPhoto={onViewPhoto}
+        />
       )}
-      {session.rods.length > 0 && (
+      {session.baits.length > 0 && (
         <AppPressable onPress={() => onOpen(session.id)} style={styles.details}>
-          {session.biggestFish && <BiggestFishItem fish={session.biggestFish} />}
-          {session.rods.map((rod) => (
+          {session.biggestFish && (
+            <BiggestFishItem
+              fish={session.biggestFish}
+              isPersonalBest={personalBestIds.includes(session.biggestFish.biteId)}
+            />
+          )}
+          {session.baits.map((rodBait) => (
             <RodSummaryItem
-              key={rod.number}
-              rod={rod}
-              detail={formatDistance(rod.distanceCm, distanceUnit)}
+              key={`${rodBait.number}:${rodBait.bait}`}
+              rod={rodBait}
+              detail={formatDistance(rodBait.distanceCm, distanceUnit)}
             />
           ))}
         </AppPressable>
@@ -81,6 +97,7 @@ const styles = StyleSheet.create({
   card: { paddingTop: spacing.md },
   details: { justifyContent: 'center', gap: spacing.sm },
   biggestFish: { marginBottom: spacing.xs, padding: spacing.md, borderRadius: radii.control },
+  weight: { marginLeft: 'auto' },
 });
 
 export default DetailedSessionCard;

@@ -1,20 +1,29 @@
+import { plural, t } from '@lingui/core/macro';
 import { StyleSheet } from 'react-native';
 import { sizes } from '../../config/theme';
 import { countActiveFilters, HistoryView } from '../../domain/history';
 import { formatInteger } from '../../domain/numbers';
-import { formatCount } from '../../domain/text';
 import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import AppText from '../common/AppText';
 import Chip from '../common/Chip';
 import Row from '../common/Row';
 import SegmentedControl from '../common/SegmentedControl';
 import SurfaceHeader from '../layout/SurfaceHeader';
-import { SORT_OPTIONS } from './sortOptions';
+import { getSortOptions } from './sortOptions';
 
-const VIEW_OPTIONS = [
-  { value: HistoryView.LIST, label: 'List' },
-  { value: HistoryView.DETAILED, label: 'Detailed' },
+const listViewOptions = () => [
+  { value: HistoryView.LIST, label: t({ message: 'List', context: 'History view' }) },
+  { value: HistoryView.DETAILED, label: t({ message: 'Detailed', context: 'History view' }) },
 ];
+
+const formatSessionCount = (sessionCount) =>
+  plural(sessionCount, { one: '# session', other: '# sessions' });
+
+const formatFilteredCount = (counts) => {
+  const matchCount = formatInteger(counts.matchCount);
+  const totalCount = formatInteger(counts.totalCount);
+  return t`${matchCount} of ${totalCount}`;
+};
 
 /**
  * Displays the title of History and, once it has sessions, its view, filter and sort controls.
@@ -39,12 +48,12 @@ const HistoryHeader = ({
     <SurfaceHeader>
       <Row variant="spread" style={styles.titleRow}>
         <AppText variant="display" role="heading">
-          History
+          {t`History`}
         </AppText>
         {hasSessions && (
           <SegmentedControl
-            label="View"
-            options={VIEW_OPTIONS}
+            label={t({ message: 'View', context: 'choice of layout' })}
+            options={listViewOptions()}
             value={view}
             onChange={onChangeView}
             style={styles.views}
@@ -55,19 +64,19 @@ const HistoryHeader = ({
         <Row variant="wrap">
           <Chip
             icon={isNarrow ? null : 'options-outline'}
-            label={activeFilterCount === 0 ? 'Filters' : `Filters · ${activeFilterCount}`}
+            label={activeFilterCount === 0 ? t`Filters` : t`Filters · ${activeFilterCount}`}
             isSelected={activeFilterCount > 0}
             onPress={onOpenFilters}
           />
           <Chip
             icon={isNarrow ? null : 'swap-vertical'}
-            label={SORT_OPTIONS[sort.field].directions[sort.direction].summary}
+            label={getSortOptions()[sort.field].directions[sort.direction].summary}
             onPress={onOpenSort}
           />
           <AppText variant="detail" color="textMuted" aria-live="polite" style={styles.count}>
             {activeFilterCount === 0
-              ? formatCount(counts.totalCount, 'session')
-              : `${formatInteger(counts.matchCount)} of ${formatInteger(counts.totalCount)}`}
+              ? formatSessionCount(counts.totalCount)
+              : formatFilteredCount(counts)}
           </AppText>
         </Row>
       )}

@@ -1,14 +1,16 @@
+import { plural, t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { containsText } from '../../domain/text';
 import { useFormField } from '../../hooks/useFormField';
 import AppButton from '../common/AppButton';
 import Chip from '../common/Chip';
 import Row from '../common/Row';
-import AppTextInput from '../forms/AppTextInput';
 import FieldFrame from '../forms/FieldFrame';
-import InputBox from '../forms/InputBox';
+import SearchField from '../forms/SearchField';
 
 const COLLAPSED_LOCATION_COUNT = 8;
+// Wrapped chips cannot be virtualized, so the search box reaches any location beyond these.
+const EXPANDED_LOCATION_COUNT = 48;
 
 /**
  * Displays the multi-select location filter. A long list starts collapsed and gains a search box.
@@ -22,9 +24,12 @@ const LocationFilter = ({ form, locations }) => {
 
   const isSelected = (location) => selectedKeys.includes(location.key);
   const matches = locations.filter((location) => containsText(location.name, searchText));
+  const matchCount = matches.length;
+  const maxCount = isExpanded ? EXPANDED_LOCATION_COUNT : COLLAPSED_LOCATION_COUNT;
   const visibleLocations = matches.filter(
-    (location, index) => isExpanded || index < COLLAPSED_LOCATION_COUNT || isSelected(location),
+    (location, index) => index < maxCount || isSelected(location),
   );
+  const hiddenCount = matchCount - visibleLocations.length;
 
   const toggleLocation = (location) =>
     onChange(
@@ -33,21 +38,25 @@ const LocationFilter = ({ form, locations }) => {
         : [...selectedKeys, location.key],
     );
 
+  const getHint = () => {
+    if (isExpanded && hiddenCount > 0) {
+      return plural(hiddenCount, {
+        one: 'Search to find # more location.',
+        other: 'Search to find # more locations.',
+      });
+    }
+    return searchText !== '' && matchCount === 0 ? t`No location matches that search.` : null;
+  };
+
   return (
-    <FieldFrame
-      label="Location"
-      hint={searchText !== '' && matches.length === 0 ? 'No location matches that search.' : null}
-    >
+    <FieldFrame label={t`Location`} hint={getHint()}>
       {locations.length > COLLAPSED_LOCATION_COUNT && (
-        <InputBox icon="search-outline">
-          <AppTextInput
-            label="Search locations"
-            placeholder="Search locations"
-            autoCorrect={false}
-            value={searchText}
-            onChangeText={setSearchText}
-          />
-        </InputBox>
+        <SearchField
+          label={t`Search locations`}
+          placeholder={t`Search locations`}
+          value={searchText}
+          onChangeText={setSearchText}
+        />
       )}
       <Row variant="wrap">
         {visibleLocations.map((location) => (
@@ -60,11 +69,11 @@ const LocationFilter = ({ form, locations }) => {
             onPress={() => toggleLocation(location)}
           />
         ))}
-        {visibleLocations.length < matches.length && (
+        {!isExpanded && hiddenCount > 0 && (
           <AppButton
             variant="text"
             size="compact"
-            title={`Show all ${matches.length}`}
+            title={matchCount > EXPANDED_LOCATION_COUNT ? t`Show more` : t`Show all ${matchCount}`}
             onPress={() => setIsExpanded(true)}
           />
         )}

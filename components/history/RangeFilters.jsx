@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useDisplayFormats } from '../../hooks/useDisplayFormats';
 import DateBoundField from '../forms/DateBoundField';
 import FieldColumns from '../forms/FieldColumns';
@@ -15,50 +16,55 @@ const RangeFilters = ({ form }) => {
 
   return (
     <>
-      <FieldFrame label="Date range">
+      <FieldFrame label={t`Date range`}>
         <FieldColumns minColumnWidth={156}>
           <DateBoundField
             form={form}
             name="fromDate"
-            label="First date"
-            placeholder="From"
+            label={t`First date`}
+            placeholder={t({ message: 'From', context: 'date range' })}
             dependentName="toDate"
           />
-          <DateBoundField form={form} name="toDate" label="Last date" placeholder="To" />
+          <DateBoundField
+            form={form}
+            name="toDate"
+            label={t`Last date`}
+            placeholder={t({ message: 'To', context: 'date range' })}
+          />
         </FieldColumns>
       </FieldFrame>
-      <FieldFrame label="Total weight">
+      <FieldFrame label={t`Total weight`}>
         <FieldColumns minColumnWidth={MIN_WEIGHT_FIELD_WIDTHS[weightUnit]}>
           <WeightField
             form={form}
             name="minWeight"
-            label="Min total weight"
+            label={t`Min total weight`}
             variant="bound"
-            placeholder="Min"
+            placeholder={t({ message: 'Min', context: 'bound of a range' })}
             dependentName="maxWeight"
           />
           <WeightField
             form={form}
             name="maxWeight"
-            label="Max total weight"
+            label={t`Max total weight`}
             variant="bound"
-            placeholder="Max"
+            placeholder={t({ message: 'Max', context: 'bound of a range' })}
           />
         </FieldColumns>
       </FieldFrame>
-      <FieldFrame label="Total bites">
+      <FieldFrame label={t`Total bites`}>
         <FieldColumns>
           <TextField
             name="minBiteCount"
-            label="Min total bites"
-            placeholder="Min"
+            label={t`Min total bites`}
+            placeholder={t({ message: 'Min', context: 'bound of a range' })}
             dependentName="maxBiteCount"
             {...countFieldProps}
           />
           <TextField
             name="maxBiteCount"
-            label="Max total bites"
-            placeholder="Max"
+            label={t`Max total bites`}
+            placeholder={t({ message: 'Max', context: 'bound of a range' })}
             {...countFieldProps}
           />
         </FieldColumns>

@@ -2,7 +2,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import AppText from '../common/AppText';
 import Row from '../common/Row';
 import SegmentedControl from '../common/SegmentedControl';
-import { SORT_OPTIONS } from './sortOptions';
+import { getSortOptions } from './sortOptions';
 
 const MIN_NAME_WIDTH = 110;
 
@@ -14,7 +14,7 @@ const MIN_NAME_WIDTH = 110;
  */
 const SortItem = ({ field, sort, onChange }) => {
   const { fontScale } = useWindowDimensions();
-  const { name, directions } = SORT_OPTIONS[field];
+  const { name, directions } = getSortOptions()[field];
   const options = Object.entries(directions).map(([direction, { label, summary }]) => ({
     value: direction,
     label,

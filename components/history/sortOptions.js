@@ -1,42 +1,55 @@
+import { t } from '@lingui/core/macro';
 import { SortDirection, SortField } from '../../domain/history';
 
 const { ASCENDING, DESCENDING } = SortDirection;
 
-/** For each SortField, its name and directions. `summary` describes the order on its own. */
-export const SORT_OPTIONS = {
+/** Returns each SortField's name and directions. `summary` describes the order on its own. */
+export const getSortOptions = () => ({
   [SortField.DATE]: {
-    name: 'Date',
+    name: t`Date`,
     directions: {
-      [DESCENDING]: { label: 'Newest', summary: 'Newest first' },
-      [ASCENDING]: { label: 'Oldest', summary: 'Oldest first' },
+      [DESCENDING]: { label: t`Newest`, summary: t`Newest first` },
+      [ASCENDING]: { label: t`Oldest`, summary: t`Oldest first` },
     },
   },
   [SortField.NAME]: {
-    name: 'Name',
+    name: t`Name`,
     directions: {
-      [ASCENDING]: { label: 'A–Z', summary: 'Name A–Z' },
-      [DESCENDING]: { label: 'Z–A', summary: 'Name Z–A' },
+      [ASCENDING]: { label: t`A–Z`, summary: t`Name A–Z` },
+      [DESCENDING]: { label: t`Z–A`, summary: t`Name Z–A` },
     },
   },
   [SortField.TOTAL_WEIGHT]: {
-    name: 'Total weight',
+    name: t`Total weight`,
     directions: {
-      [DESCENDING]: { label: 'Most', summary: 'Most weight' },
-      [ASCENDING]: { label: 'Least', summary: 'Least weight' },
+      [DESCENDING]: {
+        label: t({ message: 'Most', context: 'total weight' }),
+        summary: t`Most weight`,
+      },
+      [ASCENDING]: {
+        label: t({ message: 'Least', context: 'total weight' }),
+        summary: t`Least weight`,
+      },
     },
   },
   [SortField.BITE_COUNT]: {
-    name: 'Bites',
+    name: t`Bites`,
     directions: {
-      [DESCENDING]: { label: 'Most', summary: 'Most bites' },
-      [ASCENDING]: { label: 'Fewest', summary: 'Fewest bites' },
+      [DESCENDING]: {
+        label: t({ message: 'Most', context: 'number of bites' }),
+        summary: t`Most bites`,
+      },
+      [ASCENDING]: {
+        label: t({ message: 'Fewest', context: 'number of bites' }),
+        summary: t`Fewest bites`,
+      },
     },
   },
   [SortField.BIGGEST_FISH]: {
-    name: 'Biggest fish',
+    name: t`Biggest fish`,
     directions: {
-      [DESCENDING]: { label: 'Heaviest', summary: 'Heaviest fish' },
-      [ASCENDING]: { label: 'Lightest', summary: 'Lightest fish' },
+      [DESCENDING]: { label: t`Heaviest`, summary: t`Heaviest fish` },
+      [ASCENDING]: { label: t`Lightest`, summary: t`Lightest fish` },
     },
   },
-};
+});

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../config/theme';
 import AppText from '../common/AppText';
@@ -6,18 +7,21 @@ import Row from '../common/Row';
 import SurfaceHeader from './SurfaceHeader';
 
 /**
- * Displays a Back button and the title of a screen.
+ * Displays a Back button and the title of a screen, above its children.
  * @param {string} title
+ * @param {ReactNode} [trailing] - After the title.
  * @param {function} onBack
  */
-const BackHeader = ({ title, onBack }) => (
+const BackHeader = ({ title, trailing, onBack, children }) => (
   <SurfaceHeader>
     <Row gap="xs" style={styles.row}>
-      <IconButton icon="arrow-back" label="Back" color="primaryText" onPress={onBack} />
+      <IconButton icon="arrow-back" label={t`Back`} color="primaryText" onPress={onBack} />
       <AppText variant="title" role="heading" style={styles.title}>
         {title}
       </AppText>
+      {trailing}
     </Row>
+    {children}
   </SurfaceHeader>
 );
 

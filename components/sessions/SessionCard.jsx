@@ -12,15 +12,18 @@ import SessionResult from './SessionResult';
 /**
  * Displays a completed session in brief.
  * @param {object} session - From `listSessions`.
+ * @param {boolean} [showsBiggestWeight] - As for `SessionResult`.
  * @param {function} onOpen - Receives the id of the session.
  */
-const SessionCard = ({ session, onOpen }) => (
+const SessionCard = ({ session, showsBiggestWeight, onOpen }) => (
   <AppPressable onPress={() => onOpen(session.id)}>
     <Card style={styles.card}>
       <View aria-hidden>
         <Photo fileName={session.coverPhotoFileName} style={styles.thumbnail} />
       </View>
-      <SplitRow trailing={<SessionResult session={session} />}>
+      <SplitRow
+        trailing={<SessionResult session={session} showsBiggestWeight={showsBiggestWeight} />}
+      >
         <AppText variant="subheading" numberOfLines={2}>
           {session.name}
         </AppText>

@@ -1,21 +1,38 @@
-import { formatCount } from '../../domain/text';
+import { plural, t } from '@lingui/core/macro';
+import { formatWeight } from '../../domain/weight';
+import { useDisplayFormats } from '../../hooks/useDisplayFormats';
 import AppText from '../common/AppText';
 import Weight from '../common/Weight';
+
+const BiggestWeightText = ({ grams }) => {
+  const weight = formatWeight(grams, useDisplayFormats().weightUnit);
+
+  return (
+    <AppText variant="badge" color="primaryText">
+      {t`Biggest ${weight}`}
+    </AppText>
+  );
+};
 
 /**
  * Displays the total weight and bite count at the end of a session's row.
  * @param {object} session - From `listSessions`.
+ * @param {boolean} [showsBiggestWeight] - Adds the weight of the biggest fish, if one was landed.
  */
-const SessionResult = ({ session }) => (
-  <>
-    <Weight
-      grams={session.totalWeightGrams}
-      color={session.totalWeightGrams === 0 ? 'textMuted' : 'text'}
-    />
-    <AppText variant="detail" color="textMuted">
-      {session.biteCount === 0 ? 'No bites' : formatCount(session.biteCount, 'bite')}
-    </AppText>
-  </>
-);
+const SessionResult = ({ session, showsBiggestWeight = false }) => {
+  const { totalWeightGrams, biggestWeightGrams, biteCount } = session;
+
+  return (
+    <>
+      <Weight grams={totalWeightGrams} color={totalWeightGrams === 0 ? 'textMuted' : 'text'} />
+      <AppText variant="detail" color="textMuted">
+        {biteCount === 0 ? t`No bites` : plural(biteCount, { one: '# bite', other: '# bites' })}
+      </AppText>
+      {showsBiggestWeight && biggestWeightGrams !== null && (
+        <BiggestWeightText grams={biggestWeightGrams} />
+      )}
+    </>
+  );
+};
 
 export default SessionResult;

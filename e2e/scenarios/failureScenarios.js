@@ -92,7 +92,7 @@ const FAILURE_STATES = [
     name: 'photo-query',
     search: 'fixture=active&failure=query',
     taps: [/^View photo/],
-    text: 'Could not load this photo',
+    text: 'Could not load this catch',
   },
   {
     name: 'previous-rods-query',

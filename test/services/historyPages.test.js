@@ -107,15 +107,19 @@ describe('listSessions in the list view', () => {
 });
 
 describe('listSessions in the detailed view', () => {
-  it('gives each session its own rods and photos when the page has two', async () => {
+  it('gives each session its own baits and photos when the page has two', async () => {
     const sessions = [
-      { startAt: JUNE, rods: [{ bait: 'Maize' }, { bait: 'Bread' }], bites: [{}] },
-      { startAt: MAY, rods: [{ bait: 'Worm' }], bites: [{ photoFileName: 'tench.jpg' }] },
+      { startAt: JUNE, rods: [{ bait: 'Maize' }, { bait: 'Bread' }] },
+      {
+        startAt: MAY,
+        rods: [{ bait: 'Worm' }],
+        bites: [{ bait: 'Worm', photoFileName: 'tench.jpg' }],
+      },
     ];
 
     expect(await listPage(sessions, { view: 'detailed' })).toMatchObject([
-      { rods: [{ bait: 'Maize' }, { bait: 'Bread' }], photos: [] },
-      { rods: [{ bait: 'Worm' }], photos: [{ fileName: 'tench.jpg' }] },
+      { baits: [{ bait: 'Maize' }, { bait: 'Bread' }], photos: [] },
+      { baits: [{ bait: 'Worm' }], photos: [{ fileName: 'tench.jpg' }] },
     ]);
   });
 

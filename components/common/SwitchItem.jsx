@@ -1,17 +1,20 @@
-import { Pressable, StyleSheet, Switch } from 'react-native';
+import { Pressable, StyleSheet, Switch, View } from 'react-native';
 import { sizes, spacing } from '../../config/theme';
 import { useTheme } from '../../hooks/useTheme';
 import AppText from './AppText';
 import { isWithinDoubleTapInterval } from './doubleTapGuard';
+import IconTile from './IconTile';
 import Row from './Row';
 
 /**
  * Displays a label and a switch. A tap on the label also toggles it.
  * @param {string} label
+ * @param {string} [description] - A caption below the label.
+ * @param {string} [icon] - An Ionicons name.
  * @param {boolean} value
  * @param {function} onChange - Receives the new value.
  */
-const SwitchItem = ({ label, value, onChange }) => {
+const SwitchItem = ({ label, description, icon, value, onChange }) => {
   const { colors } = useTheme();
 
   // A system switch does not report where it was touched.
@@ -20,11 +23,20 @@ const SwitchItem = ({ label, value, onChange }) => {
   return (
     <Row gap="xs">
       <Pressable aria-hidden tabIndex={-1} onPress={toggleValue} style={styles.label}>
-        <AppText variant="subheading">{label}</AppText>
+        {icon && <IconTile icon={icon} size="small" />}
+        <View style={styles.texts}>
+          <AppText variant="subheading">{label}</AppText>
+          {description && (
+            <AppText variant="caption" color="textMuted">
+              {description}
+            </AppText>
+          )}
+        </View>
       </Pressable>
       <Switch
         accessible
         aria-label={label}
+        accessibilityHint={description}
         value={value}
         onValueChange={toggleValue}
         trackColor={{ false: colors.inputBorder, true: colors.primary }}
@@ -38,10 +50,13 @@ const SwitchItem = ({ label, value, onChange }) => {
 const styles = StyleSheet.create({
   label: {
     flex: 1,
-    justifyContent: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
     minHeight: sizes.touchTarget,
     paddingRight: spacing.sm,
   },
+  texts: { flex: 1, gap: 2, paddingVertical: spacing.md },
 });
 
 export default SwitchItem;

@@ -38,6 +38,7 @@ const PHASE_TIMEOUTS_MS = { [Phase.OPENING]: 1000, [Phase.CLOSING]: ANIMATION.du
  * @param {string} title
  * @param {ReactNode} [footer] - Stays visible below the scrolling children and above the keyboard.
  * @param {boolean} [hasChanges] - Makes a swipe, the backdrop, Back, Close and navigation ask first.
+ * @param {boolean} [hasFixedHeight] - Keeps the height that it opened with, so that no control moves.
  * @param {function} [onOpen] - Called once, when the sheet has finished opening.
  * @param {function} [onDiscard] - Called when the user confirms discarding the changes.
  * @param {function} onClose - Called when the sheet has closed. It must unmount the sheet.
@@ -47,6 +48,7 @@ const AppSheet = ({
   title,
   footer,
   hasChanges = false,
+  hasFixedHeight = false,
   onOpen,
   onDiscard,
   onClose,
@@ -85,7 +87,12 @@ const AppSheet = ({
   const requestClose = needsConfirmation ? askToDiscard : closeSheet;
   useLeaveListener(requestClose);
 
-  // A swipe or the backdrop cannot be intercepted, so a sheet with changes returns afterwards.
+  const handleMeasureContent = (height) =>
+    setContentHeight((currentHeight) =>
+      hasFixedHeight && phase !== Phase.OPENING && currentHeight > 0 ? currentHeight : height,
+    );
+
+  // A swipe cannot be intercepted, so a sheet with changes returns afterwards.
   const handleSheetOffScreen = () => {
     if (needsConfirmation) {
       sheetRef.current?.snapToIndex(OPEN_INDEX);
@@ -140,7 +147,7 @@ const AppSheet = ({
           title={title}
           footer={footer}
           onRequestClose={requestClose}
-          onMeasure={setContentHeight}
+          onMeasure={handleMeasureContent}
         >
           {children}
         </SheetLayout>

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { createContext, useContext, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gallery } from 'react-native-zoom-toolkit';
 import { spacing } from '../../config/theme';
@@ -12,6 +12,15 @@ const MAX_SCALE = 4;
 // `Gallery` does not render a changed item again, so a replaced photo needs a new key.
 const getPhotoKey = (bite) => `${bite.id}:${bite.photoFileName}`;
 
+// Each render of `Gallery` resets its zoom and cancels a swipe, so the index bypasses its props.
+const DisplayedIndexContext = createContext(0);
+
+const GalleryPage = ({ bite, index, size }) => (
+  <View aria-hidden={index !== useContext(DisplayedIndexContext)}>
+    <GalleryPhoto fileName={bite.photoFileName} maxSize={size} />
+  </View>
+);
+
 /**
  * Displays the photo of one of `catches`, with swipe, pinch, double tap and pan.
  * @param {object[]} catches
@@ -21,6 +30,7 @@ const getPhotoKey = (bite) => `${bite.id}:${bite.photoFileName}`;
 const CatchGallery = ({ catches, index, onChangeIndex }) => {
   const galleryRef = useRef(null);
   const galleryIndexRef = useRef(index);
+  const [initialIndex] = useState(index);
   const [size, setSize] = useState(null);
 
   useEffect(() => {
@@ -39,26 +49,24 @@ const CatchGallery = ({ catches, index, onChangeIndex }) => {
   const handleLayout = ({ nativeEvent: { layout } }) =>
     setSize({ width: layout.width, height: layout.height });
 
+  const gallery = size && (
+    <Gallery
+      ref={galleryRef}
+      data={catches}
+      keyExtractor={getPhotoKey}
+      initialIndex={initialIndex}
+      windowSize={MOUNTED_PHOTO_COUNT}
+      maxScale={MAX_SCALE}
+      gap={spacing.lg}
+      tapOnEdgeToItem={false}
+      onIndexChange={handleIndexChange}
+      renderItem={(bite, pageIndex) => <GalleryPage bite={bite} index={pageIndex} size={size} />}
+    />
+  );
+
   return (
     <View style={styles.container} onLayout={handleLayout}>
-      {size && (
-        <Gallery
-          ref={galleryRef}
-          data={catches}
-          keyExtractor={getPhotoKey}
-          initialIndex={index}
-          windowSize={MOUNTED_PHOTO_COUNT}
-          maxScale={MAX_SCALE}
-          gap={spacing.lg}
-          tapOnEdgeToItem={false}
-          onIndexChange={handleIndexChange}
-          renderItem={(bite, itemIndex) => (
-            <View aria-hidden={itemIndex !== index}>
-              <GalleryPhoto fileName={bite.photoFileName} maxSize={size} />
-            </View>
-          )}
-        />
-      )}
+      <DisplayedIndexContext value={index}>{gallery}</DisplayedIndexContext>
     </View>
   );
 };

@@ -92,6 +92,27 @@ describe('listSessions with a date range', () => {
     expect(await filterByDay(day, start, end)).toEqual([]);
   });
 
+  // In the phone's zone, Europe/Warsaw, this session was on 31 December from 12:30 to 18:00.
+  it.each([
+    [['Trip'], '2026-01-01'],
+    [[], '2025-12-31'],
+  ])(
+    'returns %j for %s when the session was on 1 January at the lake',
+    async (expectedNames, day) => {
+      const session = {
+        name: 'Trip',
+        startAt: Date.parse('2026-01-01T00:30+13:00'),
+        startOffsetMin: 780,
+        endAt: Date.parse('2026-01-01T06:00+13:00'),
+        endOffsetMin: 780,
+      };
+
+      expect(await filterSessions([session], { fromDate: day, toDate: day })).toEqual(
+        expectedNames,
+      );
+    },
+  );
+
   it.each([
     [['July'], 'fromDate'],
     [['May'], 'toDate'],

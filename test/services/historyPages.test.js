@@ -52,6 +52,18 @@ describe('listSessions with a sort', () => {
     expect(getIds(page)).toEqual(expectedIds);
   });
 
+  it('orders the default names of one location by date when the sort is by name', async () => {
+    const sessions = [
+      { id: '2022', name: 'Willow Mere 2 Apr 2022', startAt: parseTime('2022-04-02 08:00') },
+      { id: '2024', name: 'Willow Mere 2 Mar 2024', startAt: parseTime('2024-03-02 08:00') },
+      { id: '2023', name: 'Willow Mere 2 Oct 2023', startAt: parseTime('2023-10-02 08:00') },
+    ].map((session) => ({ ...session, hasCustomName: false }));
+
+    const page = await listPage(sessions, { sort: { field: 'name', direction: 'ascending' } });
+
+    expect(getIds(page)).toEqual(['2022', '2023', '2024']);
+  });
+
   describe.each(['name', 'totalWeight', 'biteCount', 'biggestFish'])('by %s', (field) => {
     it.each([
       ['ascending', ['c', 'a', 'b']],

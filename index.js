@@ -3,12 +3,14 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { deviceAdapters } from './adapters/deviceAdapters';
 import App from './App';
 import { createServices } from './services/createServices';
+import { createRecoveryService } from './services/recovery/recoveryService';
 
 const startServices = () => createServices(deviceAdapters);
+const recoveryService = createRecoveryService(deviceAdapters);
 
 const DeviceRoot = () => (
   <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-    <App startServices={startServices} />
+    <App startServices={startServices} recoveryService={recoveryService} />
   </SafeAreaProvider>
 );
 

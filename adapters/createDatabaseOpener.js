@@ -1,17 +1,27 @@
 import { openDatabaseAsync } from 'expo-sqlite';
 
 /**
- * Returns an `openDatabase` function that resolves to one shared handle of `fileName`, because on
- * Android a second handle can close the first. After a failed open, the next call tries again.
+ * Returns `openDatabase`, which resolves to one shared handle of `fileName`, because on Android a
+ * second handle can close the first. After a failure or `closeDatabase`, it opens the file again.
  */
 export const createDatabaseOpener = (fileName) => {
   let databasePromise = null;
 
-  return () => {
-    databasePromise ??= openDatabaseAsync(fileName).catch((error) => {
+  return {
+    fileName,
+
+    openDatabase() {
+      databasePromise ??= openDatabaseAsync(fileName).catch((error) => {
+        databasePromise = null;
+        throw error;
+      });
+      return databasePromise;
+    },
+
+    async closeDatabase() {
+      const database = await databasePromise;
       databasePromise = null;
-      throw error;
-    });
-    return databasePromise;
+      await database?.closeAsync();
+    },
   };
 };

@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 import AndroidDateTimePicker from './AndroidDateTimePicker';
 import { backupFiles } from './backupFiles';
 import { createDatabaseOpener } from './createDatabaseOpener';
+import { createLogFiles } from './createLogFiles';
 import IosDateTimePicker from './IosDateTimePicker';
 import { photoLibrary } from './photoLibrary';
 import { photoPicker } from './photoPicker';
@@ -11,9 +12,12 @@ import { preferenceStorage } from './preferenceStorage';
 import { reminders } from './reminders';
 import { system } from './system';
 
+const databaseOpener = createDatabaseOpener('rodwatch.db');
+
 /** Everything that the app needs from the phone. The entry point passes it to `<App>`. */
 export const deviceAdapters = {
-  openDatabase: createDatabaseOpener('rodwatch.db'),
+  openDatabase: databaseOpener.openDatabase,
+  logFiles: createLogFiles(databaseOpener),
   createId: randomUUID,
   reminders,
   photoLibrary,

@@ -2,7 +2,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { deleteFile } from './deleteFile';
 import { runDiskWrite } from './diskSpace';
 
-const getPhotoDirectory = () => new Directory(Paths.document, 'photos');
+export const getPhotoDirectory = () => new Directory(Paths.document, 'photos');
 
 const getPhotoFile = (fileName) => new File(getPhotoDirectory(), fileName);
 

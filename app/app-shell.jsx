@@ -7,6 +7,7 @@ import ToastHost from '../components/overlays/ToastHost';
 import FailureScreen from '../components/states/FailureScreen';
 import RenderErrorBoundary from '../components/states/RenderErrorBoundary';
 import { useAppStore } from '../hooks/useAppStore';
+import { usePendingPhotoToast } from '../hooks/usePendingPhotoToast';
 import { useServices } from '../hooks/useServices';
 import RootNavigator from './root-navigator';
 
@@ -22,6 +23,8 @@ const renderFailure = (onRetry) => (
 const AppShell = () => {
   const { lifecycleService, system } = useServices();
   const appearance = useAppStore((state) => state.preferences.appearance);
+
+  usePendingPhotoToast();
 
   // The system's pickers and keyboard follow this setting, not the theme.
   useEffect(() => {

@@ -6,6 +6,9 @@ export class StorageFullError extends Error {}
 /** A later version of the app wrote the database. */
 export class NewerVersionError extends Error {}
 
+/** The database is missing or corrupt, and rebuilding its indexes cannot repair it. */
+export class DamagedLogError extends Error {}
+
 /** The user denied access to a photo source. */
 export class PhotoPermissionError extends Error {
   /** @param {string} source - A PhotoSource value. */

@@ -10,6 +10,13 @@ export const LibraryStatus = Object.freeze({
   FAILED: 'failed',
 });
 
+/** What became of a photo during which Android closed the app. */
+export const PendingPhotoStatus = Object.freeze({
+  NONE: 'none',
+  ATTACHED: 'attached',
+  FAILED: 'failed',
+});
+
 const EXIF_TIME_PATTERN = /^(\d{4}):(\d\d):(\d\d) (\d\d:\d\d:\d\d)/;
 const EXIF_OFFSET_PATTERN = /^([+-])(0\d|1[0-4]):([0-5]\d)$/;
 

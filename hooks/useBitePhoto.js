@@ -29,7 +29,7 @@ const showLibraryProblem = (libraryStatus) => {
  */
 export const useBitePhoto = ({ form, bite, canStoreDraft }) => {
   const { biteService } = useServices();
-  const { pickPhoto, isPicking } = usePhotoPicker();
+  const { pickPhoto, isPicking } = usePhotoPicker(bite.id);
   const [hasCameraDraft, setHasCameraDraft] = useState(false);
   const [lastPhoto, setLastPhoto] = useState(null);
   const pickedPhotoUri = useWatch({ control: form.control, name: 'pickedPhotoUri' });

@@ -1,12 +1,13 @@
 import { useEffect, useRef, useState } from 'react';
+import { PhotoSource } from '../domain/photos';
 import { useServices } from './useServices';
 
 /**
  * Returns `pickPhoto(source)`, which resolves as `photoService.pickPhoto`, and `isPicking`. Picked
  * files stay in the cache until the caller unmounts, so that a failed save can be retried.
  */
-export const usePhotoPicker = () => {
-  const { photoService } = useServices();
+export const usePhotoPicker = (biteId) => {
+  const { cameraService, photoService } = useServices();
   const pickedUrisRef = useRef([]);
   const isMountedRef = useRef(false);
   const [isPicking, setIsPicking] = useState(false);
@@ -22,7 +23,11 @@ export const usePhotoPicker = () => {
 
   const pickPhoto = async (source) => {
     setIsPicking(true);
-    const photo = await photoService.pickPhoto(source).finally(() => setIsPicking(false));
+    const pick =
+      source === PhotoSource.CAMERA
+        ? cameraService.takePhoto(biteId)
+        : photoService.pickPhoto(source);
+    const photo = await pick.finally(() => setIsPicking(false));
     if (photo === null) {
       return null;
     }

@@ -1,24 +1,23 @@
-import { prepareDatabase } from '../database/prepareDatabase';
 import { createBackupService } from './backup/backupService';
 import { createRestoreService } from './backup/restoreService';
 import { createBiteService } from './biteService';
+import { createCameraService } from './cameraService';
 import { createCatchService } from './catchService';
+import { createCoreServices } from './createCoreServices';
 import { createQueryClient } from './createQueryClient';
 import { createExportService } from './csv/exportService';
 import { createHistoryService } from './historyService';
 import { createLifecycleService } from './lifecycleService';
-import { createPhotoService } from './photoService';
-import { createPreferenceService, readPreferences } from './preferenceService';
+import { createPreferenceService } from './preferenceService';
+import { openLog } from './recovery/openLog';
+import { createSetAsideService } from './recovery/setAsideService';
 import { createReminderService } from './reminderService';
 import { createRodService } from './rodService';
 import { createSessionEndService } from './sessionEndService';
 import { createSessionService } from './sessionService';
 import { createStatsService } from './statsService';
-import { createAppStore } from './store';
 import { createSuggestionService } from './suggestionService';
 import { createTimerService } from './timerService';
-import { createWorkspaceService } from './workspaceService';
-import { createWriter } from './writer';
 
 /**
  * Opens the database and wires the services to `adapters`. The phone, the browser preview and the
@@ -26,30 +25,28 @@ import { createWriter } from './writer';
  */
 export const createServices = async (adapters) => {
   const { system, DateTimePicker } = adapters;
-  const database = await adapters.openDatabase();
-  await prepareDatabase(database);
-
-  const store = createAppStore({
-    preferences: await readPreferences(adapters.preferenceStorage),
-    clockFormat: system.getClockFormat(),
-  });
-  const writer = createWriter({ database, store });
-  const baseDependencies = { ...adapters, database, store, writer };
+  const baseDependencies = await createCoreServices(adapters, await openLog(adapters));
+  const { store, integrityService, photoService, workspaceService } = baseDependencies;
 
   // These services are also dependencies of the others.
   const reminderService = createReminderService(baseDependencies);
   const sharedServices = {
     reminderService,
-    photoService: createPhotoService(baseDependencies),
-    workspaceService: createWorkspaceService(baseDependencies),
+    photoService,
+    workspaceService,
     timerService: createTimerService({ ...baseDependencies, reminderService }),
     preferenceService: createPreferenceService({ ...baseDependencies, reminderService }),
   };
   const dependencies = { ...baseDependencies, ...sharedServices };
 
   const lifecycleService = createLifecycleService(dependencies);
-  await lifecycleService.launchApp();
-  await sharedServices.workspaceService.deleteStaleWorkspaces();
+  const biteService = createBiteService(dependencies);
+  const cameraService = createCameraService({ ...dependencies, biteService });
+
+  // A repair at launch creates a workspace of its own, so the stale ones go first.
+  await workspaceService.deleteStaleWorkspaces();
+  await integrityService.runWithRepair(lifecycleService.launchApp);
+  await cameraService.recoverPendingPhoto();
 
   return {
     store,
@@ -61,7 +58,10 @@ export const createServices = async (adapters) => {
     sessionService: createSessionService(dependencies),
     sessionEndService: createSessionEndService(dependencies),
     rodService: createRodService(dependencies),
-    biteService: createBiteService(dependencies),
+    biteService,
+    cameraService,
+    integrityService,
+    setAsideService: createSetAsideService(dependencies),
     suggestionService: createSuggestionService(dependencies),
     historyService: createHistoryService(dependencies),
     catchService: createCatchService(dependencies),

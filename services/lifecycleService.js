@@ -1,3 +1,4 @@
+import { reportError } from '../domain/errors';
 import { readActiveSessionState } from './store';
 
 /** Brings the store, the reminders and the photo files up to date at launch and on foreground. */
@@ -14,9 +15,7 @@ export const createLifecycleService = ({
     store.setState(await readActiveSessionState(database));
     await preferenceService.pruneLocationFilter();
     reminderService.rebuildReminders();
-    photoService.deleteOrphanedPhotos().catch(() => {
-      // Orphaned files only occupy space, and the next launch tries again.
-    });
+    photoService.deleteOrphanedPhotos().catch(reportError);
   },
 
   /** Reads again the system settings that can change while the app is in the background. */

@@ -1,12 +1,22 @@
-import { listReferencedPhotos, listSessionPhotos } from '../database/photoReferences';
+import {
+  listReferencedPhotos,
+  listSessionPhotos,
+  scanReferencedPhotos,
+} from '../database/photoReferences';
 import { PhotoPermissionError, reportError } from '../domain/errors';
 import { LibraryStatus, PhotoSource } from '../domain/photos';
+
+const excludeFileNames = (fileNames, excludedFileNames) => {
+  const exclusions = new Set(excludedFileNames);
+  return fileNames.filter((fileName) => !exclusions.has(fileName));
+};
 
 /** Keeps the files in photo storage equal to the files that bites and drafts reference. */
 export const createPhotoService = ({
   database,
   store,
   writer,
+  integrityService,
   photoLibrary,
   photoPicker,
   photoStorage,
@@ -18,11 +28,6 @@ export const createPhotoService = ({
   const deletePhotos = (fileNames) =>
     Promise.all(fileNames.map((fileName) => photoStorage.deletePhoto(fileName).catch(reportError)));
 
-  const deleteUnreferencedPhotos = (fileNames, referencedFileNames) => {
-    const references = new Set(referencedFileNames);
-    return deletePhotos(fileNames.filter((fileName) => !references.has(fileName)));
-  };
-
   /** Calls `writer.commitInQueue`, then deletes the files that the session no longer references. */
   const commitAndPrunePhotosInQueue = async (sessionId, writeRows) => {
     const previousFileNames = await listSessionPhotos(database, sessionId);
@@ -30,7 +35,7 @@ export const createPhotoService = ({
       await writeRows();
       return listSessionPhotos(database, sessionId);
     });
-    await deleteUnreferencedPhotos(previousFileNames, currentFileNames);
+    await deletePhotos(excludeFileNames(previousFileNames, currentFileNames));
   };
 
   /**
@@ -50,12 +55,19 @@ export const createPhotoService = ({
 
   /** Deletes the files that an interrupted command left without a reference. */
   const deleteOrphanedPhotos = () =>
-    writer.enqueue(async () =>
-      deleteUnreferencedPhotos(
-        await photoStorage.listPhotos(),
-        await listReferencedPhotos(database),
-      ),
-    );
+    writer.enqueue(async () => {
+      const fileNames = await photoStorage.listPhotos();
+      if (excludeFileNames(fileNames, await listReferencedPhotos(database)).length === 0) {
+        return;
+      }
+      // Damage can also hide a reference, so this rare case pays for reading the whole log.
+      await integrityService.verifyLogInQueue();
+      const references = await scanReferencedPhotos(database);
+      // No check detects a changed file name, except that it names a missing file.
+      if (excludeFileNames(references, fileNames).length === 0) {
+        await deletePhotos(excludeFileNames(fileNames, references));
+      }
+    });
 
   /** Deletes picked files from the cache. Never rejects: the system also purges that directory. */
   const discardPickedPhotos = (pickedUris) =>

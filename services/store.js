@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import { listDrafts } from '../database/drafts';
 import { listRodsWithCastTime } from '../database/rods';
 import { findActiveSession } from '../database/sessions';
+import { PendingPhotoStatus } from '../domain/photos';
 import { ReminderStatus } from '../domain/reminders';
 
 /**
@@ -20,6 +21,8 @@ export const createAppStore = ({ preferences, clockFormat }) =>
     preferences,
     clockFormat,
     revision: 0,
+    isLogDamaged: false,
+    pendingPhotoStatus: PendingPhotoStatus.NONE,
   }));
 
 /** Reads the part of the state that mirrors the database. */

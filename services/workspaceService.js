@@ -1,16 +1,31 @@
-import { StorageFullError } from '../domain/errors';
+import { reportError, StorageFullError } from '../domain/errors';
 
 const runCleanup = async (deleteFiles) => {
   try {
     await deleteFiles();
-  } catch {
+  } catch (error) {
     // Temporary files only occupy space, and the next launch tries again.
+    reportError(error);
   }
 };
 
 /** Manages workspaces. A workspace is the temporary directory of one backup, restore or export. */
-export const createWorkspaceService = ({ database, writer, backupFiles, createId }) => {
-  const createWorkspace = () => backupFiles.createWorkspace(createId());
+export const createWorkspaceService = ({
+  database,
+  writer,
+  integrityService,
+  backupFiles,
+  createId,
+}) => {
+  /**
+   * Verifies the log first. SQLite can skip a damaged row without an error, so a backup would omit
+   * it and a restore would not replace it.
+   * @throws {DamagedLogError}
+   */
+  const createWorkspace = async () => {
+    await integrityService.verifyLog();
+    return backupFiles.createWorkspace(createId());
+  };
 
   /** Closes the databases of `workspace` and deletes its files. Never rejects. */
   const releaseWorkspace = (workspace) => runCleanup(() => workspace.deleteFiles());
@@ -24,6 +39,10 @@ export const createWorkspaceService = ({ database, writer, backupFiles, createId
       const workspace = await createWorkspace();
       try {
         return await task(workspace);
+      } catch (error) {
+        // A snapshot contains the log's damage, but reports it on its own connection.
+        integrityService.handleDatabaseError(error);
+        throw error;
       } finally {
         await releaseWorkspace(workspace);
       }

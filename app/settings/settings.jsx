@@ -8,7 +8,9 @@ import PreferencesCard from '../../components/settings/PreferencesCard';
 import { spacing } from '../../config/theme';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useSettingsCommands } from '../../hooks/useSettingsCommands';
+import SetAsideActions from '../recovery/set-aside-actions';
 import BackupActions from './backup-actions';
+import PhotoSettings from './photo-settings';
 import ReminderSettings from './reminder-settings';
 import SpreadsheetActions from './spreadsheet-actions';
 
@@ -24,7 +26,9 @@ const SettingsScreen = ({ navigation }) => {
       <ScrollView contentContainerStyle={[styles.content, { paddingBottom: bottom + spacing.md }]}>
         <PreferencesCard preferences={preferences} onChange={savePreference} />
         <ReminderSettings />
+        <PhotoSettings />
         <BackupActions lastBackupAt={preferences.lastBackupAt} />
+        <SetAsideActions />
         <SpreadsheetActions />
         <AppText variant="detail" color="textMuted" style={styles.version}>
           {`Rodwatch ${appConfig.expo.version}\nNo account, no ads, no tracking.`}

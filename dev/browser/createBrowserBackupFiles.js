@@ -1,11 +1,11 @@
 import { backupDatabaseAsync, deserializeDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+import { downloadFile } from './downloadFile';
+import { preserveStatementErrors } from './preserveStatementErrors';
 
 const downloadBlob = (blob, fileName) => {
-  const link = document.createElement('a');
-  link.href = URL.createObjectURL(blob);
-  link.download = fileName;
-  link.click();
-  URL.revokeObjectURL(link.href);
+  const uri = URL.createObjectURL(blob);
+  downloadFile(uri, fileName);
+  URL.revokeObjectURL(uri);
 };
 
 const pickFile = () =>
@@ -16,23 +16,6 @@ const pickFile = () =>
     input.addEventListener('cancel', () => resolve(null));
     input.click();
   });
-
-/**
- * In a browser, expo-sqlite replaces the error of a failed statement with "Error finalizing
- * statement". A phone reports SQLite's message, from which a restore derives the BackupProblem.
- */
-const preserveStatementErrors = (database) => {
-  const prepareStatement = database.prepareAsync.bind(database);
-  database.prepareAsync = async (sql) => {
-    const statement = await prepareStatement(sql);
-    const finalizeStatement = statement.finalizeAsync.bind(statement);
-    statement.finalizeAsync = () =>
-      finalizeStatement().catch(() => {
-        // Finalizing fails only after the statement has thrown its own error.
-      });
-    return statement;
-  };
-};
 
 /** Blobs and in-memory databases take the role of temporary files. */
 const createWorkspace = async () => {

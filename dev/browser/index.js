@@ -3,8 +3,10 @@ import './page.css';
 import { registerRootComponent } from 'expo';
 import { TextInput } from 'react-native';
 import App from '../../App';
+import { createRecoveryService } from '../../services/recovery/recoveryService';
 import { loadFixture } from '../fixtures/loadFixture';
 import { createBrowserAdapters } from './createBrowserAdapters';
+import { createDamagedAdapters } from './createDamagedAdapters';
 import { startServicesWithFailures } from './injectFailures';
 import PhoneSafeAreaProvider from './PhoneSafeAreaProvider';
 
@@ -25,17 +27,23 @@ const createFixtureAdapters = async (fixtureName) => {
   return adapters;
 };
 
+const createSelectedAdapters = (searchParams) => {
+  if (searchParams.has('damage')) {
+    return createDamagedAdapters(searchParams.get('damage'));
+  }
+  const fixtureName = searchParams.get('fixture');
+  return fixtureName ? createFixtureAdapters(fixtureName) : createBrowserAdapters();
+};
+
 const startApp = async () => {
   const searchParams = new URLSearchParams(window.location.search);
-  const fixtureName = searchParams.get('fixture');
-  const browserAdapters = await (fixtureName
-    ? createFixtureAdapters(fixtureName)
-    : createBrowserAdapters());
+  const browserAdapters = await createSelectedAdapters(searchParams);
+  const recoveryService = createRecoveryService(browserAdapters);
   const startServices = () => startServicesWithFailures(browserAdapters, searchParams);
 
   const BrowserRoot = () => (
     <PhoneSafeAreaProvider>
-      <App startServices={startServices} />
+      <App startServices={startServices} recoveryService={recoveryService} />
     </PhoneSafeAreaProvider>
   );
   registerRootComponent(BrowserRoot);

@@ -1,4 +1,5 @@
 import { PhotoPermissionError } from '../../domain/errors';
+import { PhotoSource } from '../../domain/photos';
 import { ReminderPermission } from '../../domain/reminders';
 import { createServices } from '../../services/createServices';
 
@@ -88,6 +89,10 @@ const denyPhotos = ({ photoPicker }) => ({
   },
 });
 
+const denyLibrary = () => ({
+  photoLibrary: { addPhoto: () => Promise.reject(new PhotoPermissionError(PhotoSource.LIBRARY)) },
+});
+
 /** `createOverrides` returns adapters that replace others. `changeServices` replaces operations. */
 const FAILURES = [
   { parameter: 'reminders', value: 'denied', createOverrides: denyReminders },
@@ -101,6 +106,7 @@ const FAILURES = [
   { parameter: 'failure', value: 'stalled-transfer', createOverrides: stallTransfer },
   { parameter: 'failure', value: 'render', createOverrides: failRendering },
   { parameter: 'failure', value: 'photo-permission', createOverrides: denyPhotos },
+  { parameter: 'failure', value: 'library-permission', createOverrides: denyLibrary },
 ];
 
 /** Starts the services with the failures that `searchParams` selects, such as ?reminders=denied. */

@@ -10,7 +10,7 @@ beforeEach(() => jest.clearAllMocks());
 
 describe('openDatabase', () => {
   it('opens the named file in the default directory', async () => {
-    const openDatabase = createDatabaseOpener('test.db');
+    const { openDatabase } = createDatabaseOpener('test.db');
 
     const database = await openDatabase();
 
@@ -18,7 +18,7 @@ describe('openDatabase', () => {
   });
 
   it('opens one native handle for overlapping and later calls', async () => {
-    const openDatabase = createDatabaseOpener('test.db');
+    const { openDatabase } = createDatabaseOpener('test.db');
 
     await Promise.all([openDatabase(), openDatabase()]);
     await openDatabase();
@@ -27,7 +27,7 @@ describe('openDatabase', () => {
   });
 
   it('tries again after a failed open', async () => {
-    const openDatabase = createDatabaseOpener('test.db');
+    const { openDatabase } = createDatabaseOpener('test.db');
     initAsync.mockRejectedValueOnce(new Error('unable to open database file'));
     await expect(openDatabase()).rejects.toThrow('unable to open database file');
 

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { ClockFormat } from '../../domain/time';
 import { createFakeBackupFiles } from './createFakeBackupFiles';
+import { createFakeLogFiles } from './createFakeLogFiles';
 import { createFakePhotos } from './createFakePhotos';
 import { createFakePreferenceStorage } from './createFakePreferenceStorage';
 import { createFakeReminders } from './createFakeReminders';
@@ -12,11 +13,13 @@ import { openSqlJsDatabase } from './openSqlJsDatabase';
  */
 export const createFakeAdapters = async (overrides) => {
   const database = await openSqlJsDatabase();
+  const photoAdapters = createFakePhotos();
   return {
     openDatabase: async () => database,
     createId: randomUUID,
     reminders: createFakeReminders(),
-    ...createFakePhotos(),
+    ...photoAdapters,
+    logFiles: createFakeLogFiles(database, photoAdapters.photoStorage),
     preferenceStorage: createFakePreferenceStorage(),
     backupFiles: createFakeBackupFiles(),
     system: {

@@ -65,6 +65,12 @@ export const createFakeBackupFiles = () => {
     getAvailableBytes: async () => availableBytes,
     // sql.js lacks SQLite's backup API, but its connections share one in-memory file system.
     async copyDatabase(sourceDatabase, destDatabase) {
+      const { page_count: pageCount } = await destDatabase.getFirstAsync('PRAGMA page_count');
+      // VACUUM INTO needs an empty destination.
+      if (pageCount > 0) {
+        destDatabase.setFileBytes(await sourceDatabase.serializeAsync());
+        return;
+      }
       const { file } = await destDatabase.getFirstAsync('PRAGMA database_list');
       await sourceDatabase.runAsync('VACUUM INTO ?', [file]);
     },

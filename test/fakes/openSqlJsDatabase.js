@@ -1,4 +1,5 @@
 import initSqlJs from 'sql.js';
+import { isCorruptionError } from '../../database/integrity';
 
 /**
  * Opens a real in-memory SQLite database behind the part of expo-sqlite's API that the app uses.
@@ -6,7 +7,21 @@ import initSqlJs from 'sql.js';
  */
 export const openSqlJsDatabase = async (fileBytes) => {
   const { Database } = await initSqlJs();
-  const connection = new Database(fileBytes);
+  let connection = new Database(fileBytes);
+  let initialBytes = fileBytes;
+
+  const readFileBytes = () => {
+    try {
+      connection.exec('PRAGMA page_count');
+    } catch (error) {
+      // sql.js cannot export a file whose schema SQLite cannot read, nor can it have changed one.
+      if (isCorruptionError(error)) {
+        return initialBytes.slice();
+      }
+      throw error;
+    }
+    return connection.export();
+  };
 
   const selectRows = (sql, parameters) => {
     const statement = connection.prepare(sql, parameters);
@@ -31,7 +46,16 @@ export const openSqlJsDatabase = async (fileBytes) => {
     },
     getAllAsync: async (sql, parameters) => selectRows(sql, parameters),
     getFirstAsync: async (sql, parameters) => selectRows(sql, parameters)[0] ?? null,
-    serializeAsync: async () => connection.export(),
+    serializeAsync: async () => readFileBytes(),
     closeAsync: async () => connection.close(),
+
+    /** A test control that replaces the content of the file. It keeps the foreign key setting. */
+    setFileBytes(bytes) {
+      const [{ foreign_keys: foreignKeys }] = selectRows('PRAGMA foreign_keys');
+      connection.close();
+      initialBytes = bytes;
+      connection = new Database(bytes.slice());
+      connection.exec(`PRAGMA foreign_keys = ${foreignKeys}`);
+    },
   };
 };

@@ -3,6 +3,7 @@ import { AppState, BackHandler, Dimensions } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import App from '../../App';
 import { createServices } from '../../services/createServices';
+import { createRecoveryService } from '../../services/recovery/recoveryService';
 import { createFakeAdapters } from '../fakes/createFakeAdapters';
 import { createFakePreferenceStorage } from '../fakes/createFakePreferenceStorage';
 import FakeDateTimePicker from '../fakes/FakeDateTimePicker';
@@ -68,7 +69,7 @@ export const renderApp = async (adapters, failingOperations = []) => {
   };
   render(
     <SafeAreaProvider>
-      <App startServices={startServices} />
+      <App startServices={startServices} recoveryService={createRecoveryService(adapters)} />
     </SafeAreaProvider>,
   );
   await flushUpdates();

@@ -130,6 +130,7 @@ describe('deleteOrphanedPhotos', () => {
   it('does not block the launch when the files cannot be listed', async () => {
     const { adapters, session } = await launchWithPhotoBite();
     jest.spyOn(adapters.photoStorage, 'listPhotos').mockRejectedValue(new Error('Access denied'));
+    captureReportedErrors();
 
     const { store } = await launchServices(adapters);
 

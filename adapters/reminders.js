@@ -1,11 +1,7 @@
 import * as Notifications from 'expo-notifications';
 import { getDeliveryTime, getNotificationId, ReminderPermission } from '../domain/reminders';
 import { MS_PER_SECOND } from '../domain/time';
-import {
-  createReminderChannel,
-  getChannelPermission,
-  REMINDER_CHANNEL_ID,
-} from './reminderChannel';
+import { reminderChannel } from './reminderChannel';
 import {
   RECAST_CATEGORY_ID,
   registerRecastCategory,
@@ -35,36 +31,6 @@ const buildResponseFields = (rodId, fireAt) =>
     ? { data: { fireAt } }
     : { data: { rodId, fireAt }, categoryIdentifier: RECAST_CATEGORY_ID };
 
-/** Registers the channel and the buttons, with their texts in the active language. */
-const configureNotifications = async () => {
-  await Promise.all([createReminderChannel(), registerRecastCategory()]);
-};
-
-/**
- * Schedules or replaces the reminder of `rodId`, and returns its notification id. A null `rodId`
- * schedules the test reminder, which has no buttons. With `repeatMin`, it schedules the repeat
- * that many minutes after `fireAt`.
- */
-const schedule = (rodId, fireAt, title, body, repeatMin) =>
-  Notifications.scheduleNotificationAsync({
-    identifier: getNotificationId(rodId, repeatMin),
-    content: {
-      title,
-      body,
-      sound: true,
-      // iOS delivers this level during a Focus.
-      interruptionLevel: 'timeSensitive',
-      // Android 7 has no channels and reads the priority instead.
-      priority: Notifications.AndroidNotificationPriority.HIGH,
-      ...buildResponseFields(rodId, fireAt),
-    },
-    trigger: {
-      type: Notifications.SchedulableTriggerInputTypes.DATE,
-      date: getTriggerTime(getDeliveryTime(fireAt, repeatMin)),
-      channelId: REMINDER_CHANNEL_ID,
-    },
-  });
-
 /** Cancels the pending reminder with `notificationId`, and dismisses the delivered one. */
 const cancel = async (notificationId) => {
   await Notifications.cancelScheduledNotificationAsync(notificationId);
@@ -77,34 +43,68 @@ const cancelAll = async () => {
   await Notifications.dismissAllNotificationsAsync();
 };
 
-/** Returns the ReminderPermission without prompting. */
-const getPermission = async () => {
-  // On Android 13+, only `status` reflects the app's notification switch; `granted` does not.
-  const { status, ios } = await Notifications.getPermissionsAsync();
-  if (status !== 'granted') {
-    return ReminderPermission.DENIED;
-  }
-  return ios?.allowsSound === false ? ReminderPermission.MUTED : getChannelPermission();
+/** Implements the Reminders interface with local notifications on `channel`. */
+export const createReminders = (channel) => {
+  /** Registers the channel and the buttons, with their texts in the active language. */
+  const configureNotifications = async () => {
+    await Promise.all([channel.register(), registerRecastCategory()]);
+  };
+
+  /**
+   * Schedules or replaces the reminder of `rodId`, and returns its notification id. A null `rodId`
+   * schedules the test reminder, which has no buttons. With `repeatMin`, it schedules the repeat
+   * that many minutes after `fireAt`.
+   */
+  const schedule = (rodId, fireAt, title, body, repeatMin) =>
+    Notifications.scheduleNotificationAsync({
+      identifier: getNotificationId(rodId, repeatMin),
+      content: {
+        title,
+        body,
+        sound: channel.sound,
+        // iOS delivers this level during a Focus.
+        interruptionLevel: 'timeSensitive',
+        // Android 7 has no channels and reads the priority instead.
+        priority: Notifications.AndroidNotificationPriority.HIGH,
+        ...buildResponseFields(rodId, fireAt),
+      },
+      trigger: {
+        type: Notifications.SchedulableTriggerInputTypes.DATE,
+        date: getTriggerTime(getDeliveryTime(fireAt, repeatMin)),
+        channelId: channel.id,
+      },
+    });
+
+  /** Returns the ReminderPermission without prompting. */
+  const getPermission = async () => {
+    // On Android 13+, only `status` reflects the app's notification switch; `granted` does not.
+    const { status, ios } = await Notifications.getPermissionsAsync();
+    if (status !== 'granted') {
+      return ReminderPermission.DENIED;
+    }
+    return ios?.allowsSound === false ? ReminderPermission.MUTED : channel.getPermission();
+  };
+
+  /** Prompts when the system still allows it, and returns the resulting ReminderPermission. */
+  const requestPermission = async () => {
+    await channel.register();
+    // A fresh Android 13+ install reports the status "denied", so only `canAskAgain` is reliable.
+    const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+    if (!granted && canAskAgain) {
+      await Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } });
+    }
+    return getPermission();
+  };
+
+  return {
+    configureNotifications,
+    schedule,
+    cancel,
+    cancelAll,
+    getPermission,
+    requestPermission,
+    subscribeToResponses,
+  };
 };
 
-/** Prompts when the system still allows it, and returns the resulting ReminderPermission. */
-const requestPermission = async () => {
-  await createReminderChannel();
-  // A fresh Android 13+ install reports the status "denied", so only `canAskAgain` is reliable.
-  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
-  if (!granted && canAskAgain) {
-    await Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } });
-  }
-  return getPermission();
-};
-
-/** Implements the Reminders interface with local notifications. */
-export const reminders = {
-  configureNotifications,
-  schedule,
-  cancel,
-  cancelAll,
-  getPermission,
-  requestPermission,
-  subscribeToResponses,
-};
+export const reminders = createReminders(reminderChannel);

@@ -4,6 +4,7 @@ import os from 'node:os';
 import path from 'node:path';
 import plist from '@expo/plist';
 import { AndroidConfig } from 'expo/config-plugins';
+import { LANGUAGES } from '../../domain/language';
 
 const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
 const PREBUILD_INPUTS = ['app.json', 'package.json', 'assets', 'plugins'];
@@ -27,8 +28,11 @@ const readPermissions = async (sourceSet) => {
 
 const getSortedNames = (permissions) => permissions.map(({ name }) => name).sort();
 
-const readPlist = (fileName) =>
-  plist.parse(fs.readFileSync(path.join(outputDirectory, 'ios/Rodwatch', fileName), 'utf8'));
+const readBytes = (filePath) => fs.readFileSync(path.join(outputDirectory, filePath));
+
+const readText = (filePath) => readBytes(filePath).toString();
+
+const readPlist = (fileName) => plist.parse(readText(`ios/Rodwatch/${fileName}`));
 
 beforeAll(() => {
   outputDirectory = fs.mkdtempSync(path.join(os.tmpdir(), 'rodwatch-prebuild-'));
@@ -118,7 +122,59 @@ describe('Info.plist', () => {
     expect(readPlist('Info.plist')).not.toHaveProperty(key);
   });
 
+  it('has the scene manifest that Xcode 27 requires', () => {
+    expect(readPlist('Info.plist')).toHaveProperty('UIApplicationSceneManifest');
+  });
+
+  it('includes the preferences in device backups', () => {
+    expect(readPlist('Info.plist').RCTAsyncStorageExcludeFromBackup).toBe(false);
+  });
+
   it('follows the system appearance', () => {
     expect(readPlist('Info.plist').UIUserInterfaceStyle).toBe('Automatic');
+  });
+});
+
+describe('the reminder sound', () => {
+  it('is an Android resource with eight seconds of PCM audio', () => {
+    const wav = readBytes('android/app/src/main/res/raw/recast_chime.wav');
+
+    const formatCode = wav.readUInt16LE(20);
+    const durationSeconds = wav.readUInt32LE(40) / wav.readUInt32LE(28);
+    expect({ formatCode, durationSeconds }).toEqual({ formatCode: 1, durationSeconds: 8 });
+  });
+
+  it('is an iOS resource', () => {
+    expect(readText('ios/Rodwatch.xcodeproj/project.pbxproj')).toContain(
+      'recast_chime.wav in Resources',
+    );
+  });
+});
+
+describe('the languages', () => {
+  const languages = Object.keys(LANGUAGES);
+  const translatedLanguages = languages.filter((language) => language !== 'en');
+
+  const listPermissionKeys = (filePath) =>
+    readText(`ios/Rodwatch/${filePath}`)
+      .match(/NS\w+UsageDescription/g)
+      .sort();
+
+  it('are declared for iOS', () => {
+    expect(readPlist('Info.plist').CFBundleLocalizations).toEqual(languages);
+  });
+
+  it('are declared for Android', async () => {
+    const { application } = await readManifest('main');
+    const localesXml = readText('android/app/src/main/res/xml/locales_config.xml');
+
+    expect(application[0].$['android:localeConfig']).toBe('@xml/locales_config');
+    expect(localesXml.match(/(?<=android:name=")\w+/g)).toEqual(languages);
+  });
+
+  it.each(translatedLanguages)('include each iOS permission text in %s', (language) => {
+    expect(listPermissionKeys(`Supporting/${language}.lproj/InfoPlist.strings`)).toEqual(
+      listPermissionKeys('Info.plist'),
+    );
   });
 });

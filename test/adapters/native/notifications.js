@@ -27,6 +27,7 @@ Object.assign(globalThis.expo.modules, {
   ExpoNotificationChannelManager: {
     getNotificationChannelAsync: jest.fn(async () => null),
     setNotificationChannelAsync: jest.fn(),
+    deleteNotificationChannelAsync: jest.fn(),
   },
   ExpoNotificationChannelGroupManager: {},
   ExpoTopicSubscriptionModule: {},

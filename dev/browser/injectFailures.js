@@ -3,13 +3,19 @@ import { PhotoSource } from '../../domain/photos';
 import { ReminderPermission } from '../../domain/reminders';
 import { createServices } from '../../services/createServices';
 
-const denyReminders = ({ reminders }) => ({
-  reminders: {
-    ...reminders,
-    getPermission: async () => ReminderPermission.DENIED,
-    requestPermission: async () => ReminderPermission.DENIED,
-  },
-});
+const forceReminderPermission =
+  (permission) =>
+  ({ reminders }) => ({
+    reminders: {
+      ...reminders,
+      getPermission: async () => permission,
+      requestPermission: async () => permission,
+    },
+  });
+
+const denyReminders = forceReminderPermission(ReminderPermission.DENIED);
+
+const muteReminders = forceReminderPermission(ReminderPermission.MUTED);
 
 const failScheduling = ({ reminders }) => ({
   reminders: {
@@ -61,6 +67,10 @@ const failNextPage = ({ historyService }) => {
 
 const createPendingPromise = () => new Promise(() => {});
 
+const stallReminders = ({ reminders }) => ({
+  reminders: { ...reminders, cancelAll: createPendingPromise },
+});
+
 const stallQueries = ({ openDatabase }) => ({
   openDatabase: overrideDatabaseOnInput(openDatabase, { getAllAsync: createPendingPromise }),
 });
@@ -97,6 +107,8 @@ const denyLibrary = () => ({
 const FAILURES = [
   { parameter: 'reminders', value: 'denied', createOverrides: denyReminders },
   { parameter: 'reminders', value: 'failing', createOverrides: failScheduling },
+  { parameter: 'reminders', value: 'muted', createOverrides: muteReminders },
+  { parameter: 'reminders', value: 'stalled', createOverrides: stallReminders },
   { parameter: 'failure', value: 'database', createOverrides: failDatabaseOpen },
   { parameter: 'failure', value: 'storage-full', createOverrides: fillStorage },
   { parameter: 'failure', value: 'query', createOverrides: failQueries },

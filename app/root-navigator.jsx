@@ -4,6 +4,8 @@ import { useTheme } from '../hooks/useTheme';
 import CatchViewerScreen from './catch-viewer';
 import CatchesScreen from './catches';
 import EditSessionScreen from './edit-session';
+import ImportScreen from './import/import';
+import RejectedRowsScreen from './import/rejected-rows';
 import NewSessionScreen from './new-session';
 import SessionDetailScreen from './session-detail';
 import SettingsScreen from './settings/settings';
@@ -32,6 +34,8 @@ const RootNavigator = () => {
           options={{ animation: 'fade', gestureEnabled: false }}
         />
         <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="Import" component={ImportScreen} />
+        <Stack.Screen name="RejectedRows" component={RejectedRowsScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

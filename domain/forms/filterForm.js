@@ -1,6 +1,7 @@
 import { array, boolean, number, object, string } from 'yup';
 import { parseWholeNumber } from '../numbers';
 import { createWeightSchema, formatWeightInput, getRoundingRange } from '../weight';
+import { createToDateSchema } from './dateRangeSchema';
 
 const MAX_BOUND = 1e12;
 const RANGE_ERROR = 'Min can’t be above max';
@@ -33,15 +34,6 @@ const createMaxWeightSchema = (weightUnit, storedGrams) =>
     },
   );
 
-const toDateSchema = string()
-  .nullable()
-  .test(
-    'range',
-    'The first date can’t be after the last',
-    (toDate, { parent: { fromDate } }) =>
-      toDate === null || fromDate === null || fromDate <= toDate,
-  );
-
 /**
  * Returns the definition of the History filter form: its `defaultValues`, its `schema`, and
  * `buildResult`, which converts validated values to filters.
@@ -63,7 +55,7 @@ export const createFilterForm = (filters, { weightUnit }) => ({
     hasBites: boolean(),
     hasPhotos: boolean(),
     fromDate: string().nullable(),
-    toDate: toDateSchema,
+    toDate: createToDateSchema(),
     minWeight: createBoundSchema(createWeightSchema(weightUnit, filters.minWeightGrams)),
     maxWeight: createMaxWeightSchema(weightUnit, filters.maxWeightGrams),
     minBiteCount: createBoundSchema(countSchema),

@@ -49,8 +49,9 @@ test('restoring a backup into an empty app gives equal History, Stats and photo 
 test('exporting downloads a CSV file with a header and a line for each bite', async ({ app }) => {
   await app.launchApp('fixture=seasons');
   await app.tapControl('Settings');
+  await app.tapControl('Export bites');
 
-  const csvText = await readFile(await app.downloadFile('Export bites'), 'utf8');
+  const csvText = await readFile(await app.downloadFile('Export'), 'utf8');
 
   expect(csvText.trimEnd().split('\r\n')).toHaveLength(241);
 });

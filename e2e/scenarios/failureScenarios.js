@@ -103,7 +103,7 @@ const FAILURE_STATES = [
   {
     name: 'export',
     search: 'failure=query',
-    taps: ['Settings', 'Export bites'],
+    taps: ['Settings', 'Export bites', 'Export'],
     text: 'Could not export',
   },
   {

@@ -30,12 +30,13 @@ export const createImportService = (dependencies) => {
 
   /**
    * Enters `step`, and merges the result of `task(scheduler)` into the state. A failure or a
-   * cancellation returns to the previous step.
+   * cancellation returns to the previous step. Resolves to the new state, or to null without
+   * running `task` while another step runs.
    */
   const runStep = async (step, task) => {
     const { step: previousStep, isBusy } = getState();
     if (isBusy) {
-      return;
+      return null;
     }
     abortController = new AbortController();
     const { signal } = abortController;
@@ -50,6 +51,7 @@ export const createImportService = (dependencies) => {
       }
       setState({ step: previousStep, isBusy: false, error: signal.aborted ? null : error });
     }
+    return getState();
   };
 
   return {
@@ -96,9 +98,15 @@ export const createImportService = (dependencies) => {
     /** Stops the running step. An import that has begun to commit still completes. */
     cancelStep: () => abortController.abort(),
 
+    /** Unlike a step, it rejects when it fails. */
     async undoImport() {
-      await tasks.deleteImport(getState().importId);
-      setState(IDLE_STATE);
+      setState({ isBusy: true });
+      try {
+        await tasks.deleteImport(getState().importId);
+        setState(IDLE_STATE);
+      } finally {
+        setState({ isBusy: false });
+      }
     },
 
     /** Forgets the file or the result. No step may be running. */

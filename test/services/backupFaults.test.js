@@ -2,6 +2,7 @@ import { isStorageFullError, StorageFullError } from '../../domain/errors';
 import { backUpSessions, openBackupBytes, readLog, restoreBackupBytes } from '../helpers/backups';
 import { failEachCall } from '../helpers/failEachCall';
 import { launchServices, launchWithSessions } from '../helpers/launchServices';
+import { exportText } from '../helpers/spreadsheets';
 
 let app;
 let backupBytes;
@@ -16,7 +17,7 @@ beforeEach(async () => {
 describe.each([
   ['backup', () => app.backupService.createBackup(jest.fn())],
   ['restore', () => restoreBackupBytes(app, backupBytes)],
-  ['export', () => app.exportService.exportBites(jest.fn())],
+  ['export', () => exportText(app)],
 ])('a failed %s', (_, operation) => {
   const STORAGE_FULL_ERROR = new Error('database or disk is full');
 

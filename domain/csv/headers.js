@@ -2,7 +2,7 @@ import { getTextKey } from '../text';
 import { findUnit, Unit } from './cells/units';
 import { Field } from './fields';
 
-// English, German, French and Polish. Between two columns of one field, the earlier name wins.
+// English, German, French and Polish.
 const HEADER_NAMES = {
   [Field.DATE]: `Date, Catch date, Date caught, Capture date, Date time, Date and time, Timestamp,
     Caught, Caught at, Datum, Fangdatum, Datum Uhrzeit, Date de capture, Date et heure, Data,
@@ -30,6 +30,9 @@ const HEADER_NAMES = {
   [Field.UTC_OFFSET]: 'UTC offset',
 };
 
+// These can also mean something else, so they match only when no other column holds their field.
+const VAGUE_NAMES = 'Caught, When, Day, Jour, Dzień, Water, Woda, Ort, Place, Miejsce, Fish, Fisch, Art, Poisson, Ryba';
+
 // Brackets hold a unit or a format. A temperature stays in the name: "Water (°C)" is no location.
 const BRACKETED_TEXT = /[([][^()[\]°]*[)\]]/g;
 
@@ -42,10 +45,12 @@ const getHeaderKey = (header) =>
     .filter((word) => findUnit(word) === null)
     .join('');
 
-const MATCHES_BY_KEY = new Map(
-  Object.entries(HEADER_NAMES).flatMap(([field, names]) =>
-    names.split(',').map((name, rank) => [getHeaderKey(name), { field, rank }]),
-  ),
+const listKeys = (names) => names.split(',').map(getHeaderKey);
+
+const VAGUE_KEYS = listKeys(VAGUE_NAMES);
+
+const FIELDS_BY_KEY = new Map(
+  Object.entries(HEADER_NAMES).flatMap(([field, names]) => listKeys(names).map((key) => [key, field])),
 );
 
 /** A header that is only a unit, such as "lb", still shows what its column holds. */
@@ -69,16 +74,17 @@ export const findHeaderUnit = (header) => {
 const matchHeader = (header) => {
   const key = getHeaderKey(header);
   const unit = findHeaderUnit(header);
-  const unitMatch = { field: FIELDS_BY_UNIT[unit], rank: MATCHES_BY_KEY.size };
-  return { ...(key === '' ? unitMatch : MATCHES_BY_KEY.get(key)), unit };
+  return key === ''
+    ? { field: FIELDS_BY_UNIT[unit], unit, isVague: true }
+    : { field: FIELDS_BY_KEY.get(key), unit, isVague: VAGUE_KEYS.includes(key) };
 };
 
-/** Returns the Field of each of `headers`, or null. No field occurs twice. */
+/** Returns the Field of each of `headers`, or null. Of two columns for one field, the first has it. */
 export const matchFields = (headers) => {
   const matches = headers
     .map((header, index) => ({ ...matchHeader(header), index }))
     .filter(({ field }) => field !== undefined)
-    .sort((first, second) => first.rank - second.rank);
+    .sort((first, second) => Number(first.isVague) - Number(second.isVague));
 
   const fields = headers.map(() => null);
   const setField = ({ index }, field) => {

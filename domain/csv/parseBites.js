@@ -1,10 +1,18 @@
-import { createRecordReader } from './fields';
+import { createRecordReader, Field, findColumn } from './fields';
 import { parseBite } from './parseBite';
 import { resolveFormat } from './questions';
 import { InvalidRowError, RowProblem } from './rowProblems';
 
-// An unquoted "12,4" between commas would otherwise be read as 12.
-const checkCellCount = (cells, cellCount) => {
+/** Rejects a row that is longer than the header because an unquoted delimiter has split a cell. */
+const checkCellCount = (cells, { columns, cellCount, delimiter }) => {
+  if (cells.length <= cellCount) {
+    return;
+  }
+  const { index } = findColumn(columns, Field.OUNCES) ?? findColumn(columns, Field.WEIGHT);
+  const joinedCells = cells.slice(index, index + 2).join(delimiter);
+  if (/^\d+,\d/.test(joinedCells)) {
+    throw new InvalidRowError(RowProblem.SPLIT_WEIGHT, joinedCells);
+  }
   const extraCell = cells.slice(cellCount).find(Boolean);
   if (extraCell !== undefined) {
     throw new InvalidRowError(RowProblem.EXTRA_CELL, extraCell);
@@ -23,7 +31,7 @@ export const parseBites = async ({ table, answers, now }, scheduler) => {
   await scheduler.forEachItem(table.rows, (row) => {
     const { rowNumber, cells } = row;
     try {
-      checkCellCount(cells, table.cellCount);
+      checkCellCount(cells, table);
       bites.push({ ...parseBite(readRecord(row), format, now), rowNumber });
     } catch (error) {
       if (!(error instanceof InvalidRowError)) {

@@ -7,7 +7,13 @@ import { InvalidRowError, RowProblem } from './rowProblems';
 
 const NOON_MINUTE = 12 * 60;
 
+// A count of days, which spreadsheets start in either 1900 or 1904.
+const SERIAL_DATE_PATTERN = /^\d{5}([.,]\d+)?$/;
+
 const readDate = (cell, dateOrder) => {
+  if (SERIAL_DATE_PATTERN.test(cell)) {
+    throw new InvalidRowError(RowProblem.SERIAL_DATE, cell);
+  }
   const date = parseDate(cell);
   if (date === null) {
     throw new InvalidRowError(cell === '' ? RowProblem.NO_DATE : RowProblem.INVALID_DATE, cell);

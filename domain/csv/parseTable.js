@@ -83,8 +83,8 @@ const listColumns = async (headers, rows, scheduler) => {
 };
 
 /**
- * Parses a file into `{ columns, rows, cellCount }`. A row is `{ rowNumber, cells }`, numbered as
- * in a spreadsheet. `cellCount` is the width of the header.
+ * Parses a file into `{ columns, rows, cellCount, delimiter }`. A row is `{ rowNumber, cells }`,
+ * numbered as in a spreadsheet. `cellCount` is the width of the header.
  * @param {Uint8Array} bytes
  * @param {object} scheduler - From `createScheduler`.
  * @throws {InvalidCsvError}
@@ -113,5 +113,5 @@ export const parseTable = async (bytes, scheduler) => {
   if (columns.length > MAX_COLUMN_COUNT) {
     throw new InvalidCsvError(FileProblem.TOO_MANY_COLUMNS);
   }
-  return { columns, rows, cellCount: headers.length };
+  return { columns, rows, cellCount: headers.length, delimiter: layout.delimiter };
 };

@@ -1,7 +1,9 @@
 export const RowProblem = Object.freeze({
   EXTRA_CELL: 'extraCell',
+  SPLIT_WEIGHT: 'splitWeight',
   NO_DATE: 'noDate',
   INVALID_DATE: 'invalidDate',
+  SERIAL_DATE: 'serialDate',
   OTHER_DATE_ORDER: 'otherDateOrder',
   FUTURE_DATE: 'futureDate',
   INVALID_TIME: 'invalidTime',

@@ -6,6 +6,7 @@ import { createCatchService } from './catchService';
 import { createCoreServices } from './createCoreServices';
 import { createQueryClient } from './createQueryClient';
 import { createExportService } from './csv/exportService';
+import { createImportService } from './csv/importService';
 import { createHistoryService } from './historyService';
 import { createLifecycleService } from './lifecycleService';
 import { createPreferenceService } from './preferenceService';
@@ -69,5 +70,6 @@ export const createServices = async (adapters) => {
     backupService: createBackupService(dependencies),
     restoreService: createRestoreService(dependencies),
     exportService: createExportService(dependencies),
+    importService: createImportService(dependencies),
   };
 };

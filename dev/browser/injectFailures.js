@@ -75,6 +75,10 @@ const stallQueries = ({ openDatabase }) => ({
   openDatabase: overrideDatabaseOnInput(openDatabase, { getAllAsync: createPendingPromise }),
 });
 
+const stallWrites = ({ openDatabase }) => ({
+  openDatabase: overrideDatabaseOnInput(openDatabase, { runAsync: createPendingPromise }),
+});
+
 const stallTransfer = ({ photoStorage }) => ({
   photoStorage: {
     ...photoStorage,
@@ -115,6 +119,7 @@ const FAILURES = [
   { parameter: 'failure', value: 'section-query', changeServices: failSectionQueries },
   { parameter: 'failure', value: 'next-page', changeServices: failNextPage },
   { parameter: 'failure', value: 'stalled-query', createOverrides: stallQueries },
+  { parameter: 'failure', value: 'stalled-write', createOverrides: stallWrites },
   { parameter: 'failure', value: 'stalled-transfer', createOverrides: stallTransfer },
   { parameter: 'failure', value: 'render', createOverrides: failRendering },
   { parameter: 'failure', value: 'photo-permission', createOverrides: denyPhotos },

@@ -1,23 +1,61 @@
 import { t } from '@lingui/core/macro';
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
 import BackHeader from '../components/layout/BackHeader';
 import Screen from '../components/layout/Screen';
+import MoveSessionDialog from '../components/sessions/MoveSessionDialog';
 import QueryPlaceholder from '../components/states/QueryPlaceholder';
 import { createSessionForm } from '../domain/forms/sessionForm';
+import { findSessionMove } from '../domain/sessionMove';
+import { useFormScreen } from '../hooks/useFormScreen';
 import { useFormQuery } from '../hooks/useLogQuery';
 import { useServices } from '../hooks/useServices';
 import { useValidatedForm } from '../hooks/useValidatedForm';
 import SessionForm from './session-form';
 
-const EditSessionForm = ({ session, biteTimeRange, onSaved }) => {
+const EditSessionForm = ({ log, onSaved }) => {
+  const { session, bites } = log;
   const { sessionService } = useServices();
-  const form = useValidatedForm((formats) => createSessionForm(session, biteTimeRange, formats));
+  const form = useValidatedForm((formats) => createSessionForm(session, bites, formats));
+  const { schema, moveSchema } = form.definition;
+  const { saveForm, discardRequest } = useFormScreen(form, onSaved);
+  const [moveOffer, setMoveOffer] = useState(null);
+
+  const handleSaveWithoutMove = () => {
+    setMoveOffer(null);
+    saveForm((details) => sessionService.editSession(session.id, details));
+  };
+
+  const handleMoveSession = (move) => {
+    setMoveOffer(null);
+    saveForm(() => sessionService.moveSession(session.id, move), moveSchema);
+  };
+
+  const handleSaveSession = () =>
+    form.validateForm((details) => {
+      const move = findSessionMove(log, details, Date.now());
+      if (move === null) {
+        handleSaveWithoutMove();
+      } else {
+        Keyboard.dismiss();
+        setMoveOffer({ move, isOptional: schema.isValidSync(form.getValues()) });
+      }
+    }, moveSchema);
 
   return (
-    <SessionForm
-      form={form}
-      onSave={(details) => sessionService.editSession(session.id, details)}
-      onSaved={onSaved}
-    />
+    <>
+      <SessionForm form={form} discardRequest={discardRequest} onSave={handleSaveSession} />
+      {moveOffer && (
+        <MoveSessionDialog
+          session={session}
+          {...moveOffer}
+          onMove={handleMoveSession}
+          onSaveWithoutMove={handleSaveWithoutMove}
+          // Times that need the move fail validation without it, which displays the reason.
+          onCancel={moveOffer.isOptional ? () => setMoveOffer(null) : handleSaveWithoutMove}
+        />
+      )}
+    </>
   );
 };
 
@@ -30,9 +68,9 @@ const EditSessionScreen = ({ navigation, route }) => {
 
   return (
     <Screen>
-      <BackHeader title="Edit session" onBack={navigation.goBack} />
+      <BackHeader title={t`Edit session`} onBack={navigation.goBack} />
       {query.data ? (
-        <EditSessionForm {...query.data} onSaved={navigation.goBack} />
+        <EditSessionForm log={query.data} onSaved={navigation.goBack} />
       ) : (
         <QueryPlaceholder
           query={query}

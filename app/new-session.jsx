@@ -7,6 +7,7 @@ import PreviousRodsCard from '../components/sessions/PreviousRodsCard';
 import QueryPlaceholder from '../components/states/QueryPlaceholder';
 import { buildNewSessionDetails, createSessionForm } from '../domain/forms/sessionForm';
 import { isSameText } from '../domain/text';
+import { useFormScreen } from '../hooks/useFormScreen';
 import { useFormQuery } from '../hooks/useLogQuery';
 import { useServices } from '../hooks/useServices';
 import { useValidatedForm } from '../hooks/useValidatedForm';
@@ -18,8 +19,9 @@ const NewSessionScreen = ({ navigation, route }) => {
   const initialLocation = route.params?.location ?? '';
   const { sessionService } = useServices();
   const form = useValidatedForm((formats) =>
-    createSessionForm(buildNewSessionDetails(initialLocation, Date.now()), null, formats),
+    createSessionForm(buildNewSessionDetails(initialLocation, Date.now()), [], formats),
   );
+  const { saveForm, discardRequest } = useFormScreen(form, () => openSessionTab(navigation));
   const location = useWatch({ control: form.control, name: 'location' });
   const previousRodsQuery = useFormQuery(['previousRods', location], () =>
     sessionService.listPreviousRods(location),
@@ -29,16 +31,13 @@ const NewSessionScreen = ({ navigation, route }) => {
   const [reuseLocation, setReuseLocation] = useState(initialLocation);
   const isReusingRods = isSameText(reuseLocation, location);
 
+  const handleSaveSession = () =>
+    saveForm((details) => sessionService.startSession(details, isReusingRods ? previousRods : []));
+
   return (
     <Screen>
-      <BackHeader title="New session" onBack={navigation.goBack} />
-      <SessionForm
-        form={form}
-        onSave={(details) =>
-          sessionService.startSession(details, isReusingRods ? previousRods : [])
-        }
-        onSaved={() => openSessionTab(navigation)}
-      >
+      <BackHeader title={t`New session`} onBack={navigation.goBack} />
+      <SessionForm form={form} discardRequest={discardRequest} onSave={handleSaveSession}>
         {previousRods.length > 0 && (
           <PreviousRodsCard
             rods={previousRods}

@@ -7,6 +7,7 @@ import EditSessionScreen from './edit-session';
 import ImportScreen from './import/import';
 import RejectedRowsScreen from './import/rejected-rows';
 import NewSessionScreen from './new-session';
+import PastSessionScreen from './past-session';
 import SessionDetailScreen from './session-detail';
 import SettingsScreen from './settings/settings';
 import TabNavigator from './tabs/tab-navigator';
@@ -24,6 +25,7 @@ const RootNavigator = () => {
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="NewSession" component={NewSessionScreen} />
+        <Stack.Screen name="PastSession" component={PastSessionScreen} />
         <Stack.Screen name="EditSession" component={EditSessionScreen} />
         <Stack.Screen name="SessionDetail" component={SessionDetailScreen} />
         <Stack.Screen name="Catches" component={CatchesScreen} />

@@ -15,48 +15,46 @@ import { spacing, typography } from '../config/theme';
 import { runCommand } from '../feedback/runCommand';
 import { showToast } from '../feedback/showToast';
 import { useAppStore } from '../hooks/useAppStore';
+import { useLogQuery } from '../hooks/useLogQuery';
 import { useNavigationActions } from '../hooks/useNavigationActions';
 import { useServices } from '../hooks/useServices';
-import { useSessionLog } from '../hooks/useSessionLog';
 import { useSessionSheet } from '../hooks/useSessionSheet';
 import SessionSheet from './sheets/session-sheet';
 
 const SessionDetail = ({ log, onScroll }) => {
-  const { session, rods, bites } = log;
+  const { session, rods, bites, casts } = log;
   const navigation = useNavigation();
   const { bottom } = useSafeAreaInsets();
-  const { sessionService } = useServices();
+  const { rodService, sessionService } = useServices();
   const hasActiveSession = useAppStore((state) => state.activeSession !== null);
   const { viewPhoto } = useNavigationActions();
   const [sheet, sheetActions] = useSessionSheet(session);
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
 
+  const handleAddBite = () =>
+    sheetActions.logBite(rods[0] ?? rodService.buildUnsavedRod(session.id));
+
   const handleDeleteSession = async () => {
     setIsConfirmingDelete(false);
     if (await runCommand(() => sessionService.removeSession(session.id))) {
       navigation.goBack();
-      showToast({ variant: 'success', title: 'Session deleted' });
+      showToast({ variant: 'success', title: t`Session deleted` });
     }
   };
 
   const footer = (
     <View style={[styles.footer, { paddingBottom: bottom }]}>
-      <RodSection
-        rods={rods}
-        bites={bites}
-        onAddRod={sheetActions.addRod}
-        onEditRod={sheetActions.editRod}
-      />
+      <RodSection log={log} onAddRod={sheetActions.addRod} onEditRod={sheetActions.editRod} />
       <View style={styles.actions}>
         {!hasActiveSession && (
           <AppButton
-            title="Fish here again"
+            title={t`Fish here again`}
             icon="repeat"
             onPress={() => navigation.navigate('NewSession', { location: session.location })}
           />
         )}
         <AppButton
-          title="Delete session"
+          title={t`Delete session`}
           icon="trash-outline"
           variant="danger"
           onPress={() => setIsConfirmingDelete(true)}
@@ -77,7 +75,7 @@ const SessionDetail = ({ log, onScroll }) => {
         ListHeaderComponent={
           <SessionOverview
             log={log}
-            onAddBite={sheetActions.logBite}
+            onAddBite={handleAddBite}
             onEditNotes={sheetActions.editNotes}
           />
         }
@@ -89,15 +87,16 @@ const SessionDetail = ({ log, onScroll }) => {
           session={session}
           rods={rods}
           bites={bites}
+          casts={casts}
           onClose={sheetActions.closeSheet}
         />
       )}
       {isConfirmingDelete && (
         <DeleteDialog
-          title="Delete this session?"
-          message="Its rods, bites and photos are deleted too. This can’t be undone."
-          confirmTitle="Delete"
-          cancelTitle="Keep session"
+          title={t`Delete this session?`}
+          message={t`Its rods, bites and photos are deleted too. This can’t be undone.`}
+          confirmTitle={t`Delete`}
+          cancelTitle={t`Keep session`}
           onConfirm={handleDeleteSession}
           onCancel={() => setIsConfirmingDelete(false)}
         />
@@ -109,7 +108,13 @@ const SessionDetail = ({ log, onScroll }) => {
 /** The screen of the completed session with the route parameter `sessionId`. */
 const SessionDetailScreen = ({ navigation, route }) => {
   const { sessionId } = route.params;
-  const logQuery = useSessionLog(sessionId);
+  const logQuery = useLogQuery(['sessionDetail', sessionId], async ({ sessionService }) => {
+    const [log, casts] = await Promise.all([
+      sessionService.getSessionLog(sessionId),
+      sessionService.listCasts(sessionId),
+    ]);
+    return log && { ...log, casts };
+  });
   const [isNameScrolledAway, setIsNameScrolledAway] = useState(false);
 
   const handleScrollLog = ({ nativeEvent }) =>

@@ -1,4 +1,5 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { t } from '@lingui/core/macro';
+import { useWatch } from 'react-hook-form';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import AppButton from '../components/common/AppButton';
 import FormContainer from '../components/forms/FormContainer';
@@ -6,7 +7,6 @@ import FormFooter from '../components/forms/FormFooter';
 import DiscardChangesDialog from '../components/overlays/DiscardChangesDialog';
 import SessionFields from '../components/sessions/SessionFields';
 import { spacing } from '../config/theme';
-import { useDiscardGuard } from '../hooks/useDiscardGuard';
 import { useFormQuery } from '../hooks/useLogQuery';
 
 const queryLocations = ({ suggestionService }) => suggestionService.listLocations();
@@ -14,38 +14,31 @@ const queryLocations = ({ suggestionService }) => suggestionService.listLocation
 /**
  * The body of the screens that create and edit a session. Its children follow the fields.
  * @param {object} form - From `useValidatedForm`.
- * @param {function} onSave - Stores the session details.
- * @param {function} onSaved - Leaves the screen.
+ * @param {?object} discardRequest - From `useFormScreen`.
+ * @param {function} onSave - Called by the Save button.
  */
-const SessionForm = ({ form, onSave, onSaved, children }) => {
+const SessionForm = ({ form, discardRequest, onSave, children }) => {
+  const location = useWatch({ control: form.control, name: 'location' });
   const { data: locations } = useFormQuery(['locationSuggestions'], queryLocations);
-  const [isSaved, setIsSaved] = useState(false);
-  const { discardRequest } = useDiscardGuard({ hasChanges: form.isDirty && !isSaved });
-  const leaveScreen = useEffectEvent(onSaved);
-
-  // The guard is released only by the render that follows the save.
-  useEffect(() => {
-    if (isSaved) {
-      leaveScreen();
-    }
-  }, [isSaved]);
-
-  const handleSaveSession = () =>
-    form.submitForm(async (details) => {
-      await onSave(details);
-      setIsSaved(true);
-    });
+  const { data: spotsAndSwims } = useFormQuery(
+    ['spotsAndSwims', location],
+    ({ suggestionService }) => suggestionService.listSpotsAndSwims(location),
+  );
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.form}>
       <FormContainer>
         <View style={styles.content}>
-          <SessionFields form={form} locationSuggestions={locations} />
+          <SessionFields
+            form={form}
+            locationSuggestions={locations}
+            swimSuggestions={spotsAndSwims?.swims}
+          />
           {children}
         </View>
       </FormContainer>
       <FormFooter>
-        <AppButton title="Save" onPress={handleSaveSession} />
+        <AppButton title={t`Save`} onPress={onSave} />
       </FormFooter>
       {discardRequest && <DiscardChangesDialog request={discardRequest} />}
     </KeyboardAvoidingView>

@@ -50,11 +50,14 @@ export const findSession = (database, sessionId) =>
 
 export const findActiveSession = (database) => selectSession(database, "WHERE status = 'active'");
 
-/** Returns the latest session at `location` that has rods, or null. */
-export const findLatestSessionWithRods = (database, location) =>
+/** Returns the latest session at `location` that has a rod with a distance and an interval, or null. */
+export const findLatestSessionWithCompleteRod = (database, location) =>
   selectSession(
     database,
-    `WHERE location_key = ? AND EXISTS (SELECT 1 FROM rods WHERE session_id = sessions.id)
+    `WHERE location_key = ? AND EXISTS (
+       SELECT 1 FROM rods
+       WHERE session_id = sessions.id AND distance_cm IS NOT NULL AND interval_min IS NOT NULL
+     )
      ORDER BY start_at DESC`,
     [getTextKey(location)],
   );

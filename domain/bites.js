@@ -1,28 +1,35 @@
+import { t } from '@lingui/core/macro';
+import { getLocalNoon } from './logTime';
 import { getCurrentSetup } from './setup';
-import { getDefaultSpecies } from './species';
+import { formatSpecies, getDefaultSpecies } from './species';
 import { joinDetails } from './text';
 import { formatCalendarDate, formatClockTime } from './timeFormats';
 import { formatWeight } from './weight';
-import { getCalendarDate, getCatchTime, getPhoneOffset } from './zonedTime';
+import { getCalendarDate, getCatchTime, getEndTime, getPhoneTime } from './zonedTime';
 
-/** Returns the bait, hook and distance of a rod or a bite. */
-export const getTackle = ({ bait, hook, distanceCm }) => ({ bait, hook, distanceCm });
-
-/** Returns an unsaved bite on `rod`, at `now` or at the end of a completed `session`. */
-export const buildNewBite = ({ id, session, rod, now }) => ({
-  id,
-  sessionId: session.id,
-  rodId: rod.id,
-  caughtAt: session.endAt ?? now,
-  utcOffsetMin: session.endOffsetMin ?? getPhoneOffset(now),
-  hasTime: true,
-  species: getDefaultSpecies(),
-  weightGrams: null,
-  lost: false,
-  photoFileName: null,
-  comment: '',
-  ...getCurrentSetup(rod, session),
-});
+/**
+ * Returns an unsaved bite on `rod`, at `now` or at the end of a completed `session`. In a session
+ * that was added afterwards, its time of day is unknown.
+ */
+export const buildNewBite = ({ id, session, rod, now }) => {
+  const latestTime = getEndTime(session) ?? getPhoneTime(now);
+  const hasTime = !session.isAddedAfterwards;
+  const catchTime = hasTime ? latestTime : getLocalNoon(latestTime);
+  return {
+    id,
+    sessionId: session.id,
+    rodId: rod.id,
+    caughtAt: catchTime.time,
+    utcOffsetMin: catchTime.utcOffsetMin,
+    hasTime,
+    species: getDefaultSpecies(),
+    weightGrams: null,
+    lost: false,
+    photoFileName: null,
+    comment: '',
+    ...getCurrentSetup(rod, session),
+  };
+};
 
 /** Groups chronological `bites` by local day, as `{ calendarDate, bites }`. */
 export const groupBitesByDay = (bites) => {
@@ -47,5 +54,9 @@ export const formatCatchTimeAndLocation = (bite, clockFormat) =>
     bite.location,
   ]);
 
-export const formatPersonalBest = (weightGrams, weightUnit) =>
-  `New personal best: ${formatWeight(weightGrams, weightUnit)}`;
+/** Formats as "New personal best: 18.65 kg Mirror carp". */
+export const formatPersonalBest = (bite, weightUnit) => {
+  const weight = formatWeight(bite.weightGrams, weightUnit);
+  const species = formatSpecies(bite.species);
+  return t`New personal best: ${weight} ${species}`;
+};

@@ -1,12 +1,13 @@
 import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
-import {
-  convertLocalMs,
-  convertPhoneLocalMs,
-  getEndTime,
-  getLocalDate,
-  getStartTime,
-  isInPhoneZone,
-} from './zonedTime';
+import { setClockReading } from './logTime';
+import { listCountedCasts } from './rodHistory';
+import { getEndTime, getLocalDate, getStartTime } from './zonedTime';
+
+/** Returns whether a completed session has a time scale, and a cast or a bite to place on it. */
+export const hasTimeline = (log) =>
+  log.session.hasKnownLength &&
+  (log.bites.some((bite) => bite.hasTime) ||
+    log.rods.some((rod) => listCountedCasts(rod, log).length > 0));
 
 /** Returns the position of `time` in a completed `session`, from 0 at its start to 1 at its end. */
 export const getTimelinePosition = (time, { startAt, endAt }) => {
@@ -17,12 +18,6 @@ export const getTimelinePosition = (time, { startAt, endAt }) => {
   return Math.min(1, Math.max(0, (time - startAt) / (endAt - startAt)));
 };
 
-// Only the phone's zone can tell on which side of a DST change a clock reading lies.
-const convertSessionLocalMs = (localMs, session) =>
-  isInPhoneZone(getStartTime(session))
-    ? convertPhoneLocalMs(localMs)
-    : convertLocalMs(localMs, session.startOffsetMin);
-
 /** Returns at most `maxCount` evenly spaced midnights of a completed `session`, as zoned times. */
 export const listMidnights = (session, maxCount) => {
   const start = getLocalDate(getStartTime(session));
@@ -31,5 +26,5 @@ export const listMidnights = (session, maxCount) => {
   const step = Math.ceil(midnights.length / maxCount);
   return midnights
     .filter((_, index) => index % step === 0)
-    .map((date) => convertSessionLocalMs(date.getTime(), session));
+    .map((date) => setClockReading(getStartTime(session), date.getTime()));
 };

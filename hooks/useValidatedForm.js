@@ -9,6 +9,7 @@ import { useDisplayFormats } from './useDisplayFormats';
 /**
  * Connects a form definition from `domain/` to react-hook-form. `createDefinition(formats)` runs once,
  * when the form opens. Returns members of `useForm`, `isDirty`, the `definition` and:
+ * - `validateForm(handleResult, schema)`: validates the fields, then calls `handleResult`.
  * - `submitForm(saveResult, schema)`: validates the fields, then runs `saveResult` as a command.
  * - `changeValues(values)`: sets fields as if the user had edited them.
  */
@@ -34,9 +35,16 @@ export const useValidatedForm = (createDefinition) => {
   });
   const { isDirty } = formState;
 
-  const submitForm = (saveResult, schema) => {
+  const validateForm = (handleResult, schema) => {
     submittedSchemaRef.current = schema ?? definition.schema;
-    return handleSubmit(async (values) => {
+    return handleSubmit(
+      (values) => handleResult(definition.buildResult(values)),
+      playErrorHaptic,
+    )();
+  };
+
+  const submitForm = (saveResult, schema) =>
+    validateForm(async (result) => {
       if (isLockedRef.current) {
         return;
       }
@@ -44,13 +52,12 @@ export const useValidatedForm = (createDefinition) => {
       isLockedRef.current = true;
       // The error toast of an earlier attempt would outlast a successful one.
       Toast.hide();
-      if (await runCommand(() => saveResult(definition.buildResult(values)))) {
+      if (await runCommand(() => saveResult(result))) {
         playSuccessHaptic();
       } else {
         isLockedRef.current = false;
       }
-    }, playErrorHaptic)();
-  };
+    }, schema);
 
   const changeValues = (values) => {
     for (const [name, value] of Object.entries(values)) {
@@ -67,7 +74,9 @@ export const useValidatedForm = (createDefinition) => {
     getValues,
     getFieldState,
     setFocus,
+    setValue,
     definition,
+    validateForm,
     submitForm,
     changeValues,
   };

@@ -1,4 +1,9 @@
-import { listRecentLocations, listRecentSpecies, listRecentTackle } from '../database/suggestions';
+import {
+  listRecentLocations,
+  listRecentSpecies,
+  listRecentSpotsAndSwims,
+  listRecentTackle,
+} from '../database/suggestions';
 import { formatSpecies, listBuiltInSpecies } from '../domain/species';
 import { buildSuggestions } from '../domain/suggestions';
 
@@ -12,10 +17,18 @@ export const createSuggestionService = ({ database }) => ({
   },
 
   async listBaitsAndHooks() {
-    const rods = await listRecentTackle(database);
+    const rows = await listRecentTackle(database);
     return {
-      baits: buildSuggestions(rods.map((rod) => rod.bait)),
-      hooks: buildSuggestions(rods.map((rod) => rod.hook)),
+      baits: buildSuggestions(rows.map((row) => row.bait)),
+      hooks: buildSuggestions(rows.map((row) => row.hook)),
+    };
+  },
+
+  async listSpotsAndSwims(location) {
+    const rows = await listRecentSpotsAndSwims(database, location);
+    return {
+      spots: buildSuggestions(rows.map((row) => row.spot)),
+      swims: buildSuggestions(rows.map((row) => row.swim)),
     };
   },
 });

@@ -1,10 +1,13 @@
+import { t } from '@lingui/core/macro';
 import { useRef, useState } from 'react';
 import BiteFields from '../../components/bites/BiteFields';
+import CaptureTimeOffer from '../../components/bites/CaptureTimeOffer';
 import CommentField from '../../components/bites/CommentField';
 import PhotoField from '../../components/bites/PhotoField';
-import TackleFields from '../../components/bites/TackleFields';
+import RodField from '../../components/bites/RodField';
 import AppButton from '../../components/common/AppButton';
 import ButtonPair from '../../components/common/ButtonPair';
+import SuggestionField from '../../components/forms/SuggestionField';
 import AppSheet from '../../components/overlays/AppSheet';
 import DeleteDialog from '../../components/overlays/DeleteDialog';
 import { formatPersonalBest } from '../../domain/bites';
@@ -18,21 +21,32 @@ import { useFormQuery } from '../../hooks/useLogQuery';
 import { useServices } from '../../hooks/useServices';
 import { SheetKind } from '../../hooks/useSessionSheet';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
+import BiteSetup from './bite-setup';
 
-const TEXTS = {
-  [SheetKind.NEW_BITE]: { title: 'Log bite' },
-  [SheetKind.DRAFT_BITE]: { title: 'Finish bite', removeVerb: 'Discard' },
-  [SheetKind.SAVED_BITE]: { title: 'Edit bite', removeVerb: 'Delete' },
-};
+const getSheetTitle = (kind) =>
+  ({
+    [SheetKind.NEW_BITE]: t`Log bite`,
+    [SheetKind.DRAFT_BITE]: t`Finish bite`,
+    [SheetKind.SAVED_BITE]: t`Edit bite`,
+  })[kind];
 
 const querySpecies = ({ suggestionService }) => suggestionService.listSpecies();
+
+// The query is here so that its result renders one field and not the whole sheet.
+const SpeciesField = ({ form }) => {
+  const { data: suggestions } = useFormQuery(['speciesSuggestions'], querySpecies);
+
+  return (
+    <SuggestionField form={form} name="species" label={t`Species`} suggestions={suggestions} />
+  );
+};
 
 /**
  * The sheet that logs a new bite, finishes a draft or edits a saved bite.
  * @param {string} kind - The SheetKind of `bite`.
  * @param {object} bite
  * @param {object} session
- * @param {object[]} rods - The rods of the session.
+ * @param {object[]} rods - The rods of the session. Without any, saving adds a blank rod 1.
  * @param {function} [onBiteLogged] - Replaces the toast when a new bite or a draft is saved.
  *   Receives the bite and the result of `saveBite`.
  * @param {function} onClose
@@ -41,32 +55,39 @@ const BiteFormSheet = ({ kind, bite, session, rods, onBiteLogged, onClose }) => 
   const isNew = kind === SheetKind.NEW_BITE;
   const isSaved = kind === SheetKind.SAVED_BITE;
   const canStoreDraft = !isSaved && isSessionActive(session);
-  const { title, removeVerb } = TEXTS[kind];
 
-  const { biteService } = useServices();
+  const { biteService, rodService } = useServices();
   const { weightUnit } = useDisplayFormats();
-  const { data: speciesSuggestions } = useFormQuery(['speciesSuggestions'], querySpecies);
-  const form = useValidatedForm((formats) => createBiteForm({ bite, session, rods }, formats));
-  const { attachPhoto, isPicking, hasCameraDraft } = useBitePhoto({ form, bite, canStoreDraft });
+  const form = useValidatedForm((formats) => createBiteForm({ bite, session }, formats));
+  const { attachPhoto, isPicking, hasCameraDraft, captureTime } = useBitePhoto({
+    form,
+    bite,
+    canStoreDraft,
+  });
   const sheetRef = useRef(null);
+  // Saving adds the missing rod while the sheet is still closing.
+  const [hasRods] = useState(rods.length > 0);
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
 
   const handleSaveBite = () =>
     form.submitForm(async (editedBite) => {
+      if (!hasRods) {
+        await rodService.addBlankRod(session.id, bite.rodId);
+      }
       const result = await biteService.saveBite(editedBite);
       sheetRef.current?.close();
       if (onBiteLogged && !isSaved) {
         onBiteLogged(editedBite, result);
       } else if (result.isNewPersonalBest) {
-        const toastTitle = formatPersonalBest(editedBite.weightGrams, weightUnit);
+        const toastTitle = formatPersonalBest(editedBite, weightUnit);
         showToast({
           variant: 'info',
           icon: 'trophy',
           title: toastTitle,
-          message: 'Bite saved.',
+          message: t`Bite saved.`,
         });
       } else {
-        showToast({ variant: 'success', title: 'Bite saved' });
+        showToast({ variant: 'success', title: t`Bite saved` });
       }
     });
 
@@ -92,21 +113,18 @@ const BiteFormSheet = ({ kind, bite, session, rods, onBiteLogged, onClose }) => 
     }
   };
 
-  const handleChangeRod = (rodId) =>
-    form.changeValues({ rodId, ...form.definition.getTackleValues(rodId) });
-
   const removeButton = {
-    title: removeVerb,
+    title: isSaved ? t`Delete` : t`Discard`,
     variant: 'danger',
     onPress: () => setIsConfirmingRemoval(true),
   };
   const postponeButton = canStoreDraft && {
-    title: 'Finish later',
+    title: t`Finish later`,
     disabled: isPicking,
     onPress: handleFinishLater,
   };
   const saveButton = {
-    title: 'Save',
+    title: t`Save`,
     isBusy: isPicking,
     disabled: isPicking,
     onPress: handleSaveBite,
@@ -124,33 +142,34 @@ const BiteFormSheet = ({ kind, bite, session, rods, onBiteLogged, onClose }) => 
     <>
       <AppSheet
         ref={sheetRef}
-        title={title}
+        title={getSheetTitle(kind)}
+        hasFixedHeight
         footer={footer}
         hasChanges={form.isDirty || hasCameraDraft || isPicking}
         onOpen={isSaved ? undefined : () => form.setFocus('weight')}
         onDiscard={handleDiscardChanges}
         onClose={onClose}
       >
-        <BiteFields
-          form={form}
-          rods={rods}
-          speciesSuggestions={speciesSuggestions}
-          onChangeRod={handleChangeRod}
-        />
+        {hasRods && <RodField form={form} rods={rods} />}
+        <BiteSetup form={form} storedBite={isNew ? null : bite} session={session} rods={rods} />
+        <BiteFields form={form} />
+        <SpeciesField form={form} />
         <PhotoField form={form} isPicking={isPicking} onPick={attachPhoto} />
+        {captureTime && (
+          <CaptureTimeOffer form={form} captureTime={captureTime} session={session} />
+        )}
         <CommentField form={form} />
-        {isSaved && <TackleFields form={form} />}
       </AppSheet>
       {isConfirmingRemoval && (
         <DeleteDialog
-          title={`${removeVerb} this bite?`}
+          title={isSaved ? t`Delete this bite?` : t`Discard this bite?`}
           message={
             bite.photoFileName
-              ? 'Its photo is deleted too. This can’t be undone.'
-              : 'This can’t be undone.'
+              ? t`Its photo is deleted too. This can’t be undone.`
+              : t`This can’t be undone.`
           }
-          confirmTitle={`${removeVerb} bite`}
-          cancelTitle="Keep bite"
+          confirmTitle={isSaved ? t`Delete bite` : t`Discard bite`}
+          cancelTitle={t`Keep bite`}
           onConfirm={handleRemoveBite}
           onCancel={() => setIsConfirmingRemoval(false)}
         />

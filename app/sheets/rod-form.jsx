@@ -1,41 +1,64 @@
+import { t } from '@lingui/core/macro';
 import { useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import AppText from '../../components/common/AppText';
 import ButtonPair from '../../components/common/ButtonPair';
 import AppSheet from '../../components/overlays/AppSheet';
 import DeleteDialog from '../../components/overlays/DeleteDialog';
 import RodFields from '../../components/rods/RodFields';
+import SetupChangeDialog from '../../components/rods/SetupChangeDialog';
 import { createRodForm } from '../../domain/forms/rodForm';
+import { findAffectedRecords } from '../../domain/rodHistory';
 import { getNextRodNumber, getNextRodSetup } from '../../domain/rods';
+import { isSessionActive } from '../../domain/sessions';
 import { TimerState } from '../../domain/timer';
 import { runCommand } from '../../feedback/runCommand';
-import { useFormQuery } from '../../hooks/useLogQuery';
 import { useServices } from '../../hooks/useServices';
+import { useSetupSuggestions } from '../../hooks/useSetupSuggestions';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
-
-const querySuggestions = ({ suggestionService }) => suggestionService.listBaitsAndHooks();
 
 /**
  * The sheet that adds, edits or deletes a rod.
  * @param {object} session
  * @param {object[]} rods - The rods of the session.
  * @param {object} [rod] - The rod to edit. Without it, the sheet adds one.
+ * @param {object[]} [bites] - The bites of a completed session.
+ * @param {object[]} [casts] - The casts of a completed session.
  * @param {?string} [deleteDisabledReason] - Why `rod` cannot be deleted.
  * @param {function} onClose
  */
-const RodFormSheet = ({ session, rods, rod, deleteDisabledReason, onClose }) => {
+const RodFormSheet = ({ session, rods, rod, bites, casts, deleteDisabledReason, onClose }) => {
   const { rodService } = useServices();
-  const { data: suggestions } = useFormQuery(['rodSuggestions'], querySuggestions);
-  const form = useValidatedForm((formats) => createRodForm(rod ?? getNextRodSetup(rods), formats));
+  const isActive = isSessionActive(session);
+  const suggestions = useSetupSuggestions(session.location);
+  const form = useValidatedForm((formats) =>
+    createRodForm({ setup: rod ?? getNextRodSetup(rods), session }, formats),
+  );
   const sheetRef = useRef(null);
   // Saving a new rod changes the next number while the sheet is still closing.
   const [rodNumber] = useState(rod?.number ?? getNextRodNumber(rods));
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
+  const [affectedRecords, setAffectedRecords] = useState(null);
+
+  const saveRod = (editOptions) => {
+    setAffectedRecords(null);
+    form.submitForm(async (setup) => {
+      await (rod
+        ? rodService.editRod(rod.id, setup, editOptions)
+        : rodService.addRod(session.id, setup));
+      sheetRef.current?.close();
+    });
+  };
 
   const handleSaveRod = () =>
-    form.submitForm(async (setup) => {
-      await (rod ? rodService.editRod(rod.id, setup) : rodService.addRod(session.id, setup));
-      sheetRef.current?.close();
+    form.validateForm((setup) => {
+      const records = rod && !isActive ? findAffectedRecords(rod, setup, { casts, bites }) : null;
+      if (records === null) {
+        saveRod();
+      } else {
+        Keyboard.dismiss();
+        setAffectedRecords(records);
+      }
     });
 
   const handleDeleteRod = async () => {
@@ -46,7 +69,7 @@ const RodFormSheet = ({ session, rods, rod, deleteDisabledReason, onClose }) => 
   };
 
   const deleteButton = rod && {
-    title: 'Delete rod',
+    title: t`Delete rod`,
     variant: 'danger',
     disabled: Boolean(deleteDisabledReason),
     onPress: () => setIsConfirmingDelete(true),
@@ -58,7 +81,7 @@ const RodFormSheet = ({ session, rods, rod, deleteDisabledReason, onClose }) => 
           {deleteDisabledReason}
         </AppText>
       )}
-      <ButtonPair secondary={deleteButton} primary={{ title: 'Save', onPress: handleSaveRod }} />
+      <ButtonPair secondary={deleteButton} primary={{ title: t`Save`, onPress: handleSaveRod }} />
     </>
   );
 
@@ -66,7 +89,7 @@ const RodFormSheet = ({ session, rods, rod, deleteDisabledReason, onClose }) => 
     <>
       <AppSheet
         ref={sheetRef}
-        title={`Rod ${rodNumber}`}
+        title={t`Rod ${rodNumber}`}
         footer={footer}
         hasChanges={form.isDirty}
         onClose={onClose}
@@ -74,15 +97,23 @@ const RodFormSheet = ({ session, rods, rod, deleteDisabledReason, onClose }) => 
         <RodFields
           form={form}
           suggestions={suggestions}
+          isSessionActive={isActive}
           isTimerStarted={Boolean(rod) && rod.timerState !== TimerState.IDLE}
         />
       </AppSheet>
+      {affectedRecords && (
+        <SetupChangeDialog
+          affectedRecords={affectedRecords}
+          onConfirm={saveRod}
+          onCancel={() => setAffectedRecords(null)}
+        />
+      )}
       {isConfirmingDelete && (
         <DeleteDialog
-          title={`Delete rod ${rodNumber}?`}
-          message="Its set-up and timer are removed from this session."
-          confirmTitle="Delete"
-          cancelTitle="Keep rod"
+          title={t`Delete rod ${rodNumber}?`}
+          message={t`Its setup, casts and timer are removed from this session.`}
+          confirmTitle={t`Delete`}
+          cancelTitle={t`Keep rod`}
           onConfirm={handleDeleteRod}
           onCancel={() => setIsConfirmingDelete(false)}
         />

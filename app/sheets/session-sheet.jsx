@@ -10,11 +10,21 @@ import RodFormSheet from './rod-form';
  * @param {object} session
  * @param {object[]} rods
  * @param {object[]} [bites] - Undefined while loading.
+ * @param {object[]} [casts] - Required for a completed session.
  * @param {object[]} [drafts]
  * @param {function} [onBiteLogged] - See `BiteFormSheet`.
  * @param {function} onClose
  */
-const SessionSheet = ({ sheet, session, rods, bites, drafts = [], onBiteLogged, onClose }) => {
+const SessionSheet = ({
+  sheet,
+  session,
+  rods,
+  bites,
+  casts,
+  drafts = [],
+  onBiteLogged,
+  onClose,
+}) => {
   const sharedProps = { session, rods, onClose };
 
   switch (sheet.kind) {
@@ -26,6 +36,8 @@ const SessionSheet = ({ sheet, session, rods, bites, drafts = [], onBiteLogged, 
       return (
         <RodFormSheet
           rod={sheet.rod}
+          bites={bites}
+          casts={casts}
           deleteDisabledReason={getDeleteDisabledReason(sheet.rod, bites, drafts)}
           {...sharedProps}
         />

@@ -1,44 +1,37 @@
-import { useWatch } from 'react-hook-form';
+import { t } from '@lingui/core/macro';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../config/theme';
-import { MAX_COMMENT_LENGTH } from '../../domain/forms/biteForm';
-import { countCodePoints, normalizeText } from '../../domain/text';
-import AppText from '../common/AppText';
+import { MAX_COMMENT_LENGTH } from '../../domain/limits';
+import CharacterCount from '../forms/CharacterCount';
 import TextField from '../forms/TextField';
 
 /**
  * Displays the comment of the bite form with its character count.
  * @param {object} form - From `useValidatedForm`.
  */
-const CommentField = ({ form }) => {
-  const comment = useWatch({ control: form.control, name: 'comment' });
-  const length = countCodePoints(normalizeText(comment));
-
-  return (
-    <TextField
+const CommentField = ({ form }) => (
+  <TextField
+    form={form}
+    name="comment"
+    label={t`Comment`}
+    placeholder={t`Rig, how it fought…`}
+    multiline
+    submitBehavior="blurAndSubmit"
+    style={styles.input}
+  >
+    <CharacterCount
       form={form}
       name="comment"
-      label="Comment"
-      placeholder="Spot, rig, how it fought…"
-      multiline
-      submitBehavior="blurAndSubmit"
-      style={styles.input}
-    >
-      <AppText
-        style={styles.counter}
-        variant="caption"
-        color={length > MAX_COMMENT_LENGTH ? 'dangerText' : 'textMuted'}
-      >
-        {`${length}/${MAX_COMMENT_LENGTH}`}
-      </AppText>
-    </TextField>
-  );
-};
+      maxLength={MAX_COMMENT_LENGTH}
+      style={styles.count}
+    />
+  </TextField>
+);
 
 const styles = StyleSheet.create({
   // iOS aligns multiline text to the top, so padding centers a single line.
   input: { paddingVertical: spacing.md + 2 },
-  counter: { alignSelf: 'flex-end', marginBottom: spacing.lg },
+  count: { marginBottom: spacing.lg },
 });
 
 export default CommentField;

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { DistanceUnit } from '../../domain/distance';
 import { useDisplayFormats } from '../../hooks/useDisplayFormats';
 import TextField from './TextField';
@@ -9,7 +10,7 @@ const DistanceField = (textFieldProps) => {
   return (
     <TextField
       name="distance"
-      label="Distance"
+      label={t`Distance`}
       unit={distanceUnit}
       inputMode={distanceUnit === DistanceUnit.WRAPS ? 'decimal' : 'numeric'}
       {...textFieldProps}

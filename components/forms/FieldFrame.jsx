@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import AppIcon from '../common/AppIcon';
@@ -17,7 +18,7 @@ const FieldFrame = ({ ref, label, isOptional = false, errorText, hint, children 
         {label}
         {isOptional && (
           <AppText variant="chip" color="textMuted">
-            {' (optional)'}
+            {` ${t`(optional)`}`}
           </AppText>
         )}
       </AppText>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useRef } from 'react';
 import { ScrollView, TextInput, View } from 'react-native';
 import { spacing } from '../../config/theme';
@@ -8,9 +9,9 @@ import RenderErrorBoundary from '../states/RenderErrorBoundary';
 const renderFailure = (onRetry) => (
   <EmptyState
     isError
-    title="Something went wrong"
-    message="What you entered is still here."
-    action={{ title: 'Try again', onPress: onRetry }}
+    title={t`Something went wrong`}
+    message={t`What you entered is still here.`}
+    action={{ title: t`Try again`, onPress: onRetry }}
   />
 );
 

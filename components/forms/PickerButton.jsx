@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import { applyPickedTime, getPhoneTime, getPickerTime } from '../../domain/zonedTime';
 import { useDisplayFormats } from '../../hooks/useDisplayFormats';
@@ -7,6 +7,7 @@ import { useServices } from '../../hooks/useServices';
 import { useTheme } from '../../hooks/useTheme';
 import AppPressable from '../common/AppPressable';
 import AppText from '../common/AppText';
+import IconButton from '../common/IconButton';
 import PickerDialog from '../overlays/PickerDialog';
 import InputBox from './InputBox';
 
@@ -14,18 +15,33 @@ import InputBox from './InputBox';
  * Displays a date or a time in an input outline, and opens the system picker when pressed.
  * @param {'date'|'time'|'datetime'} mode
  * @param {string} label - The accessible name and the picker's title.
- * @param {string} text - The formatted value, or the placeholder when `value` is null.
+ * @param {string} text - The formatted value, or a placeholder.
  * @param {string} [icon] - An Ionicons name.
  * @param {?object} value - A zoned time.
+ * @param {boolean} [isBlank] - Marks `text` as a placeholder, as a null `value` does.
+ * @param {string} [clearLabel] - Adds a button with this name, which calls `onClear`.
  * @param {boolean} hasError
  * @param {function} onChange - Receives the picked zoned time.
+ * @param {function} [onClear]
  */
-const PickerButton = ({ mode, label, text, icon, value, hasError, onChange }) => {
+const PickerButton = ({
+  mode,
+  label,
+  text,
+  icon,
+  value,
+  isBlank,
+  clearLabel,
+  hasError,
+  onChange,
+  onClear,
+}) => {
   const { DateTimePicker } = useServices();
   const { colorScheme } = useTheme();
   const { clockFormat } = useDisplayFormats();
   const [initialPickerTime, setInitialPickerTime] = useState(null);
   const isPicking = initialPickerTime !== null;
+  const hasValue = value !== null && !isBlank;
 
   const handleOpenPicker = () => {
     Keyboard.dismiss();
@@ -38,14 +54,19 @@ const PickerButton = ({ mode, label, text, icon, value, hasError, onChange }) =>
   };
 
   return (
-    <>
+    <View>
       <AppPressable aria-label={label} accessibilityValue={{ text }} onPress={handleOpenPicker}>
         <InputBox icon={icon} isFocused={isPicking} hasError={hasError}>
-          <AppText color={value === null ? 'textMuted' : 'text'} style={styles.text}>
+          <AppText color={hasValue ? 'text' : 'textMuted'} style={styles.text}>
             {text}
           </AppText>
         </InputBox>
       </AppPressable>
+      {clearLabel && hasValue && (
+        <View style={styles.clearButton}>
+          <IconButton icon="close-circle" size={20} label={clearLabel} onPress={onClear} />
+        </View>
+      )}
       {isPicking && (
         <DateTimePicker
           mode={mode}
@@ -58,12 +79,13 @@ const PickerButton = ({ mode, label, text, icon, value, hasError, onChange }) =>
           onCancel={() => setInitialPickerTime(null)}
         />
       )}
-    </>
+    </View>
   );
 };
 
 const styles = StyleSheet.create({
   text: { flex: 1, paddingVertical: spacing.sm },
+  clearButton: { position: 'absolute', top: 0, right: 0, bottom: 0, justifyContent: 'center' },
 });
 
 export default PickerButton;

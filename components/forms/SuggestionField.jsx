@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
@@ -12,17 +13,26 @@ import TextField from './TextField';
  * @param {object} form - From `useValidatedForm`.
  * @param {string} name
  * @param {string} label
+ * @param {string} [value] - Displayed in place of the form's value.
  * @param {string[]} [suggestions] - Most relevant first.
  */
-const SuggestionField = ({ form, name, label, suggestions = [], ...textFieldProps }) => {
-  const text = useWatch({ control: form.control, name });
+const SuggestionField = ({ form, name, label, value, suggestions = [], ...textFieldProps }) => {
+  const formValue = useWatch({ control: form.control, name });
+  const text = value ?? formValue;
 
   return (
     <View>
-      <TextField form={form} name={name} label={label} autoCorrect={false} {...textFieldProps} />
+      <TextField
+        form={form}
+        name={name}
+        label={label}
+        value={text}
+        autoCorrect={false}
+        {...textFieldProps}
+      />
       {suggestions.length > 0 && (
         <View style={styles.chips}>
-          <HorizontalScroller role="radiogroup" aria-label={`${label} suggestions`}>
+          <HorizontalScroller role="radiogroup" aria-label={t`Suggestions: ${label}`}>
             {selectSuggestions(suggestions, text).map((suggestion) => (
               <Chip
                 key={suggestion}

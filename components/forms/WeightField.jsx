@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { fonts, typography } from '../../config/theme';
@@ -70,7 +71,7 @@ const WeightField = ({
           <Row gap="xs" style={styles.inputs}>
             <AppTextInput
               ref={inputRef}
-              label={`${label}, pounds`}
+              label={t`${label}, pounds`}
               unit="lb"
               placeholder={placeholder}
               inputMode="numeric"
@@ -81,7 +82,7 @@ const WeightField = ({
             />
             <AppTextInput
               ref={ouncesInputRef}
-              label={`${label}, ounces`}
+              label={t`${label}, ounces`}
               unit="oz"
               inputMode="numeric"
               {...getInputProps('ounces')}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useWatch } from 'react-hook-form';
 import { SUGGESTED_INTERVAL_MINUTES } from '../../domain/forms/rodForm';
 import { parseWholeNumber } from '../../domain/numbers';
@@ -13,7 +14,7 @@ const IntervalChips = ({ form }) => {
   const intervalText = useWatch({ control: form.control, name: 'interval' });
 
   return (
-    <HorizontalScroller role="radiogroup" aria-label="Interval suggestions">
+    <HorizontalScroller role="radiogroup" aria-label={t`Interval suggestions`}>
       {SUGGESTED_INTERVAL_MINUTES.map((minutes) => (
         <Chip
           key={minutes}

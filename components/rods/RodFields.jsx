@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { View } from 'react-native';
 import AppText from '../common/AppText';
 import DistanceField from '../forms/DistanceField';
@@ -9,16 +10,17 @@ import IntervalChips from './IntervalChips';
 /**
  * Displays the fields of the rod form.
  * @param {object} form - From `useValidatedForm`.
- * @param {{baits: string[], hooks: string[]}} [suggestions]
+ * @param {object} [suggestions] - From `useSetupSuggestions`.
+ * @param {boolean} isSessionActive - Otherwise distance and interval are optional.
  * @param {boolean} isTimerStarted - Adds a note on when a new interval applies.
  */
-const RodFields = ({ form, suggestions, isTimerStarted }) => (
+const RodFields = ({ form, suggestions, isSessionActive, isTimerStarted }) => (
   <>
     <SuggestionField
       form={form}
       name="bait"
-      label="Bait"
-      placeholder="Boilie, corn, nuts…"
+      label={t`Bait`}
+      placeholder={t`Boilie, corn, nuts…`}
       isOptional
       suggestions={suggestions?.baits}
       onNext={() => form.setFocus('hook')}
@@ -26,19 +28,25 @@ const RodFields = ({ form, suggestions, isTimerStarted }) => (
     <SuggestionField
       form={form}
       name="hook"
-      label="Hook"
-      placeholder="Pattern and size"
+      label={t`Hook`}
+      placeholder={t`Pattern and size`}
       isOptional
       suggestions={suggestions?.hooks}
       onNext={() => form.setFocus('distance')}
     />
     <View>
       <FieldColumns>
-        <DistanceField form={form} selectTextOnFocus onNext={() => form.setFocus('interval')} />
+        <DistanceField
+          form={form}
+          placeholder={isSessionActive ? undefined : t`Optional`}
+          selectTextOnFocus
+          onNext={() => form.setFocus('interval')}
+        />
         <TextField
           form={form}
           name="interval"
-          label="Recast interval"
+          label={t`Recast interval`}
+          placeholder={isSessionActive ? undefined : t`Optional`}
           unit="min"
           inputMode="numeric"
           selectTextOnFocus
@@ -51,6 +59,14 @@ const RodFields = ({ form, suggestions, isTimerStarted }) => (
         </AppText>
       )}
     </View>
+    <SuggestionField
+      form={form}
+      name="spot"
+      label={t({ message: 'Spot', context: 'place in the water that a rod is cast to' })}
+      placeholder={t`Gravel bar, far margin…`}
+      isOptional
+      suggestions={suggestions?.spots}
+    />
   </>
 );
 

@@ -1,4 +1,5 @@
-import { selectBitesOnRod } from '../../domain/bites';
+import { t } from '@lingui/core/macro';
+import { listFishedSetups } from '../../domain/rodHistory';
 import { MAX_ROD_COUNT } from '../../domain/rods';
 import AppButton from '../common/AppButton';
 import ListCard from '../common/ListCard';
@@ -7,32 +8,37 @@ import SectionHeading from '../common/SectionHeading';
 import RodItem from './RodItem';
 
 /**
- * Displays the rods of a completed session with their bite counts.
- * @param {object[]} rods
- * @param {object[]} bites
+ * Displays the rods of a completed session with their setups.
+ * @param {{session, rods, bites, casts}} log
  * @param {function} onAddRod
  * @param {function} onEditRod - Receives the rod.
  */
-const RodSection = ({ rods, bites, onAddRod, onEditRod }) => (
+const RodSection = ({ log, onAddRod, onEditRod }) => (
   <>
-    <SectionHeading title="Rods">
-      {rods.length < MAX_ROD_COUNT && (
-        <AppButton title="Add rod" icon="add" variant="tonal" size="regular" onPress={onAddRod} />
+    <SectionHeading title={t`Rods`}>
+      {log.rods.length < MAX_ROD_COUNT && (
+        <AppButton
+          title={t`Add rod`}
+          icon="add"
+          variant="tonal"
+          size="regular"
+          onPress={onAddRod}
+        />
       )}
     </SectionHeading>
-    {rods.length === 0 ? (
+    {log.rods.length === 0 ? (
       <NoticeCard
         icon="timer-outline"
-        title="No rods in this session"
-        message="Add the ones you fished to keep your tactics."
+        title={t`No rods in this session`}
+        message={t`Add the ones you fished to keep your tactics.`}
       />
     ) : (
       <ListCard>
-        {rods.map((rod) => (
+        {log.rods.map((rod) => (
           <RodItem
             key={rod.id}
             rod={rod}
-            biteCount={selectBitesOnRod(bites, rod).length}
+            fishedSetups={listFishedSetups(rod, log)}
             onPress={onEditRod}
           />
         ))}

@@ -1,6 +1,7 @@
+import { t } from '@lingui/core/macro';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../config/theme';
-import { formatDistance } from '../../domain/distance';
+import { formatDistanceAndInterval } from '../../domain/rods';
 import { joinDetails } from '../../domain/text';
 import { useDisplayFormats } from '../../hooks/useDisplayFormats';
 import Card from '../common/Card';
@@ -18,15 +19,12 @@ const PreviousRodsCard = ({ rods, value, onChange }) => {
 
   return (
     <Card style={styles.card}>
-      <SwitchItem label="Use rods from last time here" value={value} onChange={onChange} />
+      <SwitchItem label={t`Use rods from last time here`} value={value} onChange={onChange} />
       {rods.map((rod) => (
         <RodSummaryItem
           key={rod.id}
           rod={rod}
-          detail={joinDetails([
-            formatDistance(rod.distanceCm, distanceUnit),
-            `${rod.intervalMin} min`,
-          ])}
+          detail={joinDetails([rod.spot, formatDistanceAndInterval(rod, distanceUnit)])}
         />
       ))}
     </Card>

@@ -1,4 +1,6 @@
+import { t } from '@lingui/core/macro';
 import { useWatch } from 'react-hook-form';
+import { getEnteredEnd } from '../../domain/forms/sessionForm';
 import { getDefaultSessionName } from '../../domain/sessions';
 import Card from '../common/Card';
 import SplitDateTimeField from '../forms/SplitDateTimeField';
@@ -9,34 +11,71 @@ import TextField from '../forms/TextField';
  * Displays the fields of the session form. Only a completed session has the End field.
  * @param {object} form - From `useValidatedForm`.
  * @param {string[]} [locationSuggestions]
+ * @param {string[]} [swimSuggestions]
  */
-const SessionFields = ({ form, locationSuggestions }) => {
+const SessionFields = ({ form, locationSuggestions, swimSuggestions }) => {
+  const { hasEnd, isEndTimeOptional } = form.definition;
   const [location, start, end] = useWatch({
     control: form.control,
     name: ['location', 'start', 'end'],
   });
+  const enteredEnd = getEnteredEnd({ start, end });
 
   return (
     <Card>
       <SuggestionField
         form={form}
         name="location"
-        label="Location"
+        label={t`Location`}
         icon="location-outline"
-        placeholder="Lake or river"
+        placeholder={t`Lake or river`}
         autoCapitalize="words"
         suggestions={locationSuggestions}
+        onNext={() => form.setFocus('swim')}
+      />
+      <SplitDateTimeField
+        form={form}
+        name="start"
+        label={t({ message: 'Start', context: 'when a session begins' })}
+        dateLabel={t`Start date`}
+        timeLabel={t`Start time`}
+        dependentName="end"
+      />
+      {hasEnd && (
+        <SplitDateTimeField
+          form={form}
+          name="end"
+          label={t({ message: 'End', context: 'when a session ends' })}
+          dateLabel={t`End date`}
+          timeLabel={t`End time`}
+          clearLabel={isEndTimeOptional ? t`Clear end time` : null}
+          fallbackValue={enteredEnd}
+          hint={
+            enteredEnd.isDateOnly
+              ? t`Without an end time, this session adds no hours to your stats.`
+              : null
+          }
+          dependentName="start"
+        />
+      )}
+      <SuggestionField
+        form={form}
+        name="swim"
+        label={t({ message: 'Swim', context: 'place on the bank that an angler fishes from' })}
+        placeholder={t`Name or peg number`}
+        isOptional
+        suggestions={swimSuggestions}
         onNext={() => form.setFocus('name')}
       />
       <TextField
         form={form}
         name="name"
-        label="Name"
+        label={t`Name`}
         isOptional
-        placeholder={location.trim() ? getDefaultSessionName(location, start) : 'Location and date'}
+        placeholder={
+          location.trim() ? getDefaultSessionName(location, start) : t`Location and date`
+        }
       />
-      <SplitDateTimeField form={form} name="start" label="Start" dependentName="end" />
-      {end !== null && <SplitDateTimeField form={form} name="end" label="End" />}
     </Card>
   );
 };

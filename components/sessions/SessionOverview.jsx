@@ -1,5 +1,7 @@
+import { t } from '@lingui/core/macro';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
+import { hasTimeline } from '../../domain/timeline';
 import AppButton from '../common/AppButton';
 import NoticeCard from '../common/NoticeCard';
 import SectionHeading from '../common/SectionHeading';
@@ -9,40 +11,32 @@ import TimelineCard from './TimelineCard';
 
 /**
  * Displays everything above the bite log of a completed session.
- * @param {{session, rods, bites, totals}} log - From `getSessionLog`.
- * @param {function} onAddBite - Receives the first rod.
+ * @param {{session, rods, bites, casts, totals}} log
+ * @param {function} onAddBite
  * @param {function} onEditNotes
  */
 const SessionOverview = ({ log, onAddBite, onEditNotes }) => {
-  const hasRods = log.rods.length > 0;
-  const hasBites = log.bites.length > 0;
+  const { session } = log;
+  const blankNotice = session.isAddedAfterwards
+    ? { title: t`No bites yet`, message: t`Tap Add bite for each fish. A weight is all it needs.` }
+    : { title: t`No bites this session`, message: t`Forgot to log one? Tap Add bite.` };
 
   return (
     <>
-      <SessionSummary session={log.session} totals={log.totals} />
+      <SessionSummary session={session} totals={log.totals} />
       <View style={styles.content}>
-        {hasBites && <TimelineCard log={log} />}
-        <NotesCard notes={log.session.notes} variant="full" onEdit={onEditNotes} />
-        <SectionHeading title="Bite log">
-          {hasRods && (
-            <AppButton
-              title="Add bite"
-              icon="add"
-              variant="tonal"
-              size="regular"
-              onPress={() => onAddBite(log.rods[0])}
-            />
-          )}
-        </SectionHeading>
-        {!hasBites && (
-          <NoticeCard
-            icon="fish-outline"
-            title="No bites this session"
-            message={
-              hasRods ? 'Forgot to log one? Tap Add bite.' : 'Add a rod below to log a bite on it.'
-            }
+        {hasTimeline(log) && <TimelineCard log={log} />}
+        <NotesCard notes={session.notes} variant="full" onEdit={onEditNotes} />
+        <SectionHeading title={t`Bite log`}>
+          <AppButton
+            title={t`Add bite`}
+            icon="add"
+            variant="tonal"
+            size="regular"
+            onPress={onAddBite}
           />
-        )}
+        </SectionHeading>
+        {log.bites.length === 0 && <NoticeCard icon="fish-outline" {...blankNotice} />}
       </View>
     </>
   );

@@ -16,7 +16,7 @@ import SessionTotals from './SessionTotals';
  */
 const SessionSummary = ({ session, totals }) => {
   const { top } = useSafeAreaInsets();
-  const { name, location, startAt, endAt } = session;
+  const { name, location, swim, startAt, endAt, hasKnownLength } = session;
 
   return (
     <HeaderBackground contourOffset={top + sizes.touchTarget} style={styles.summary}>
@@ -27,8 +27,9 @@ const SessionSummary = ({ session, totals }) => {
         <AppText variant="bodySmall" color="onHeaderMuted">
           {joinDetails([
             location,
+            swim,
             formatSessionDates(session),
-            formatMinutes(getElapsedMinutes(startAt, endAt)),
+            hasKnownLength && formatMinutes(getElapsedMinutes(startAt, endAt)),
           ])}
         </AppText>
       </View>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../config/theme';
@@ -16,11 +17,11 @@ const SessionToolbar = ({ title, onBack, onEdit }) => {
 
   return (
     <HeaderBackground style={[styles.toolbar, { paddingTop: top }]}>
-      <IconButton icon="arrow-back" label="Back" color="onHeader" onPress={onBack} />
+      <IconButton icon="arrow-back" label={t`Back`} color="onHeader" onPress={onBack} />
       <AppText variant="heading" color="onHeader" numberOfLines={1} style={styles.title}>
         {title}
       </AppText>
-      <IconButton icon="create-outline" label="Edit session" color="onHeader" onPress={onEdit} />
+      <IconButton icon="create-outline" label={t`Edit session`} color="onHeader" onPress={onEdit} />
     </HeaderBackground>
   );
 };

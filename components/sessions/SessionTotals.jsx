@@ -1,4 +1,5 @@
-import { getCountParts } from '../../domain/text';
+import { plural, t } from '@lingui/core/macro';
+import { formatInteger } from '../../domain/numbers';
 import { getWeightParts } from '../../domain/weight';
 import { useDisplayFormats } from '../../hooks/useDisplayFormats';
 import SummaryRow from '../common/SummaryRow';
@@ -11,15 +12,21 @@ import SummaryRow from '../common/SummaryRow';
 const SessionTotals = ({ totals, variant }) => {
   const { weightUnit } = useDisplayFormats();
   const { biteCount, landedCount, totalWeightGrams, biggestWeightGrams } = totals;
+  const lostCount = biteCount - landedCount;
 
   const items = [
     {
-      label: `${landedCount} landed · ${biteCount - landedCount} lost`,
-      parts: getCountParts(biteCount, 'bite'),
+      label: t`${landedCount} landed · ${lostCount} lost`,
+      parts: [
+        {
+          value: formatInteger(biteCount),
+          unit: plural(biteCount, { one: 'bite', other: 'bites' }),
+        },
+      ],
     },
-    { label: 'Total weight', parts: getWeightParts(totalWeightGrams, weightUnit) },
+    { label: t`Total weight`, parts: getWeightParts(totalWeightGrams, weightUnit) },
     {
-      label: 'Biggest fish',
+      label: t`Biggest fish`,
       parts: landedCount === 0 ? [{ value: '–' }] : getWeightParts(biggestWeightGrams, weightUnit),
     },
   ];

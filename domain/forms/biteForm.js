@@ -1,109 +1,138 @@
-import { boolean, number, object, string } from 'yup';
-import { getTackle } from '../bites';
+import { t } from '@lingui/core/macro';
+import { boolean, mixed, number, object, string } from 'yup';
 import { createDistanceSchema, formatDistanceInput } from '../distance';
-import { getEpochMinute } from '../time';
-import { formatDayAndTime } from '../timeFormats';
+import { MAX_COMMENT_LENGTH, MAX_WEIGHT_GRAMS, MIN_WEIGHT_GRAMS } from '../limits';
+import {
+  formatLogTime,
+  getBiteLogTime,
+  getLocalNoon,
+  getSessionLogTimes,
+  isEarlier,
+  isInFuture,
+  isInsideSession,
+  isSameLogTime,
+} from '../logTime';
+import { isSessionActive } from '../sessions';
+import { getSetup } from '../setup';
+import { formatSpecies } from '../species';
 import { createWeightSchema, formatWeightInput, WeightUnit } from '../weight';
-import { getCatchTime, getEndTime, getStartTime } from '../zonedTime';
-import { createLineSchema, createPastTimeSchema, createTextSchema } from './fieldSchemas';
+import { createLineSchema, createTextSchema, createTimeSchema } from './fieldSchemas';
 
-export const MAX_COMMENT_LENGTH = 280;
-
-const MIN_WEIGHT_GRAMS = 10;
-const MAX_WEIGHT_GRAMS = 60_000;
-const WEIGHT_RANGE_ERRORS = {
-  [WeightUnit.KILOGRAMS]: 'Enter 0.01 to 60.00 kg',
-  [WeightUnit.POUNDS]: 'Enter 1 oz to 132 lb 4 oz',
+const createOptionalWeightSchema = (weightUnit, storedWeightGrams) => {
+  const rangeError =
+    weightUnit === WeightUnit.KILOGRAMS ? t`Enter 0.01 to 60.00 kg` : t`Enter 1 oz to 132 lb 4 oz`;
+  return createWeightSchema(weightUnit, storedWeightGrams)
+    .min(MIN_WEIGHT_GRAMS, rangeError)
+    .max(MAX_WEIGHT_GRAMS, rangeError);
 };
 
-const createCatchTimeSchema = (session, clockFormat) => {
-  const { startAt, endAt } = session;
-  const schema = createPastTimeSchema('Time').test(
-    'not-before-start',
-    `Time can’t be before the session’s start, ${formatDayAndTime(getStartTime(session), clockFormat)}`,
-    ({ time }) => getEpochMinute(time) >= getEpochMinute(startAt),
-  );
-  if (endAt === null) {
-    return schema;
+const findCatchTimeError = (catchTime, session, clockFormat) => {
+  const { start, end } = getSessionLogTimes(session);
+  if (isInFuture(catchTime, Date.now())) {
+    return t`Time can’t be in the future`;
   }
-  return schema.test(
-    'not-after-end',
-    `Time can’t be after the session’s end, ${formatDayAndTime(getEndTime(session), clockFormat)}`,
-    ({ time }) => getEpochMinute(time) <= getEpochMinute(endAt),
-  );
+  if (isEarlier(catchTime, start)) {
+    const startTime = formatLogTime(start, catchTime, clockFormat);
+    return t`Time can’t be before the session’s start, ${startTime}`;
+  }
+  if (end !== null && isEarlier(end, catchTime)) {
+    const endTime = formatLogTime(end, catchTime, clockFormat);
+    return t`Time can’t be after the session’s end, ${endTime}`;
+  }
+  return null;
 };
+
+/**
+ * Returns the text of each setup field of the bite form. A field is null until the user types in
+ * it, and until then has the value of `inheritedSetup`, the setup of the bite's cast or rod.
+ */
+export const getSetupTexts = ({ inheritedSetup, ...values }, distanceUnit) => ({
+  bait: values.bait ?? inheritedSetup.bait,
+  hook: values.hook ?? inheritedSetup.hook,
+  distance: values.distance ?? formatDistanceInput(inheritedSetup.distanceCm, distanceUnit),
+  spot: values.spot ?? inheritedSetup.spot,
+  swim: values.swim ?? inheritedSetup.swim,
+});
 
 /**
  * Returns the definition of the bite form for `bite`, which is new, a draft or saved:
  * - `defaultValues`, `schema`, and `buildResult`, which converts validated values to a bite.
  * - `draftSchema`, which accepts a landed fish without a weight.
  * - `buildPartialDraft(values)`, which keeps the valid fields of unvalidated values.
- * - `getTackleValues(rodId)`, the bait, hook and distance fields after a move to that rod.
+ * - `isTimeOptional`, whether the time of day may be unknown.
+ * - `isOutsideSession`, which a wrong phone clock causes. An unedited time is valid even then.
  */
-export const createBiteForm = (
-  { bite, session, rods },
-  { weightUnit, distanceUnit, clockFormat },
-) => {
-  // The rod may have been edited since the bite, so only a move takes the rod's current tackle.
-  const getTackleOnRod = (rodId) =>
-    getTackle(rodId === bite.rodId ? bite : rods.find((rod) => rod.id === rodId));
-
-  const getTackleValues = (rodId) => {
-    const { bait, hook, distanceCm } = getTackleOnRod(rodId);
-    return { bait, hook, distance: formatDistanceInput(distanceCm, distanceUnit) };
-  };
+export const createBiteForm = ({ bite, session }, { weightUnit, distanceUnit, clockFormat }) => {
+  const storedTime = getBiteLogTime(bite);
 
   const defaultValues = {
     rodId: bite.rodId,
     lost: bite.lost,
     weight: formatWeightInput(bite.weightGrams, weightUnit),
-    catchTime: getCatchTime(bite),
-    species: bite.species,
+    catchTime: storedTime,
+    species: formatSpecies(bite.species),
     photoFileName: bite.photoFileName,
     pickedPhotoUri: null,
     comment: bite.comment,
-    ...getTackleValues(bite.rodId),
+    inheritedSetup: getSetup(bite),
+    bait: null,
+    hook: null,
+    distance: null,
+    spot: null,
+    swim: null,
   };
 
-  const optionalWeightSchema = createWeightSchema(weightUnit, bite.weightGrams)
-    .min(MIN_WEIGHT_GRAMS, WEIGHT_RANGE_ERRORS[weightUnit])
-    .max(MAX_WEIGHT_GRAMS, WEIGHT_RANGE_ERRORS[weightUnit]);
+  const fillSetupTexts = (values) => ({ ...values, ...getSetupTexts(values, distanceUnit) });
+
+  const optionalWeightSchema = createOptionalWeightSchema(weightUnit, bite.weightGrams);
 
   const draftSchema = object({
     rodId: string().required(),
     lost: boolean().required(),
     weight: optionalWeightSchema,
-    catchTime: createCatchTimeSchema(session, clockFormat),
-    species: createLineSchema().required('Species required'),
+    catchTime: createTimeSchema(({ catchTime }) =>
+      isSameLogTime(catchTime, storedTime)
+        ? null
+        : findCatchTimeError(catchTime, session, clockFormat),
+    ),
+    species: createLineSchema().required(t`Species required`),
     photoFileName: string().nullable(),
     pickedPhotoUri: string().nullable(),
     comment: createTextSchema(MAX_COMMENT_LENGTH),
+    inheritedSetup: mixed(),
     bait: createLineSchema(),
     hook: createLineSchema(),
-    distance: number().when('rodId', ([rodId]) =>
-      createDistanceSchema(distanceUnit, getTackleOnRod(rodId).distanceCm),
-    ),
-  });
+    distance: number().when('inheritedSetup', ([{ distanceCm }]) => {
+      const distanceSchema = createDistanceSchema(distanceUnit, distanceCm);
+      return isSessionActive(session) ? distanceSchema : distanceSchema.nullable();
+    }),
+    spot: createLineSchema(),
+    swim: createLineSchema(),
+  }).transform(fillSetupTexts);
 
   const schema = draftSchema.shape({
     weight: optionalWeightSchema.when('lost', {
       is: false,
-      then: (weightSchema) => weightSchema.required('Weight required'),
+      then: (weightSchema) => weightSchema.required(t`Weight required`),
     }),
   });
 
-  const buildResult = ({ weight, distance, catchTime, ...fields }) => ({
-    ...bite,
-    ...fields,
-    caughtAt: catchTime.time,
-    utcOffsetMin: catchTime.utcOffsetMin,
-    weightGrams: weight,
-    distanceCm: distance,
-  });
+  const buildResult = ({ weight, distance, catchTime, inheritedSetup, ...fields }) => {
+    const { time, utcOffsetMin } = catchTime.isDateOnly ? getLocalNoon(catchTime) : catchTime;
+    return {
+      ...bite,
+      ...fields,
+      caughtAt: time,
+      utcOffsetMin,
+      hasTime: !catchTime.isDateOnly,
+      weightGrams: weight,
+      distanceCm: distance,
+    };
+  };
 
   const castFieldOrDefault = (name, values) => {
     try {
-      return draftSchema.validateSyncAt(name, values);
+      return draftSchema.validateSyncAt(name, fillSetupTexts(values));
     } catch {
       return draftSchema.cast(defaultValues)[name];
     }
@@ -116,5 +145,13 @@ export const createBiteForm = (
       ),
     );
 
-  return { defaultValues, schema, draftSchema, buildResult, buildPartialDraft, getTackleValues };
+  return {
+    defaultValues,
+    schema,
+    draftSchema,
+    buildResult,
+    buildPartialDraft,
+    isTimeOptional: session.isAddedAfterwards || !bite.hasTime,
+    isOutsideSession: !isInsideSession(storedTime, session, Date.now()),
+  };
 };

@@ -1,11 +1,7 @@
+import { t } from '@lingui/core/macro';
 import { mixed, string } from 'yup';
+import { MAX_LINE_LENGTH } from '../limits';
 import { collapseWhitespace, countCodePoints, normalizeText } from '../text';
-import { getEpochMinute } from '../time';
-import { getLocalDate } from '../zonedTime';
-
-const MAX_LINE_LENGTH = 80;
-// Every time that a form accepts must lie within the range that a restore accepts.
-const MIN_YEAR = 1900;
 
 /** Returns the schema of trimmed text with at most `maxLength` code points. */
 export const createTextSchema = (maxLength) =>
@@ -13,7 +9,7 @@ export const createTextSchema = (maxLength) =>
     .transform(normalizeText)
     .test(
       'max-length',
-      `Use ${maxLength} characters or fewer`,
+      t`Use ${maxLength} characters or fewer`,
       (text) => countCodePoints(text) <= maxLength,
     );
 
@@ -21,16 +17,12 @@ export const createTextSchema = (maxLength) =>
 export const createLineSchema = (maxLength = MAX_LINE_LENGTH) =>
   createTextSchema(maxLength).transform(collapseWhitespace);
 
-/** Returns the schema of a zoned time that is not in the future. `label` starts its error message. */
-export const createPastTimeSchema = (label) =>
-  mixed()
-    .test(
-      'min-year',
-      `${label} can’t be before ${MIN_YEAR}`,
-      (zonedTime) => getLocalDate(zonedTime).getFullYear() >= MIN_YEAR,
-    )
-    .test(
-      'not-future',
-      `${label} can’t be in the future`,
-      ({ time }) => getEpochMinute(time) <= getEpochMinute(Date.now()),
-    );
+/**
+ * Returns the schema of a log time. `findError(values)` receives the values of the whole form, and
+ * returns a message or null.
+ */
+export const createTimeSchema = (findError) =>
+  mixed().test('valid-time', (_, { parent, createError }) => {
+    const message = findError(parent);
+    return message === null || createError({ message });
+  });

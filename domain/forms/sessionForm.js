@@ -1,80 +1,97 @@
+import { t } from '@lingui/core/macro';
 import { mixed, object } from 'yup';
+import { MAX_NAME_LENGTH } from '../limits';
+import { getLocalNoon, getSessionLogTimes } from '../logTime';
 import { getDefaultSessionName } from '../sessions';
-import { getEpochMinute } from '../time';
-import { formatDayAndTime } from '../timeFormats';
-import { getEndTime, getPhoneOffset, getStartTime } from '../zonedTime';
-import { createLineSchema, createPastTimeSchema } from './fieldSchemas';
+import { MS_PER_DAY } from '../time';
+import { getCalendarDate, getPhoneTime } from '../zonedTime';
+import { createLineSchema, createTimeSchema } from './fieldSchemas';
+import { createSessionTimeRules } from './sessionTimeRules';
 
-// A default name is an 80-character location followed by a date.
-const MAX_NAME_LENGTH = 100;
+const BLANK_DETAILS = { name: '', hasCustomName: false, location: '', swim: '' };
 
-const createStartSchema = (biteTimeRange, clockFormat) => {
-  const schema = createPastTimeSchema('Start');
-  if (biteTimeRange === null) {
-    return schema;
-  }
-  const { first } = biteTimeRange;
-  return schema.test(
-    'includes-bites',
-    `Start can’t be after the bite on ${formatDayAndTime(first, clockFormat)}`,
-    (start) => getEpochMinute(start.time) <= getEpochMinute(first.time),
-  );
-};
-
-const createEndSchema = (biteTimeRange, clockFormat) => {
-  const schema = createPastTimeSchema('End').test(
-    'not-before-start',
-    'End can’t be before the start',
-    (end, { parent }) => getEpochMinute(end.time) >= getEpochMinute(parent.start.time),
-  );
-  if (biteTimeRange === null) {
-    return schema;
-  }
-  const { last } = biteTimeRange;
-  return schema.test(
-    'includes-bites',
-    `End can’t be before the bite on ${formatDayAndTime(last, clockFormat)}`,
-    (end) => getEpochMinute(end.time) >= getEpochMinute(last.time),
-  );
-};
+const buildTimeDetails = ({ start, end }) => ({
+  startAt: start.time,
+  startOffsetMin: start.utcOffsetMin,
+  endAt: end?.time ?? null,
+  endOffsetMin: end?.utcOffsetMin ?? null,
+  hasKnownLength: !end?.isDateOnly,
+});
 
 /** Returns the details of a session that starts at `now` and has not been saved. */
 export const buildNewSessionDetails = (location, now) => ({
-  name: '',
-  hasCustomName: false,
+  ...BLANK_DETAILS,
   location,
-  startAt: now,
-  startOffsetMin: getPhoneOffset(now),
-  endAt: null,
-  endOffsetMin: null,
+  isAddedAfterwards: false,
+  ...buildTimeDetails({ start: getPhoneTime(now), end: null }),
 });
 
+/** Returns the details of an unsaved session of unknown length on the day before `now`. */
+export const buildPastSessionDetails = (now) => {
+  const start = getLocalNoon(getPhoneTime(now - MS_PER_DAY));
+  return {
+    ...BLANK_DETAILS,
+    isAddedAfterwards: true,
+    ...buildTimeDetails({ start, end: { ...start, isDateOnly: true } }),
+  };
+};
+
+const isStartDateOnly = (end, start) =>
+  end.isDateOnly && getCalendarDate(end) === getCalendarDate(start);
+
+/** Returns the end of a completed session from the form's values. A null `end` follows the start. */
+export const getEnteredEnd = ({ start, end }) =>
+  end === null || isStartDateOnly(end, start) ? { ...start, isDateOnly: true } : end;
+
 /**
- * Returns the definition of the session form: its `defaultValues`, its `schema`, and `buildResult`,
- * which converts validated values to session details.
- * @param {?{first: object, last: object}} biteTimeRange - Zoned times that the session
- *   must include; null when it has no bites.
+ * Returns the definition of the session form:
+ * - `defaultValues`, `schema`, and `buildResult`, which converts validated values to details.
+ * - `moveSchema`, which also accepts times that are right only if the whole session moves.
+ * - `hasEnd`, which is false for a session that is active or about to start.
+ * - `isEndTimeOptional`, which is true for a session that is added afterwards.
+ * @param {object[]} bites - The bites and drafts that the session must include, in order.
  */
-export const createSessionForm = (details, biteTimeRange, { clockFormat }) => ({
-  defaultValues: {
-    location: details.location,
-    name: details.hasCustomName ? details.name : '',
-    start: getStartTime(details),
-    end: getEndTime(details),
-  },
-  schema: object({
-    location: createLineSchema().required('Location required'),
+export const createSessionForm = (details, bites, { clockFormat }) => {
+  const storedTimes = getSessionLogTimes(details);
+  const hasEnd = storedTimes.end !== null;
+  const rules = createSessionTimeRules(storedTimes, bites, clockFormat);
+
+  const getEnteredTimes = (values) => {
+    const end = hasEnd ? getEnteredEnd(values) : null;
+    return { start: { ...values.start, isDateOnly: end?.isDateOnly }, end };
+  };
+
+  const createTimeFields = (findStartError, findEndError) => ({
+    start: createTimeSchema((values) => findStartError(getEnteredTimes(values))),
+    end: hasEnd
+      ? createTimeSchema((values) => findEndError(getEnteredTimes(values))).nullable()
+      : mixed().nullable(),
+  });
+
+  const textSchema = object({
+    location: createLineSchema().required(t`Location required`),
+    swim: createLineSchema(),
     name: createLineSchema(MAX_NAME_LENGTH),
-    start: createStartSchema(biteTimeRange, clockFormat),
-    end: details.endAt === null ? mixed().nullable() : createEndSchema(biteTimeRange, clockFormat),
-  }),
-  buildResult: ({ name, location, start, end }) => ({
-    name: name || getDefaultSessionName(location, start),
-    hasCustomName: name !== '',
-    location,
-    startAt: start.time,
-    startOffsetMin: start.utcOffsetMin,
-    endAt: end?.time ?? null,
-    endOffsetMin: end?.utcOffsetMin ?? null,
-  }),
-});
+  });
+
+  return {
+    hasEnd,
+    isEndTimeOptional: details.isAddedAfterwards,
+    defaultValues: {
+      location: details.location,
+      swim: details.swim,
+      name: details.hasCustomName ? details.name : '',
+      start: { ...storedTimes.start, isDateOnly: false },
+      end: hasEnd && !isStartDateOnly(storedTimes.end, storedTimes.start) ? storedTimes.end : null,
+    },
+    schema: textSchema.shape(createTimeFields(rules.findStartError, rules.findEndError)),
+    moveSchema: textSchema.shape(createTimeFields(rules.findStartRangeError, () => null)),
+    buildResult: ({ name, location, swim, start, end }) => ({
+      name: name || getDefaultSessionName(location, start),
+      hasCustomName: name !== '',
+      location,
+      swim,
+      ...buildTimeDetails(getEnteredTimes({ start, end })),
+    }),
+  };
+};

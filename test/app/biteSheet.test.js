@@ -114,7 +114,7 @@ describe('the restart offer', () => {
   it('congratulates the angler when the fish beats an earlier one', async () => {
     await logLandedFish('14.5');
 
-    expect(screen.getByText('New personal best: 14.50 kg')).toBeOnTheScreen();
+    expect(screen.getByText('New personal best: 14.50 kg Common carp')).toBeOnTheScreen();
   });
 
   it('withdraws the congratulation when that fish is opened for correction', async () => {
@@ -123,7 +123,7 @@ describe('the restart offer', () => {
     await tapControl('Common carp, 41.50 kg, 06:00, rod 1');
     await tapControl('Close');
 
-    expect(screen.queryByText('New personal best: 41.50 kg')).toBeNull();
+    expect(screen.queryByText('New personal best: 41.50 kg Common carp')).toBeNull();
   });
 
   it('is not made when a saved bite is edited', async () => {
@@ -152,7 +152,7 @@ describe('the restart offers of a double take', () => {
 
     await tapControls(['Common carp, 41.50 kg, 06:00, rod 1', 'Close', 'Not now']);
 
-    expect(screen.queryByText('New personal best: 41.50 kg')).toBeNull();
+    expect(screen.queryByText('New personal best: 41.50 kg Common carp')).toBeNull();
   });
 });
 
@@ -172,6 +172,7 @@ describe('editing a bite', () => {
   });
 
   it('changes the bite and not its rod when the bait is corrected', async () => {
+    await tapControl('Change setup');
     await typeText('Bait', 'Worm');
     await tapControl('Save');
 

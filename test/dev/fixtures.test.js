@@ -22,9 +22,9 @@ const launchWithFixture = async (name, existingAdapters) => {
 };
 
 const createForms = ({ session, rods, bites }) => [
-  createSessionForm(session, null, FORM_SETTINGS),
-  ...rods.map((rod) => createRodForm(rod, FORM_SETTINGS)),
-  ...bites.map((bite) => createBiteForm({ bite, session, rods }, FORM_SETTINGS)),
+  createSessionForm(session, bites, FORM_SETTINGS),
+  ...rods.map((rod) => createRodForm({ setup: rod, session }, FORM_SETTINGS)),
+  ...bites.map((bite) => createBiteForm({ bite, session }, FORM_SETTINGS)),
 ];
 
 beforeEach(() => {

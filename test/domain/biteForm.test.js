@@ -1,22 +1,11 @@
 import { createBiteForm } from '../../domain/forms/biteForm';
-import {
-  buildBite,
-  buildRod,
-  buildSession,
-  NOW,
-  parseTime,
-  parseZonedTime,
-} from '../helpers/factories';
+import { buildBite, buildSession, NOW, parseTime, parseZonedTime } from '../helpers/factories';
 import { getFormErrors, getFormResult } from '../helpers/validateForm';
 
 const SESSION = buildSession({
   startAt: parseTime('2026-10-09 10:00:37'),
   endAt: parseTime('2026-10-09 23:00'),
 });
-const RODS = [
-  buildRod({ id: 'rod-1', bait: 'Changed since the bite', distanceCm: 2000 }),
-  buildRod({ id: 'rod-2', bait: 'Maize', hook: 'Curve 4', distanceCm: 5852 }),
-];
 const BITE = buildBite({
   rodId: 'rod-1',
   species: 'Common carp',
@@ -27,10 +16,7 @@ const BITE = buildBite({
 });
 
 const createForm = ({ session = SESSION, weightUnit = 'kg' } = {}) =>
-  createBiteForm(
-    { bite: BITE, session, rods: RODS },
-    { weightUnit, distanceUnit: 'm', clockFormat: '24h' },
-  );
+  createBiteForm({ bite: BITE, session }, { weightUnit, distanceUnit: 'm', clockFormat: '24h' });
 
 const buildWeightEdit = (amount, ounces = '') => ({ weight: { amount, ounces } });
 
@@ -158,24 +144,29 @@ describe('the text fields', () => {
   });
 });
 
-describe('getTackleValues', () => {
-  it.each([
-    ['the other rod', 'rod-2', { bait: 'Maize', hook: 'Curve 4', distance: '59' }],
-    ['the bite', 'rod-1', { bait: 'Bread', hook: 'Chod 6', distance: '85' }],
-  ])('returns the tackle of %s when %s is chosen', (_, rodId, expectedValues) => {
-    expect(createForm().getTackleValues(rodId)).toEqual(expectedValues);
+describe('the setup fields', () => {
+  const inheritedSetup = {
+    bait: 'Maize',
+    hook: 'Curve 4',
+    distanceCm: 5852,
+    spot: 'Gravel bar',
+    swim: 'The Point',
+  };
+
+  it('return the inherited setup with its unrounded distance when none was typed in', () => {
+    expect(getFormResult(createForm(), { lost: true, inheritedSetup })).toMatchObject(
+      inheritedSetup,
+    );
   });
 
-  it('leads to the unrounded distance of the rod when the bite is moved and saved', () => {
-    const form = createForm();
-
-    const bite = getFormResult(form, {
-      lost: true,
-      rodId: 'rod-2',
-      ...form.getTackleValues('rod-2'),
-    });
-
-    expect(bite.distanceCm).toBe(5852);
+  it.each([
+    [{ bait: 'Worm', hook: 'Curve 4' }, { bait: 'Worm' }],
+    [{ spot: '' }, { spot: '' }],
+    [{ distanceCm: null }, { distance: '' }],
+  ])('return %j when %j was typed', (expectedFields, edits) => {
+    expect(getFormResult(createForm(), { lost: true, inheritedSetup, ...edits })).toMatchObject(
+      expectedFields,
+    );
   });
 });
 

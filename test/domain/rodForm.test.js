@@ -1,9 +1,11 @@
 import { createRodForm } from '../../domain/forms/rodForm';
 import { getFormErrors, getFormResult } from '../helpers/validateForm';
 
-const SETUP = { bait: 'Maize', hook: 'Curve 4', distanceCm: 8500, intervalMin: 45 };
+const SETUP = { bait: 'Maize', hook: 'Curve 4', distanceCm: 8500, spot: '', intervalMin: 45 };
+const SESSION = { status: 'active' };
 
-const createForm = (distanceUnit) => createRodForm(SETUP, { distanceUnit });
+const createForm = (distanceUnit) =>
+  createRodForm({ setup: SETUP, session: SESSION }, { distanceUnit });
 
 describe('createRodForm', () => {
   it.each([
@@ -53,17 +55,32 @@ describe('createRodForm', () => {
     expect(getFormErrors(createForm(unit), { distance })).toEqual({ distance: message });
   });
 
+  it('accepts a blank distance and interval when the session is completed', () => {
+    const form = createRodForm(
+      { setup: SETUP, session: { status: 'completed' } },
+      { distanceUnit: 'm' },
+    );
+
+    expect(getFormResult(form, { distance: '', interval: '' })).toMatchObject({
+      distanceCm: null,
+      intervalMin: null,
+    });
+  });
+
   it('keeps 1 m when it is shown as 0.25 wraps and not edited', () => {
-    const form = createRodForm({ ...SETUP, distanceCm: 100 }, { distanceUnit: 'wraps' });
+    const form = createRodForm(
+      { setup: { ...SETUP, distanceCm: 100 }, session: SESSION },
+      { distanceUnit: 'wraps' },
+    );
 
     expect(getFormResult(form).distanceCm).toBe(100);
   });
 
-  it.each(['bait', 'hook'])('accepts the %s when it has 80 characters', (fieldName) => {
+  it.each(['bait', 'hook', 'spot'])('accepts the %s when it has 80 characters', (fieldName) => {
     expect(getFormErrors(createForm('m'), { [fieldName]: 'x'.repeat(80) })).toEqual({});
   });
 
-  it.each(['bait', 'hook'])('rejects the %s when it has 81 characters', (fieldName) => {
+  it.each(['bait', 'hook', 'spot'])('rejects the %s when it has 81 characters', (fieldName) => {
     expect(getFormErrors(createForm('m'), { [fieldName]: 'x'.repeat(81) })).toEqual({
       [fieldName]: 'Use 80 characters or fewer',
     });

@@ -21,11 +21,23 @@ describe('getNextRodNumber', () => {
 
 describe('getNextRodSetup', () => {
   it('returns blank tackle when the session has no rods', () => {
-    expect(getNextRodSetup([])).toEqual({ bait: '', hook: '', distanceCm: null, intervalMin: 60 });
+    expect(getNextRodSetup([])).toEqual({
+      bait: '',
+      hook: '',
+      distanceCm: null,
+      spot: '',
+      intervalMin: 60,
+    });
   });
 
   it('copies rod 2 when the next rod is rod 3', () => {
-    const setup = { bait: 'Maize', hook: 'Curve 4', distanceCm: 6000, intervalMin: 30 };
+    const setup = {
+      bait: 'Maize',
+      hook: 'Curve 4',
+      distanceCm: 6000,
+      spot: 'Gravel bar',
+      intervalMin: 30,
+    };
     const rods = [buildRod({ number: 1 }), buildRod({ number: 2, ...setup })];
 
     expect(getNextRodSetup(rods)).toEqual(setup);
@@ -58,10 +70,11 @@ describe('getDeleteDisabledReason', () => {
 
 describe('formatDistanceAndInterval', () => {
   it.each([
+    [null, '85 m'],
     [90, '85 m · every 90 min'],
     [120, '85 m · every 2 h'],
     [150, '85 m · every 2 h 30 min'],
-  ])('formats an interval of %i minutes as "%s"', (intervalMin, expected) => {
+  ])('formats an interval of %p minutes as "%s"', (intervalMin, expected) => {
     expect(formatDistanceAndInterval({ distanceCm: 8500, intervalMin }, 'm')).toBe(expected);
   });
 });

@@ -1,5 +1,5 @@
 import { buildNewSessionDetails, createSessionForm } from '../../domain/forms/sessionForm';
-import { buildSession, NOW, parseTime, parseZonedTime } from '../helpers/factories';
+import { buildBite, buildSession, NOW, parseTime, parseZonedTime } from '../helpers/factories';
 import { getFormErrors, getFormResult } from '../helpers/validateForm';
 
 const FORMATS = { clockFormat: '24h' };
@@ -7,14 +7,14 @@ const SESSION = buildSession({
   startAt: parseTime('2026-10-09 10:00:37'),
   endAt: parseTime('2026-10-09 20:00'),
 });
-const BITE_TIME_RANGE = {
-  first: parseZonedTime('2026-10-09 12:00'),
-  last: parseZonedTime('2026-10-09 18:00:45'),
-};
+const BITES = [
+  buildBite({ caughtAt: parseTime('2026-10-09 12:00') }),
+  buildBite({ caughtAt: parseTime('2026-10-09 18:00:45') }),
+];
 
-const NEW_FORM = createSessionForm(buildNewSessionDetails('Birch Pool', NOW), null, FORMATS);
-const FORM_WITHOUT_BITES = createSessionForm(SESSION, null, FORMATS);
-const FORM_WITH_BITES = createSessionForm(SESSION, BITE_TIME_RANGE, FORMATS);
+const NEW_FORM = createSessionForm(buildNewSessionDetails('Birch Pool', NOW), [], FORMATS);
+const FORM_WITHOUT_BITES = createSessionForm(SESSION, [], FORMATS);
+const FORM_WITH_BITES = createSessionForm(SESSION, BITES, FORMATS);
 
 beforeEach(() => {
   jest.useFakeTimers({ now: NOW });
@@ -36,7 +36,7 @@ describe('the name field', () => {
     (name, hasCustomName) => {
       const form = createSessionForm(
         { ...SESSION, name: 'Earlier name', hasCustomName },
-        null,
+        [],
         FORMATS,
       );
 

@@ -70,12 +70,19 @@ describe('pruneLocationFilter', () => {
   const FILTERS = { ...EMPTY_FILTERS, locationKeys: ['birch pool', 'willow mere'] };
 
   it.each([
-    ['is deleted', (sessionService) => sessionService.removeSession('birch')],
     [
+      'drops',
+      'is deleted',
+      (sessionService) => sessionService.removeSession('birch'),
+      ['willow mere'],
+    ],
+    [
+      'follows',
       'changes location',
       (sessionService) => sessionService.editSession('birch', { location: 'Oak Pit' }),
+      ['oak pit', 'willow mere'],
     ],
-  ])('drops a location when its only session %s', async (_, runCommand) => {
+  ])('%s a location when its only session %s', async (_, __, runCommand, expectedKeys) => {
     const { preferenceService, sessionService, store } = await launchWithSessions([
       { id: 'birch', location: 'Birch Pool' },
       { location: 'Willow Mere' },
@@ -84,7 +91,7 @@ describe('pruneLocationFilter', () => {
 
     await runCommand(sessionService);
 
-    expect(getPreferences(store).lastFilters.locationKeys).toEqual(['willow mere']);
+    expect(getPreferences(store).lastFilters.locationKeys).toEqual(expectedKeys);
   });
 
   it('drops a location at launch when no session has it', async () => {

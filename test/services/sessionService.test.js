@@ -1,4 +1,4 @@
-import { buildRod, NOW, parseTime, parseZonedTime } from '../helpers/factories';
+import { buildRod, NOW, parseTime } from '../helpers/factories';
 import {
   installFakeClock,
   launchWithActiveSession,
@@ -135,18 +135,18 @@ describe('getSessionLog', () => {
 });
 
 describe('getEditableSession', () => {
-  it('spans both times when the session has a bite and a draft', async () => {
+  it('lists both when the session has a bite and a draft', async () => {
     const { sessionService, biteService, session, rods } = await launchWithActiveSession({
       bites: [{ caughtAt: parseTime('2026-10-09 22:00') }],
     });
     await biteService.saveDraft(biteService.buildUnsavedBite(session, rods[0]));
 
-    const { biteTimeRange } = await sessionService.getEditableSession(session.id);
+    const { bites } = await sessionService.getEditableSession(session.id);
 
-    expect(biteTimeRange).toEqual({
-      first: parseZonedTime('2026-10-09 22:00'),
-      last: parseZonedTime('2026-10-10 06:00'),
-    });
+    expect(bites).toMatchObject([
+      { caughtAt: parseTime('2026-10-09 22:00') },
+      { caughtAt: parseTime('2026-10-10 06:00') },
+    ]);
   });
 });
 
@@ -159,6 +159,15 @@ describe('listPreviousRods', () => {
     ]);
 
     expect(await sessionService.listPreviousRods(' etang')).toMatchObject([{ bait: 'Maize' }]);
+  });
+
+  it('skips a rod when it lacks a distance or an interval', async () => {
+    const { sessionService } = await launchWithSessions([
+      { startAt: parseTime('2026-05-01 08:00'), rods: [{ intervalMin: null }, { bait: 'Maize' }] },
+      { startAt: parseTime('2026-06-01 08:00'), rods: [{ distanceCm: null }] },
+    ]);
+
+    expect(await sessionService.listPreviousRods('Willow Mere')).toMatchObject([{ bait: 'Maize' }]);
   });
 
   it('returns no rods when the location is unknown', async () => {

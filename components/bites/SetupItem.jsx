@@ -1,0 +1,53 @@
+import { t } from '@lingui/core/macro';
+import { StyleSheet } from 'react-native';
+import { radii, spacing } from '../../config/theme';
+import { formatSetup } from '../../domain/setup';
+import { useDisplayFormats } from '../../hooks/useDisplayFormats';
+import { useTheme } from '../../hooks/useTheme';
+import AppIcon from '../common/AppIcon';
+import AppPressable from '../common/AppPressable';
+import AppText from '../common/AppText';
+
+/**
+ * Displays the setup of a bite as one row.
+ * @param {object} setup
+ * @param {function} onEdit
+ */
+const SetupItem = ({ setup, onEdit }) => {
+  const { colors } = useTheme();
+  const { distanceUnit } = useDisplayFormats();
+  const text = formatSetup(setup, distanceUnit);
+
+  return (
+    <AppPressable
+      aria-label={t`Change setup`}
+      accessibilityValue={{ text }}
+      onPress={onEdit}
+      style={[styles.item, { backgroundColor: colors.surfaceMuted }]}
+    >
+      <AppText
+        variant="bodySmall"
+        color={text ? 'text' : 'textMuted'}
+        numberOfLines={2}
+        style={styles.text}
+      >
+        {text || t`No setup noted`}
+      </AppText>
+      <AppIcon name="create-outline" size={20} color="primaryText" />
+    </AppPressable>
+  );
+};
+
+const styles = StyleSheet.create({
+  item: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.control,
+  },
+  text: { flex: 1 },
+});
+
+export default SetupItem;

@@ -9,6 +9,7 @@ import RejectedRowsScreen from './import/rejected-rows';
 import NewSessionScreen from './new-session';
 import PastSessionScreen from './past-session';
 import SessionDetailScreen from './session-detail';
+import NamesScreen from './settings/names';
 import SettingsScreen from './settings/settings';
 import TabNavigator from './tabs/tab-navigator';
 
@@ -36,6 +37,7 @@ const RootNavigator = () => {
           options={{ animation: 'fade', gestureEnabled: false }}
         />
         <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="Names" component={NamesScreen} />
         <Stack.Screen name="Import" component={ImportScreen} />
         <Stack.Screen name="RejectedRows" component={RejectedRowsScreen} />
       </Stack.Navigator>

@@ -9,6 +9,7 @@ import { createExportService } from './csv/exportService';
 import { createImportService } from './csv/importService';
 import { createHistoryService } from './historyService';
 import { createLifecycleService } from './lifecycleService';
+import { createNameService } from './nameService';
 import { createPreferenceService } from './preferenceService';
 import { openLog } from './recovery/openLog';
 import { createSetAsideService } from './recovery/setAsideService';
@@ -66,6 +67,7 @@ export const createServices = async (adapters) => {
     suggestionService: createSuggestionService(dependencies),
     historyService: createHistoryService(dependencies),
     catchService: createCatchService(dependencies),
+    nameService: createNameService(dependencies),
     statsService: createStatsService(dependencies),
     backupService: createBackupService(dependencies),
     restoreService: createRestoreService(dependencies),

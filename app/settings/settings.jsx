@@ -1,9 +1,12 @@
+import { t } from '@lingui/core/macro';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import appConfig from '../../app.json';
 import AppText from '../../components/common/AppText';
+import ListCard from '../../components/common/ListCard';
 import BackHeader from '../../components/layout/BackHeader';
 import Screen from '../../components/layout/Screen';
+import ActionItem from '../../components/settings/ActionItem';
 import PreferencesCard from '../../components/settings/PreferencesCard';
 import { spacing } from '../../config/theme';
 import { useAppStore } from '../../hooks/useAppStore';
@@ -27,6 +30,14 @@ const SettingsScreen = ({ navigation }) => {
         <PreferencesCard preferences={preferences} onChange={savePreference} />
         <ReminderSettings />
         <PhotoSettings />
+        <ListCard>
+          <ActionItem
+            icon="pricetags-outline"
+            title={t`Names`}
+            description={t`Rename or merge locations, baits and more`}
+            onPress={() => navigation.navigate('Names')}
+          />
+        </ListCard>
         <BackupActions lastBackupAt={preferences.lastBackupAt} />
         <SetAsideActions />
         <SpreadsheetActions />

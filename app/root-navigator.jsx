@@ -11,6 +11,8 @@ import PastSessionScreen from './past-session';
 import SessionDetailScreen from './session-detail';
 import NamesScreen from './settings/names';
 import SettingsScreen from './settings/settings';
+import AllSpeciesScreen from './stats/all-species';
+import AllTacticsScreen from './stats/all-tactics';
 import TabNavigator from './tabs/tab-navigator';
 
 const Stack = createNativeStackNavigator();
@@ -36,6 +38,8 @@ const RootNavigator = () => {
           // The iOS back gesture would take the swipe to the previous catch.
           options={{ animation: 'fade', gestureEnabled: false }}
         />
+        <Stack.Screen name="AllSpecies" component={AllSpeciesScreen} />
+        <Stack.Screen name="AllTactics" component={AllTacticsScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="Names" component={NamesScreen} />
         <Stack.Screen name="Import" component={ImportScreen} />

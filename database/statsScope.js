@@ -1,6 +1,8 @@
 import { getDistanceBandScale } from '../domain/distance';
 import { ALL_TIME, getLocalYearRange } from '../domain/periods';
 
+// A scope is `{ year, location }`: a year or ALL_TIME, and a location, `{ key }`, or null for all.
+
 /** Returns the SQL for the index of the distance band of a row of `table`, null when unknown. */
 export const buildDistanceBand = (table, distanceUnit) => {
   const { roundingCm, bandWidthCm } = getDistanceBandScale(distanceUnit);
@@ -22,8 +24,6 @@ const GROUP_CONDITION_BUILDERS = {
 /**
  * Returns `{ sql, parameters }`, the condition on `bites` for the bites behind a figure of Stats.
  * A species group holds landed fish, and any other group every bite.
- * @param {number|string} scope.year - A year, or ALL_TIME.
- * @param {?{key: string}} scope.location - Null for all locations.
  * @param {?{dimension: string, key: ?(string|number)}} [scope.group] - A row of Stats.
  * @param {string} [distanceUnit] - The unit whose band the key of a distance group indexes.
  */
@@ -45,3 +45,39 @@ export const buildBiteCondition = ({ year, location, group }, distanceUnit) => {
   }
   return { sql: conditions.join(' AND '), parameters };
 };
+
+/**
+ * Returns `{ sql, parameters }`, the condition on `sessions` for those that overlap the scope. The
+ * parameters are numbered: ?1 is `now`, and ?2 and ?3 are the start and end of the local year.
+ */
+export const buildSessionCondition = ({ year, location }, now) => {
+  const { startMs, endMs } = getLocalYearRange(year);
+  const inYear = `sessions.local_start_at < ?3
+    AND coalesce(sessions.local_end_at, ?1 + sessions.start_offset_min * 60000) >= ?2`;
+  return location
+    ? {
+        sql: `${inYear} AND sessions.location_key = ?4`,
+        parameters: [now, startMs, endMs, location.key],
+      }
+    : { sql: inYear, parameters: [now, startMs, endMs] };
+};
+
+// The fragments below use the parameters of `buildSessionCondition`.
+
+/** Follows "FROM". CROSS JOIN fixes the join order, so only the matching sessions' casts are read. */
+export const SESSION_CASTS = `sessions
+  CROSS JOIN rods ON rods.session_id = sessions.id AND sessions.has_known_length
+  CROSS JOIN casts ON casts.rod_id = rods.id`;
+
+/** The start of the part of a cast that is inside both its session and the year. */
+export const COUNTED_CAST_START =
+  'max(casts.start_at, sessions.start_at, ?2 - casts.utc_offset_min * 60000)';
+
+/** The end of that part. It precedes COUNTED_CAST_START when no part counts. */
+export const COUNTED_CAST_END = `min(
+  coalesce(casts.end_at, ?1), coalesce(sessions.end_at, ?1), ?3 - casts.utc_offset_min * 60000)`;
+
+/** The length of the part of a session that is inside the year. */
+export const COUNTED_SESSION_MS = `max(0,
+  min(coalesce(sessions.end_at, ?1), ?3 - sessions.start_offset_min * 60000)
+  - max(sessions.start_at, ?2 - sessions.start_offset_min * 60000))`;

@@ -1,107 +1,72 @@
 import { t } from '@lingui/core/macro';
 import { useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 import Screen from '../../components/layout/Screen';
-import EmptyState from '../../components/states/EmptyState';
 import QueryPlaceholder from '../../components/states/QueryPlaceholder';
-import BiggestFishCard from '../../components/stats/BiggestFishCard';
-import ChartCard from '../../components/stats/ChartCard';
+import NoBitesState from '../../components/stats/NoBitesState';
+import StatsCards from '../../components/stats/StatsCards';
 import StatsHeader from '../../components/stats/StatsHeader';
-import TacticsCard from '../../components/stats/TacticsCard';
-import YearTotalsCard from '../../components/stats/YearTotalsCard';
-import { spacing } from '../../config/theme';
 import { ALL_TIME } from '../../domain/periods';
-import { buildHourBars, buildMonthBars, TacticDimension } from '../../domain/stats';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
-import { useDisplayFormats } from '../../hooks/useDisplayFormats';
-import { useLogQuery } from '../../hooks/useLogQuery';
-import { useNavigationActions } from '../../hooks/useNavigationActions';
+import { useOverview, useScopeOptions } from '../../hooks/useStatsQueries';
+import StatsLocationSheet from '../sheets/stats-location';
 
-const queryYears = ({ statsService }) => statsService.listYears();
-
-const useYearStats = (year) =>
-  useLogQuery(['yearStats', year], async ({ statsService }) => {
-    const [summary, distribution] = await Promise.all([
-      statsService.getYearSummary(year),
-      statsService.getBiteDistribution(year),
-    ]);
-    return { year, ...summary, ...distribution };
-  });
-
-const useTactics = (year, dimension, distanceUnit) =>
-  useLogQuery(['tactics', year, dimension, distanceUnit], async ({ statsService }) => ({
-    dimension,
-    tactics: await statsService.listTactics(year, dimension, distanceUnit),
-  }));
+const NO_OPTIONS = { years: [], locations: [] };
 
 /** The Stats tab. */
 const StatsScreen = () => {
-  const { clockFormat, distanceUnit } = useDisplayFormats();
-  const { viewPhoto } = useNavigationActions();
   const currentYear = useCurrentTime((now) => new Date(now).getFullYear());
-  const yearsQuery = useLogQuery(['years'], queryYears);
+  const optionsQuery = useScopeOptions();
   const [chosenYear, setChosenYear] = useState(null);
-  const [dimension, setDimension] = useState(TacticDimension.BAIT);
+  const [chosenLocationKey, setChosenLocationKey] = useState(null);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
 
+  const { years: queriedYears, locations } = optionsQuery.data ?? NO_OPTIONS;
   // A year that began after the query ran is not in its result.
-  const queriedYears = yearsQuery.data ?? [];
   const years = queriedYears.includes(currentYear) ? queriedYears : [currentYear, ...queriedYears];
-  // A chosen year leaves the picker when its last session is deleted.
-  const selectedYear = [...years, ALL_TIME].includes(chosenYear) ? chosenYear : currentYear;
-  const statsQuery = useYearStats(selectedYear);
-  const tacticsQuery = useTactics(selectedYear, dimension, distanceUnit);
+  // A chosen year or location stops being an option when its last session is deleted.
+  const scope = {
+    year: chosenYear === ALL_TIME || years.includes(chosenYear) ? chosenYear : currentYear,
+    location: locations.find((location) => location.key === chosenLocationKey) ?? null,
+  };
+  const overviewQuery = useOverview(scope);
+  const error = overviewQuery.error ?? optionsQuery.error;
+  const overview = error ? undefined : overviewQuery.data;
 
   const retryQueries = () => {
-    yearsQuery.retry();
-    statsQuery.retry();
-    tacticsQuery.retry();
+    optionsQuery.retry();
+    overviewQuery.retry();
   };
 
-  const renderYearStats = () => {
-    const error = statsQuery.error ?? yearsQuery.error;
-    if (error || !statsQuery.data) {
-      return (
+  return (
+    <Screen>
+      <StatsHeader
+        years={years}
+        scope={scope}
+        onSelectYear={setChosenYear}
+        onOpenLocations={() => setIsSheetOpen(true)}
+        hasLocations={locations.length > 0}
+      />
+      {!overview && (
         <QueryPlaceholder
           query={{ error, retry: retryQueries }}
           errorTitle={t`Could not load your stats`}
           loadingLabel={t`Loading your stats`}
         />
-      );
-    }
-    const { year, totals, biggestFish, monthCounts, hourCounts } = statsQuery.data;
-    if (totals.biteCount === 0) {
-      return (
-        <EmptyState
-          title={year === ALL_TIME ? 'No bites logged yet.' : `No bites logged in ${year}.`}
-          message="Log a bite during a session to see your totals and what worked."
+      )}
+      {overview?.totals.biteCount === 0 && (
+        <NoBitesState scope={overview.request.scope} effort={overview.effort} />
+      )}
+      {overview?.totals.biteCount > 0 && <StatsCards overview={overview} />}
+      {isSheetOpen && (
+        <StatsLocationSheet
+          locations={locations}
+          selectedKey={scope.location?.key ?? null}
+          onSelect={setChosenLocationKey}
+          onClose={() => setIsSheetOpen(false)}
         />
-      );
-    }
-    return (
-      <ScrollView contentContainerStyle={styles.content}>
-        <YearTotalsCard totals={totals} />
-        <BiggestFishCard fish={biggestFish} year={year} onViewPhoto={viewPhoto} />
-        <ChartCard title="Bites by month" bars={buildMonthBars(monthCounts)} />
-        <TacticsCard
-          query={tacticsQuery}
-          selectedDimension={dimension}
-          onSelectDimension={setDimension}
-        />
-        <ChartCard title="Bites by hour" bars={buildHourBars(hourCounts, clockFormat)} />
-      </ScrollView>
-    );
-  };
-
-  return (
-    <Screen>
-      <StatsHeader years={years} selectedYear={selectedYear} onSelectYear={setChosenYear} />
-      {renderYearStats()}
+      )}
     </Screen>
   );
 };
-
-const styles = StyleSheet.create({
-  content: { gap: spacing.md, padding: spacing.md },
-});
 
 export default StatsScreen;

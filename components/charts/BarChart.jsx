@@ -1,92 +1,101 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import Svg, { Rect } from 'react-native-svg';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { formatInteger } from '../../domain/numbers';
-import { formatCount } from '../../domain/text';
+import { formatBar, getPeakCount } from '../../domain/statsCharts';
 import { useTheme } from '../../hooks/useTheme';
 import ChartLabel, { CHART_LABEL_HEIGHT } from './ChartLabel';
 
 const MAX_BAR_HEIGHT = 80;
 const MIN_BAR_HEIGHT = 2;
-const BAR_WIDTH_RATIO = 0.68;
-// The side margins leave room for a label that is wider than the first or the last bar.
-const MARGIN_PERCENT = 2;
-// Beyond this many digits across the chart the counts would touch, so only the peak has a label.
+// Beyond this many digits across the chart the counts would touch, so only one bar has a label.
 const MAX_DIGIT_COUNT = 30;
 
-const describeBars = (bars) =>
-  bars
-    .filter((bar) => bar.count > 0)
-    .map((bar) => `${bar.name}: ${formatCount(bar.count, 'bite')}`)
-    .join(', ');
-
-/**
- * Draws bite counts as bars, with the peak highlighted. Screen readers get a text summary.
- * @param {{name: string, axisLabel: ?string, count: number}[]} bars
- * @param {number} peakIndex - The highest bar. Its count must be above 0.
- */
-const BarChart = ({ bars, peakIndex }) => {
+/** The touch target is the whole column. It is narrower than a control, so it is no AppPressable. */
+const BarColumn = ({
+  index,
+  name,
+  axisLabel,
+  count,
+  height,
+  isHighlighted,
+  hasCountLabel,
+  onPress,
+}) => {
   const { colors } = useTheme();
-  const { fontScale } = useWindowDimensions();
-  const peakCount = bars[peakIndex].count;
-  const isEveryCountLabeled = bars.length * String(peakCount).length * fontScale <= MAX_DIGIT_COUNT;
-  const slotPercent = (100 - 2 * MARGIN_PERCENT) / bars.length;
-  const barPercent = slotPercent * BAR_WIDTH_RATIO;
-  const labelHeight = CHART_LABEL_HEIGHT * fontScale;
-
-  const columns = bars.map((bar, index) => ({
-    ...bar,
-    centerPercent: MARGIN_PERCENT + (index + 0.5) * slotPercent,
-    height: Math.max(MIN_BAR_HEIGHT, (bar.count / peakCount) * MAX_BAR_HEIGHT),
-    hasCountLabel: index === peakIndex || (isEveryCountLabeled && bar.count > 0),
-  }));
-
-  const getBarColor = (count) => {
-    if (count === 0) {
-      return colors.border;
-    }
-    return count === peakCount ? colors.primary : colors.primarySoft;
-  };
+  const labelHeight = CHART_LABEL_HEIGHT * useWindowDimensions().fontScale;
+  const plainColor = count === 0 ? colors.border : colors.primarySoft;
 
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={describeBars(bars)}
-      style={{ paddingVertical: labelHeight }}
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      testID={name}
+      onPress={() => onPress(index)}
+      style={[
+        styles.column,
+        { height: MAX_BAR_HEIGHT + 2 * labelHeight, paddingBottom: labelHeight },
+      ]}
     >
-      <Svg width="100%" height={MAX_BAR_HEIGHT} aria-hidden>
-        {columns.map(({ name, count, centerPercent, height }) => (
-          <Rect
-            key={name}
-            x={`${centerPercent - barPercent / 2}%`}
-            y={MAX_BAR_HEIGHT - height}
-            width={`${barPercent}%`}
-            height={height}
-            rx={3}
-            fill={getBarColor(count)}
-          />
-        ))}
-      </Svg>
-      {columns
-        .filter((column) => column.hasCountLabel)
-        .map(({ name, count, centerPercent, height }) => (
-          <ChartLabel key={name} x={`${centerPercent}%`} style={{ bottom: labelHeight + height }}>
-            {formatInteger(count)}
-          </ChartLabel>
-        ))}
-      {columns
-        .filter((column) => column.axisLabel)
-        .map(({ name, axisLabel, centerPercent }) => (
-          <ChartLabel key={name} x={`${centerPercent}%`} style={styles.axisLabel}>
-            {axisLabel}
-          </ChartLabel>
-        ))}
+      <View
+        style={[
+          styles.bar,
+          { height, backgroundColor: isHighlighted ? colors.primary : plainColor },
+        ]}
+      />
+      {hasCountLabel && (
+        <ChartLabel x="50%" style={[styles.countLabel, { bottom: labelHeight + height }]}>
+          {formatInteger(count)}
+        </ChartLabel>
+      )}
+      {axisLabel && (
+        <ChartLabel x="50%" style={styles.axisLabel}>
+          {axisLabel}
+        </ChartLabel>
+      )}
+    </Pressable>
+  );
+};
+
+/**
+ * Draws bite counts as bars, and highlights the selected bar, or else the peaks. Screen readers get
+ * a text summary.
+ * @param {{name: string, axisLabel: ?string, count: number}[]} bars - At least one count is above 0.
+ * @param {?number} selectedIndex
+ * @param {function} onPressBar - Receives the index of the bar.
+ */
+const BarChart = ({ bars, selectedIndex, onPressBar }) => {
+  const { fontScale } = useWindowDimensions();
+  const peakCount = getPeakCount(bars);
+  const isEveryCountLabeled = bars.length * String(peakCount).length * fontScale <= MAX_DIGIT_COUNT;
+  const labeledIndex = selectedIndex ?? bars.findIndex((bar) => bar.count === peakCount);
+  const summary = bars
+    .filter((bar) => bar.count > 0)
+    .map(formatBar)
+    .join(', ');
+
+  return (
+    <View accessible role="img" aria-label={summary} style={styles.chart}>
+      {bars.map((bar, index) => (
+        <BarColumn
+          key={index}
+          {...bar}
+          index={index}
+          height={Math.max(MIN_BAR_HEIGHT, Math.round((bar.count / peakCount) * MAX_BAR_HEIGHT))}
+          isHighlighted={selectedIndex === null ? bar.count === peakCount : index === selectedIndex}
+          hasCountLabel={index === labeledIndex || (isEveryCountLabeled && bar.count > 0)}
+          onPress={onPressBar}
+        />
+      ))}
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  axisLabel: { bottom: 0 },
+  chart: { flexDirection: 'row' },
+  column: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
+  bar: { width: '68%', borderRadius: 3 },
+  // A label is wider than its column, and must not take the taps on the neighboring columns.
+  countLabel: { pointerEvents: 'none' },
+  axisLabel: { bottom: 0, pointerEvents: 'none' },
 });
 
 export default BarChart;

@@ -13,9 +13,11 @@ const ProgressBar = ({ fraction, ...viewProps }) => {
 
   return (
     <View style={[styles.bar, { backgroundColor: colors.surfaceMuted }]} {...viewProps}>
-      <View
-        style={[styles.bar, { width: `${fraction * 100}%`, backgroundColor: colors.primary }]}
-      />
+      {fraction > 0 && (
+        <View
+          style={[styles.bar, { width: `${fraction * 100}%`, backgroundColor: colors.primary }]}
+        />
+      )}
     </View>
   );
 };

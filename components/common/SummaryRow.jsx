@@ -15,15 +15,22 @@ const VARIANT_COLORS = {
  * Displays totals side by side, each above its label.
  * @param {{label: string, parts: object[]}[]} items - `parts` are those of `Quantity`.
  * @param {'card'|'header'} [variant] - The background that the row is on.
+ * @param {boolean} [hasColumns] - Aligns the items with those of another row, while they fit.
  */
-const SummaryRow = ({ items, variant = 'card' }) => {
+const SummaryRow = ({ items, variant = 'card', hasColumns = false }) => {
   const { value, caption } = VARIANT_COLORS[variant];
   const numberVariant = useIsNarrowWindow() ? 'numberSmall' : 'number';
 
   return (
-    <Row variant="spread" gap="md" style={styles.row}>
+    <Row variant={hasColumns ? 'wrap' : 'spread'} gap="md" style={styles.row}>
       {items.map(({ label, parts }) => (
-        <View key={label} accessible role="group" aria-label={`${label}: ${formatQuantity(parts)}`}>
+        <View
+          key={label}
+          accessible
+          role="group"
+          aria-label={`${label}: ${formatQuantity(parts)}`}
+          style={hasColumns && styles.column}
+        >
           <Quantity parts={parts} variant={numberVariant} color={value} unitColor={caption} />
           <AppText variant="caption" color={caption}>
             {label}
@@ -36,6 +43,7 @@ const SummaryRow = ({ items, variant = 'card' }) => {
 
 const styles = StyleSheet.create({
   row: { alignItems: 'flex-end', rowGap: spacing.sm },
+  column: { minWidth: '27%' },
 });
 
 export default SummaryRow;

@@ -1,31 +1,48 @@
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../config/theme';
-import { findPeakIndex } from '../../domain/stats';
+import { formatBar, formatPeaks, getPeakCount } from '../../domain/statsCharts';
 import BarChart from '../charts/BarChart';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
-import SectionHeading from '../common/SectionHeading';
+import CardHeading from './CardHeading';
 
 /**
- * Displays a bar chart under a title that names its peak.
+ * Displays a bar chart, or nothing when every count is 0. The subtitle names the peaks, or the
+ * count of the bar that was tapped.
  * @param {string} title
  * @param {object[]} bars - The bars of `BarChart`.
+ * @param {?string} [footnote]
+ * @param {boolean} isOutdated - As for `CardHeading`.
  */
-const ChartCard = ({ title, bars }) => {
-  const peakIndex = findPeakIndex(bars.map((bar) => bar.count));
+const ChartCard = ({ title, bars, footnote, isOutdated }) => {
+  const [selectedIndex, setSelectedIndex] = useState(null);
 
+  const toggleBar = (index) =>
+    setSelectedIndex((previousIndex) => (previousIndex === index ? null : index));
+
+  if (getPeakCount(bars) === 0) {
+    return null;
+  }
   return (
     <Card style={styles.card}>
-      <SectionHeading title={title} variant="subheading">
-        <AppText variant="detail" color="textMuted">{`Best: ${bars[peakIndex].name}`}</AppText>
-      </SectionHeading>
-      <BarChart bars={bars} peakIndex={peakIndex} />
+      <CardHeading
+        title={title}
+        subtitle={selectedIndex === null ? formatPeaks(bars) : formatBar(bars[selectedIndex])}
+        isOutdated={isOutdated}
+      />
+      <BarChart bars={bars} selectedIndex={selectedIndex} onPressBar={toggleBar} />
+      {footnote && (
+        <AppText variant="caption" color="textMuted">
+          {footnote}
+        </AppText>
+      )}
     </Card>
   );
 };
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.xs, paddingBottom: spacing.md },
+  card: { gap: spacing.sm, paddingBottom: spacing.md },
 });
 
 export default ChartCard;

@@ -1,77 +1,90 @@
 import { t } from '@lingui/core/macro';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { formatTacticName, TacticDimension } from '../../domain/stats';
-import { useDisplayFormats } from '../../hooks/useDisplayFormats';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../config/theme';
+import { formatInteger } from '../../domain/numbers';
+import { buildTacticRows } from '../../domain/tacticRows';
+import { getDimensionLabels, TacticDimension } from '../../domain/tactics';
+import { useTactics } from '../../hooks/useStatsQueries';
 import AppButton from '../common/AppButton';
 import Card from '../common/Card';
-import SectionHeading from '../common/SectionHeading';
-import SegmentedControl from '../common/SegmentedControl';
+import Chip from '../common/Chip';
+import HorizontalScroller from '../common/HorizontalScroller';
 import QueryPlaceholder from '../states/QueryPlaceholder';
+import CardHeading from './CardHeading';
 import TacticItem from './TacticItem';
 
-const COLLAPSED_TACTIC_COUNT = 5;
+const MAX_ROW_COUNT = 5;
 
-const DIMENSION_OPTIONS = [
-  { value: TacticDimension.BAIT, label: 'Bait' },
-  { value: TacticDimension.HOOK, label: 'Hook' },
-  { value: TacticDimension.DISTANCE, label: 'Distance' },
-  { value: TacticDimension.LOCATION, label: 'Location' },
-];
+const DimensionChips = ({ selectedDimension, onSelect }) => (
+  <HorizontalScroller role="radiogroup" aria-label={t`Group by`}>
+    {Object.entries(getDimensionLabels()).map(([dimension, label]) => (
+      <Chip
+        key={dimension}
+        role="radio"
+        label={label}
+        isSelected={dimension === selectedDimension}
+        onPress={() => onSelect(dimension)}
+      />
+    ))}
+  </HorizontalScroller>
+);
 
-const TacticList = ({ dimension, tactics }) => {
-  const { distanceUnit } = useDisplayFormats();
-  const [isExpanded, setIsExpanded] = useState(false);
-  const visibleTactics = isExpanded ? tactics : tactics.slice(0, COLLAPSED_TACTIC_COUNT);
+const TopTactics = ({ request, tactics }) => {
+  const navigation = useNavigation();
+  const { scope, dimension } = request;
+  const rowCount = formatInteger(tactics.length);
 
   return (
-    <>
-      {visibleTactics.map((tactic) => (
-        <TacticItem
-          key={tactic.key}
-          name={formatTacticName(tactic, dimension, distanceUnit)}
-          tactic={tactic}
-          maxBiteCount={tactics[0].biteCount}
-        />
-      ))}
-      {tactics.length > COLLAPSED_TACTIC_COUNT && (
+    <View>
+      {buildTacticRows(tactics)
+        .slice(0, MAX_ROW_COUNT)
+        .map((row) => (
+          <TacticItem key={row.tactic.id} {...row} request={request} />
+        ))}
+      {tactics.length > MAX_ROW_COUNT && (
         <AppButton
           variant="neutral"
           size="regular"
-          title={isExpanded ? `Show top ${COLLAPSED_TACTIC_COUNT}` : `Show all ${tactics.length}`}
-          aria-expanded={isExpanded}
-          onPress={() => setIsExpanded(!isExpanded)}
+          title={t`Show all ${rowCount}`}
+          onPress={() => navigation.navigate('AllTactics', { scope, dimension })}
+          style={styles.showAll}
         />
       )}
-    </>
+    </View>
   );
 };
 
 /**
- * Displays "What worked": the results by bait, hook, distance or location.
- * @param {object} query - A `useLogQuery` result whose data is `{ dimension, tactics }`.
- * @param {string} selectedDimension - A TacticDimension value.
- * @param {function} onSelectDimension
+ * Displays "What worked": the bite rates by bait, hook, distance, swim, spot or location.
+ * @param {object} scope
  */
-const TacticsCard = ({ query, selectedDimension, onSelectDimension }) => (
-  <Card>
-    <SectionHeading title="What worked" variant="subheading" />
-    <SegmentedControl
-      label="Group by"
-      options={DIMENSION_OPTIONS}
-      value={selectedDimension}
-      onChange={onSelectDimension}
-    />
-    {query.data ? (
-      <TacticList key={query.data.dimension} {...query.data} />
-    ) : (
-      <QueryPlaceholder
-        variant="section"
-        query={query}
-        errorTitle={t`Could not load what worked`}
-        loadingLabel={t`Loading what worked`}
-      />
-    )}
-  </Card>
-);
+const TacticsCard = ({ scope }) => {
+  const [dimension, setDimension] = useState(TacticDimension.BAIT);
+  const query = useTactics(scope, dimension);
+
+  return (
+    <Card style={styles.card}>
+      <CardHeading title={t`What worked`} isOutdated={query.isOutdated} />
+      <DimensionChips selectedDimension={dimension} onSelect={setDimension} />
+      {query.data ? (
+        <TopTactics request={query.data.request} tactics={query.data.tactics} />
+      ) : (
+        <QueryPlaceholder
+          variant="section"
+          query={query}
+          errorTitle={t`Could not load what worked`}
+          loadingLabel={t`Loading what worked`}
+        />
+      )}
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.xs, paddingBottom: spacing.sm },
+  showAll: { marginVertical: spacing.sm },
+});
 
 export default TacticsCard;

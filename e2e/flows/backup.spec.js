@@ -14,9 +14,10 @@ const readLog = async (app) => {
   await expect(app.getLabel('Total bites: 240')).toBeVisible();
   await app.tapControl('Location');
   await expect(app.getControl('Show all 6')).toBeVisible();
+  await expect(app.page.getByRole('progressbar')).toHaveCount(0);
   const stats = await app.page.locator('body').ariaSnapshot();
   const photoHash = await app
-    .getControl(/^View photo/)
+    .getControl(/^Biggest fish of all time/)
     .getByRole('img')
     .evaluate(hashImageFile);
 

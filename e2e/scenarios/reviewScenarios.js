@@ -61,20 +61,6 @@ export const scenarios = [
       await inspectState('deleted-toast');
     },
   },
-  {
-    name: 'stats',
-    search: 'fixture=seasons',
-    async visitStates(app, inspectState) {
-      await app.tapControl('Stats');
-      await inspectState('top');
-      await app.getControl(/^Show all/).scrollIntoViewIfNeeded();
-      await inspectState('what-worked');
-      await app.tapControl('All time');
-      await app.tapControl('Distance');
-      await app.scrollDown(5000);
-      await inspectState('all-time-bottom');
-    },
-  },
   ...['extremes', 'extremes-imperial'].map((fixtureName) => ({
     name: `${fixtureName}-review`,
     search: `fixture=${fixtureName}`,
@@ -89,10 +75,6 @@ export const scenarios = [
       await app.tapControl('Filters');
       await inspectState('filters');
       await app.closeOverlay('Close');
-      await app.tapControl('Stats');
-      await inspectState('stats');
-      await app.tapControl('Distance');
-      await inspectState('what-worked');
     },
   })),
   {
@@ -115,11 +97,6 @@ export const scenarios = [
       await inspectState('missing-photo');
       await app.tapControl('Close');
       await app.tapControl('Back');
-      await app.tapControl('Stats');
-      await app.tapControl('2024');
-      await inspectState('biggest-fish-without-photo');
-      await app.tapControl('2023');
-      await inspectState('only-lost-fish');
     },
   },
 ];

@@ -1,6 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { parseTime } from '../helpers/factories';
-import { getControl, listTexts, tapControl, tapControls } from '../helpers/interactions';
+import { getControl, listTexts, tapControl, tapControls, typeText } from '../helpers/interactions';
 import { advanceTime, renderWithActiveSession, renderWithSessions } from '../helpers/renderApp';
 
 const TWO_SEASONS = [
@@ -32,7 +32,106 @@ describe('the year picker', () => {
   });
 });
 
+describe('the location filter', () => {
+  const TWO_LOCATIONS = [
+    { location: 'Lock Cut', bites: [{ weightGrams: 9500 }] },
+    { location: 'Mill Weir', bites: [{ weightGrams: 4000 }] },
+  ];
+
+  it('limits the totals when a location is chosen', async () => {
+    await openStats(TWO_LOCATIONS);
+
+    await tapControls(['All locations', 'Mill Weir']);
+
+    expect(screen.getByLabelText('Total weight: 4.00 kg')).toBeOnTheScreen();
+  });
+
+  it('limits the lower cards when a location is chosen', async () => {
+    await openStats(TWO_LOCATIONS);
+
+    await tapControls(['All locations', 'Mill Weir']);
+
+    expect(screen.getByRole('img', { name: 'October: 1 bite' })).toBeOnTheScreen();
+  });
+
+  it('lists the matches when many locations are searched', async () => {
+    await openStats(Array.from({ length: 25 }, (_, index) => ({ location: `Étang ${index}` })));
+    await tapControl('All locations');
+
+    await typeText('Search locations', 'etang 24');
+
+    expect(listTexts(/^Étang \d+$/)).toEqual(['Étang 24']);
+  });
+
+  it('is named in the empty message when the location has no bite', async () => {
+    await openStats([{ location: 'Lock Cut' }]);
+
+    await tapControls(['All locations', 'Lock Cut']);
+
+    expect(screen.getByText('No bites logged at Lock Cut in 2026.')).toBeOnTheScreen();
+  });
+});
+
+describe('a year with only blanks', () => {
+  beforeEach(() => openStats([{}, {}]));
+
+  it('keeps the empty message when Stats opens', () => {
+    expect(screen.getByText('No bites logged in 2026.')).toBeOnTheScreen();
+  });
+
+  it('counts the blanks when Stats opens', () => {
+    expect(screen.getByLabelText('Blanks: 2')).toBeOnTheScreen();
+  });
+});
+
+describe('Best by species', () => {
+  const BITES = [
+    { species: 'Catfish', weightGrams: 40_000 },
+    { species: 'Tench', weightGrams: 3000, comment: 'Under the lilies' },
+    { species: 'Tench', weightGrams: 2000 },
+    { species: 'Tench', lost: true },
+  ];
+
+  it('shows the heaviest, the count and the average when a species was landed', async () => {
+    await openStats([{ bites: BITES }]);
+
+    expect(
+      getControl('Tench · 3.00 kg · Personal best · 2 landed · average 2.50 kg'),
+    ).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['2 fish', /^Tench/],
+    ['3 fish', 'All 3 catches'],
+    ['Under the lilies', 'View best: Tench'],
+  ])('opens a screen with "%s" when %s is tapped', async (expectedText, controlName) => {
+    await openStats([{ bites: BITES }]);
+
+    await tapControl(controlName);
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('opens a list of its scope when it has more species than rows', async () => {
+    await openStats([
+      { bites: Array.from({ length: 13 }, (_, index) => ({ species: `Species ${index}` })) },
+    ]);
+
+    await tapControl('Show all 13 species');
+
+    expect(screen.getByText('2026 · All locations')).toBeOnTheScreen();
+  });
+});
+
 describe('the biggest fish', () => {
+  it('opens in the catch viewer when it has no photo', async () => {
+    await openStats([{ bites: [{ comment: 'At first light' }] }]);
+
+    await tapControl(/^Biggest fish of 2026/);
+
+    expect(screen.getByText('At first light')).toBeOnTheScreen();
+  });
+
   it('reads "No fish landed" when the year has only lost fish', async () => {
     await openStats([{ bites: [{ lost: true }] }]);
 
@@ -71,30 +170,13 @@ describe('the charts', () => {
   });
 
   it('name their peaks when the year has bites', () => {
-    expect(listTexts(/^Best: /)).toEqual(['Best: July', 'Best: 05:00–06:00']);
-  });
-});
-
-describe('What worked', () => {
-  beforeEach(() => {
-    const baits = ['Bait A', 'Bait B', 'Bait C', 'Bait D', 'Bait E', 'Bait F'];
-    return openStats([{ bites: baits.map((bait) => ({ bait, distanceCm: 8500 })) }]);
+    expect(listTexts(/^Most bites: /)).toEqual(['Most bites: July', 'Most bites: 05:00–06:00']);
   });
 
-  it('lists the top five when six baits had bites', () => {
-    expect(listTexts(/^Bait \w$/)).toHaveLength(5);
-  });
+  it('show the count of a bar when it is tapped', () => {
+    fireEvent.press(screen.getByTestId('21:00–22:00'));
 
-  it('lists every bait when it is expanded', async () => {
-    await tapControl('Show all 6');
-
-    expect(listTexts(/^Bait \w$/)).toHaveLength(6);
-  });
-
-  it('lists distance bands when it is grouped by distance', async () => {
-    await tapControl('Distance');
-
-    expect(screen.getByText('80–99 m')).toBeOnTheScreen();
+    expect(screen.getByText('21:00–22:00: 1 bite')).toBeOnTheScreen();
   });
 });
 

@@ -59,11 +59,11 @@ describe('the active fixture', () => {
   });
 
   it('has a personal best in the current year', async () => {
-    const { statsService } = await launchWithFixture('active');
+    const { biteService, statsService } = await launchWithFixture('active');
 
-    const { biggestFish } = await statsService.getYearSummary(2026);
+    const { biggestFish } = await statsService.getYearSummary({ year: 2026 }, 'kg');
 
-    expect(biggestFish).toMatchObject({ weightGrams: 18_650, isPersonalBest: true });
+    expect(await biteService.listPersonalBestIds('kg')).toContain(biggestFish.id);
   });
 });
 
@@ -89,7 +89,7 @@ describe('the extremes fixture', () => {
   it('has only lost fish three years ago', async () => {
     const { statsService } = await launchWithFixture('extremes');
 
-    const { totals } = await statsService.getYearSummary(2023);
+    const { totals } = await statsService.getYearSummary({ year: 2023 }, 'kg');
 
     expect(totals).toMatchObject({ biteCount: 3, landedCount: 0 });
   });
@@ -97,7 +97,7 @@ describe('the extremes fixture', () => {
   it('has a biggest fish without a photo two years ago', async () => {
     const { statsService } = await launchWithFixture('extremes');
 
-    const { biggestFish } = await statsService.getYearSummary(2024);
+    const { biggestFish } = await statsService.getYearSummary({ year: 2024 }, 'kg');
 
     expect(biggestFish.photoFileName).toBeNull();
   });

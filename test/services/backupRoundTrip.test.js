@@ -2,7 +2,7 @@ import { generateSessions } from '../../dev/fixtures/generateSessions';
 import { writeSessions } from '../../dev/fixtures/writeSessions';
 import { EMPTY_FILTERS, SortField } from '../../domain/history';
 import { ALL_TIME } from '../../domain/periods';
-import { TacticDimension } from '../../domain/stats';
+import { TacticDimension } from '../../domain/tactics';
 import { createFakeAdapters } from '../fakes/createFakeAdapters';
 import { createBackupBytes, readLog, restoreBackupBytes } from '../helpers/backups';
 import { NOW } from '../helpers/factories';
@@ -47,7 +47,7 @@ const expectEqualResults = async (query) =>
 
 describe('sample seasons restored into an empty app', () => {
   it('have every bite', async () => {
-    const { totals } = await restoredApp.statsService.getYearSummary(ALL_TIME);
+    const { totals } = await restoredApp.statsService.getYearSummary({ year: ALL_TIME }, 'kg');
 
     expect(totals.biteCount).toBe(2500);
   });
@@ -66,13 +66,15 @@ describe('sample seasons restored into an empty app', () => {
   );
 
   it.each([2024, 2025, 2026, ALL_TIME])('have an equal Stats summary for %s', (year) =>
-    expectEqualResults(({ statsService }) => statsService.getYearSummary(year)),
+    expectEqualResults(({ statsService }) => statsService.getYearSummary({ year }, 'kg')),
   );
 
   it('have an equal bite distribution', () =>
-    expectEqualResults(({ statsService }) => statsService.getBiteDistribution(ALL_TIME)));
+    expectEqualResults(({ statsService }) => statsService.getBiteDistribution({ year: ALL_TIME })));
 
   it.each(Object.values(TacticDimension))('have equal tactics by %s', (dimension) =>
-    expectEqualResults(({ statsService }) => statsService.listTactics(ALL_TIME, dimension, 'm')),
+    expectEqualResults(({ statsService }) =>
+      statsService.listTactics({ year: ALL_TIME }, dimension, 'm'),
+    ),
   );
 });

@@ -138,7 +138,7 @@ describe('saveDraft', () => {
 
     await biteService.saveDraft({ ...newBite, weightGrams: 12_400 });
 
-    expect(await statsService.getYearSummary(2026)).toMatchObject({
+    expect(await statsService.getYearSummary({ year: 2026 }, 'kg')).toMatchObject({
       totals: { biteCount: 0, totalWeightGrams: 0 },
     });
   });

@@ -73,7 +73,9 @@ describe('removeSession', () => {
 
     await sessionService.removeSession(session.id);
 
-    expect(await statsService.getYearSummary(2026)).toMatchObject({ totals: { biteCount: 0 } });
+    expect(await statsService.getYearSummary({ year: 2026 }, 'kg')).toMatchObject({
+      totals: { biteCount: 0 },
+    });
   });
 
   it('deletes only its own photo files when another session has photos', async () => {

@@ -15,14 +15,14 @@ const NEW_YEAR_SESSION = {
   ],
 };
 
-const getSummary = async (sessions, year) => {
+const getSummary = async (sessions, year, weightUnit = 'kg') => {
   const { statsService } = await launchWithSessions(sessions);
-  return statsService.getYearSummary(year);
+  return statsService.getYearSummary({ year }, weightUnit);
 };
 
 const getDistributionOfBite = async (caughtAt) => {
   const { statsService } = await launchWithSessions([{ startAt: caughtAt, bites: [{ caughtAt }] }]);
-  return statsService.getBiteDistribution(2026);
+  return statsService.getBiteDistribution({ year: 2026 });
 };
 
 beforeEach(installFakeClock);
@@ -76,7 +76,9 @@ describe('getYearSummary', () => {
   it('counts a bite when its session is still active', async () => {
     const { statsService } = await launchWithActiveSession({ bites: [{}] });
 
-    expect(await statsService.getYearSummary(2026)).toMatchObject({ totals: { biteCount: 1 } });
+    expect(await statsService.getYearSummary({ year: 2026 }, 'kg')).toMatchObject({
+      totals: { biteCount: 1 },
+    });
   });
 
   it('takes the earlier as the biggest fish when two weigh the same', async () => {
@@ -111,18 +113,33 @@ describe('getYearSummary', () => {
     [true, 'heavier but lost', { weightGrams: 11_000, lost: true }],
     [true, 'heavier but another species', { weightGrams: 11_000, species: 'Catfish' }],
   ])(
-    'sets isPersonalBest to %s when a fish of last year was %s',
+    'returns a personal best (%s) when a fish of last year was %s',
     async (expected, _, earlierBite) => {
-      const sessions = [
+      const { biteService, statsService } = await launchWithSessions([
         { startAt: parseTime('2025-06-01 08:00'), bites: [earlierBite] },
         { bites: [{ species: 'Common carp', weightGrams: 10_000 }] },
-      ];
+      ]);
 
-      const { biggestFish } = await getSummary(sessions, 2026);
+      const { biggestFish } = await statsService.getYearSummary({ year: 2026 }, 'kg');
 
-      expect(biggestFish.isPersonalBest).toBe(expected);
+      const personalBestIds = await biteService.listPersonalBestIds('kg');
+      expect(personalBestIds.includes(biggestFish.id)).toBe(expected);
     },
   );
+
+  it.each([
+    ['later', 'kg'],
+    ['earlier', 'lb'],
+  ])('takes the %s of two fish 10 g apart when weights are in %s', async (expectedId, unit) => {
+    const bites = [
+      { id: 'earlier', weightGrams: 9070, caughtAt: parseTime('2026-10-09 22:00') },
+      { id: 'later', weightGrams: 9080, caughtAt: parseTime('2026-10-09 23:00') },
+    ];
+
+    const { biggestFish } = await getSummary([{ bites }], 2026, unit);
+
+    expect(biggestFish.id).toBe(expectedId);
+  });
 });
 
 describe('getBiteDistribution', () => {
@@ -162,8 +179,29 @@ describe('getBiteDistribution', () => {
   ])('counts each bite of %s once when a session spans New Year', async (year, expectedCounts) => {
     const { statsService } = await launchWithSessions([NEW_YEAR_SESSION]);
 
-    const { monthCounts } = await statsService.getBiteDistribution(year);
+    const { monthCounts } = await statsService.getBiteDistribution({ year });
 
     expect(monthCounts).toEqual(expectedCounts);
+  });
+
+  it('counts a bite in its month and in no hour when its time of day is unknown', async () => {
+    const { statsService } = await launchWithSessions([{ bites: [{ hasTime: false }] }]);
+
+    expect(await statsService.getBiteDistribution({ year: 2026 })).toEqual({
+      monthCounts: [0, 0, 0, 0, 0, 0, 0, 0, 0, 1, 0, 0],
+      hourCounts: Array(24).fill(0),
+      unknownHourCount: 1,
+    });
+  });
+
+  it('uses the stored offset when the phone is in another zone', async () => {
+    const caughtAt = parseTime('2026-01-01 00:30+03:00');
+    const { statsService } = await launchWithSessions([
+      { startAt: caughtAt, bites: [{ caughtAt, utcOffsetMin: 180 }] },
+    ]);
+
+    const { monthCounts, hourCounts } = await statsService.getBiteDistribution({ year: 2026 });
+
+    expect([monthCounts[0], hourCounts[0]]).toEqual([1, 1]);
   });
 });

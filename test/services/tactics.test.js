@@ -1,13 +1,14 @@
-import { formatTacticName } from '../../domain/stats';
+import { rankTactics } from '../../domain/rates';
+import { formatTacticName, TacticDimension } from '../../domain/tactics';
 import { parseTime } from '../helpers/factories';
 import { launchWithSessions } from '../helpers/launchServices';
 
 const listTacticsOf2026 = async (sessions, dimension, distanceUnit = 'm') => {
   const { statsService } = await launchWithSessions(sessions);
-  return statsService.listTactics(2026, dimension, distanceUnit);
+  return statsService.listTactics({ year: 2026 }, dimension, distanceUnit);
 };
 
-describe.each(['bait', 'hook', 'distance', 'location'])('listTactics by %s', (dimension) => {
+describe.each(Object.values(TacticDimension))('listTactics by %s', (dimension) => {
   it('counts a fish as a bite and in no weight when it was lost', async () => {
     const bites = [{ weightGrams: 5000 }, { weightGrams: 7000 }, { weightGrams: 9000, lost: true }];
 
@@ -44,25 +45,26 @@ describe('listTactics', () => {
   it.each([
     ['Maïs', 'bait'],
     ['Curve 4', 'hook'],
+    ['Dam Wall', 'swim'],
     ['Étang', 'location'],
   ])('names one group "%s" when an earlier %s was spelled differently', async (name, dimension) => {
     const sessions = [
       {
         startAt: parseTime('2026-06-01 08:00'),
         location: 'Étang',
-        bites: [{ bait: 'Maïs', hook: 'Curve 4' }],
+        bites: [{ bait: 'Maïs', hook: 'Curve 4', swim: 'Dam Wall' }],
       },
       {
         startAt: parseTime('2026-05-01 08:00'),
         location: 'etang',
-        bites: [{ bait: 'mais', hook: 'CURVE  4' }],
+        bites: [{ bait: 'mais', hook: 'CURVE  4', swim: 'dam wall' }],
       },
     ];
 
     expect(await listTacticsOf2026(sessions, dimension)).toMatchObject([{ name, biteCount: 2 }]);
   });
 
-  it('ranks by bite count, then weight, when there are several groups', async () => {
+  it('ranks by bite count, then weight, when no group has casts', async () => {
     const bites = [
       { bait: 'Bread', weightGrams: 8000 },
       { bait: 'Maize', weightGrams: 9000 },
@@ -70,11 +72,9 @@ describe('listTactics', () => {
       { bait: 'Worm', weightGrams: 1000 },
     ];
 
-    expect(await listTacticsOf2026([{ bites }], 'bait')).toMatchObject([
-      { name: 'Worm' },
-      { name: 'Maize' },
-      { name: 'Bread' },
-    ]);
+    const { unrankedTactics } = rankTactics(await listTacticsOf2026([{ bites }], 'bait'));
+
+    expect(unrankedTactics).toMatchObject([{ name: 'Worm' }, { name: 'Maize' }, { name: 'Bread' }]);
   });
 
   it.each([
@@ -92,9 +92,39 @@ describe('listTactics', () => {
     expect(formatTacticName(tactic, 'distance', unit)).toBe(expectedName);
   });
 
-  it('has a "No bait noted" group when a bite has no bait', async () => {
-    const [tactic] = await listTacticsOf2026([{ bites: [{ bait: '' }] }], 'bait');
+  it.each([
+    ['No bait noted', 'bait'],
+    ['No hook noted', 'hook'],
+    ['No distance noted', 'distance'],
+    ['No swim noted', 'swim'],
+    ['No spot noted', 'spot'],
+  ])('has a "%s" group when a bite has no %s', async (expectedName, dimension) => {
+    const bite = { bait: '', hook: '', distanceCm: null, swim: '', spot: '' };
 
-    expect(formatTacticName(tactic, 'bait', 'm')).toBe('No bait noted');
+    const [tactic] = await listTacticsOf2026([{ bites: [bite] }], dimension);
+
+    expect(formatTacticName(tactic, dimension, 'm')).toBe(expectedName);
+  });
+});
+
+describe.each(['swim', 'spot'])('listTactics by %s at two locations', (dimension) => {
+  const buildSessions = (name) =>
+    ['Lock Cut', 'Mill Weir'].map((location) => ({
+      location,
+      casts: [{ [dimension]: name }],
+      bites: [{ [dimension]: name }],
+    }));
+
+  it('has a group for each location when both use one name', async () => {
+    expect(await listTacticsOf2026(buildSessions('The Point'), dimension)).toMatchObject([
+      { location: { name: 'Lock Cut' }, timedBiteCount: 1 },
+      { location: { name: 'Mill Weir' }, timedBiteCount: 1 },
+    ]);
+  });
+
+  it('has one group when neither has a name', async () => {
+    expect(await listTacticsOf2026(buildSessions(''), dimension)).toMatchObject([
+      { location: null, timedBiteCount: 2 },
+    ]);
   });
 });

@@ -1,8 +1,8 @@
-import { buildHourBars, buildMonthBars, findPeakIndex } from '../../domain/stats';
+import { buildHourBars, buildMonthBars, formatPeaks } from '../../domain/statsCharts';
 
-describe('findPeakIndex', () => {
-  it('returns the first index when two counts are highest', () => {
-    expect(findPeakIndex([1, 4, 0, 4])).toBe(1);
+describe('formatPeaks', () => {
+  it('names both bars when two counts are highest', () => {
+    expect(formatPeaks(buildMonthBars([1, 4, 0, 4]))).toBe('Most bites: February, April');
   });
 });
 

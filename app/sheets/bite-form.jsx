@@ -47,11 +47,9 @@ const SpeciesField = ({ form }) => {
  * @param {object} bite
  * @param {object} session
  * @param {object[]} rods - The rods of the session. Without any, saving adds a blank rod 1.
- * @param {function} [onBiteLogged] - Replaces the toast when a new bite or a draft is saved.
- *   Receives the bite and the result of `saveBite`.
  * @param {function} onClose
  */
-const BiteFormSheet = ({ kind, bite, session, rods, onBiteLogged, onClose }) => {
+const BiteFormSheet = ({ kind, bite, session, rods, onClose }) => {
   const isNew = kind === SheetKind.NEW_BITE;
   const isSaved = kind === SheetKind.SAVED_BITE;
   const canStoreDraft = !isSaved && isSessionActive(session);
@@ -69,6 +67,15 @@ const BiteFormSheet = ({ kind, bite, session, rods, onBiteLogged, onClose }) => 
   const [hasRods] = useState(rods.length > 0);
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
 
+  const showSavedToast = (savedBite, { isNewPersonalBest }) => {
+    if (isNewPersonalBest) {
+      const title = formatPersonalBest(savedBite, weightUnit);
+      showToast({ variant: 'info', icon: 'trophy', title, message: t`Bite saved.` });
+    } else {
+      showToast({ variant: 'success', title: t`Bite saved` });
+    }
+  };
+
   const handleSaveBite = () =>
     form.submitForm(async (editedBite) => {
       if (!hasRods) {
@@ -76,18 +83,9 @@ const BiteFormSheet = ({ kind, bite, session, rods, onBiteLogged, onClose }) => 
       }
       const result = await biteService.saveBite(editedBite);
       sheetRef.current?.close();
-      if (onBiteLogged && !isSaved) {
-        onBiteLogged(editedBite, result);
-      } else if (result.isNewPersonalBest) {
-        const toastTitle = formatPersonalBest(editedBite, weightUnit);
-        showToast({
-          variant: 'info',
-          icon: 'trophy',
-          title: toastTitle,
-          message: t`Bite saved.`,
-        });
-      } else {
-        showToast({ variant: 'success', title: t`Bite saved` });
+      // The offer on the rod's card confirms the save itself.
+      if (!result.hasRestartOffer) {
+        showSavedToast(editedBite, result);
       }
     });
 

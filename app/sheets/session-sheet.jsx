@@ -12,19 +12,9 @@ import RodFormSheet from './rod-form';
  * @param {object[]} [bites] - Undefined while loading.
  * @param {object[]} [casts] - Required for a completed session.
  * @param {object[]} [drafts]
- * @param {function} [onBiteLogged] - See `BiteFormSheet`.
  * @param {function} onClose
  */
-const SessionSheet = ({
-  sheet,
-  session,
-  rods,
-  bites,
-  casts,
-  drafts = [],
-  onBiteLogged,
-  onClose,
-}) => {
+const SessionSheet = ({ sheet, session, rods, bites, casts, drafts = [], onClose }) => {
   const sharedProps = { session, rods, onClose };
 
   switch (sheet.kind) {
@@ -43,14 +33,7 @@ const SessionSheet = ({
         />
       );
     default:
-      return (
-        <BiteFormSheet
-          kind={sheet.kind}
-          bite={sheet.bite}
-          onBiteLogged={onBiteLogged}
-          {...sharedProps}
-        />
-      );
+      return <BiteFormSheet kind={sheet.kind} bite={sheet.bite} {...sharedProps} />;
   }
 };
 

@@ -1,4 +1,8 @@
-import { buildNewSessionDetails, createSessionForm } from '../../domain/forms/sessionForm';
+import {
+  buildNewSessionDetails,
+  buildPastSessionDetails,
+  createSessionForm,
+} from '../../domain/forms/sessionForm';
 import { buildBite, buildSession, NOW, parseTime, parseZonedTime } from '../helpers/factories';
 import { getFormErrors, getFormResult } from '../helpers/validateForm';
 
@@ -86,5 +90,59 @@ describe('the time fields', () => {
 
   it('keep their seconds when they are not edited', () => {
     expect(getFormResult(FORM_WITHOUT_BITES).startAt).toBe(parseTime('2026-10-09 10:00:37'));
+  });
+});
+
+describe('a session stored with the clock a year ahead', () => {
+  const session = buildSession({
+    startAt: parseTime('2027-10-09 10:00'),
+    endAt: parseTime('2027-10-09 20:00'),
+  });
+  const form = createSessionForm(
+    session,
+    [buildBite({ caughtAt: parseTime('2027-10-09 12:00') })],
+    FORMATS,
+  );
+
+  it('is valid when its times are not edited', () => {
+    expect(getFormErrors(form, { name: 'Dawn raid' })).toEqual({});
+  });
+
+  it('names the year of the bite when corrected times exclude it', () => {
+    const edits = {
+      start: parseZonedTime('2026-10-09 10:00'),
+      end: parseZonedTime('2026-10-09 20:00'),
+    };
+
+    expect(getFormErrors(form, edits)).toEqual({
+      end: 'End can’t be before the bite on 9 Oct 2027 12:00',
+    });
+  });
+});
+
+describe('the end of a past session', () => {
+  const form = createSessionForm(buildPastSessionDetails(NOW), [], FORMATS);
+  const edits = { location: 'Oak Pit', start: parseZonedTime('2019-04-03 12:00') };
+
+  it.each([
+    ['it is not edited', null, '2019-04-03 12:00', false],
+    [
+      'only its date is edited',
+      { ...parseZonedTime('2019-04-05 12:00'), isDateOnly: true },
+      '2019-04-05 12:00',
+      false,
+    ],
+    ['its time is edited', parseZonedTime('2019-04-03 20:00'), '2019-04-03 20:00', true],
+  ])('decides whether the length is known when %s', (_, end, expectedEnd, hasKnownLength) => {
+    expect(getFormResult(form, { ...edits, end })).toMatchObject({
+      endAt: parseTime(expectedEnd),
+      hasKnownLength,
+    });
+  });
+
+  it('is valid when the date is today and noon is still to come', () => {
+    expect(getFormErrors(form, { ...edits, start: parseZonedTime('2026-10-10 12:00') })).toEqual(
+      {},
+    );
   });
 });

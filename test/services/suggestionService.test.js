@@ -32,6 +32,21 @@ describe('listBaitsAndHooks', () => {
   });
 });
 
+describe('listSpotsAndSwims', () => {
+  it('lists those of one location, also from casts, when another has its own', async () => {
+    const { suggestionService } = await launchWithSessions([
+      { location: 'Étang', startAt: JULY, swim: 'Dam', rods: [] },
+      { location: 'Birch Pool', startAt: JUNE, swim: 'Peg 4', rods: [{ spot: 'Lilies' }] },
+      { location: 'Étang', startAt: MAY, swim: 'dam', casts: [{ spot: 'Reeds', swim: 'Point' }] },
+    ]);
+
+    expect(await suggestionService.listSpotsAndSwims('etang')).toEqual({
+      spots: ['Reeds'],
+      swims: ['Dam', 'Point'],
+    });
+  });
+});
+
 describe('listSpecies', () => {
   it('lists recent species before the common ones when bites exist', async () => {
     const { suggestionService } = await launchWithSessions([

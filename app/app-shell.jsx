@@ -7,6 +7,7 @@ import ToastHost from '../components/overlays/ToastHost';
 import FailureScreen from '../components/states/FailureScreen';
 import RenderErrorBoundary from '../components/states/RenderErrorBoundary';
 import { useAppStore } from '../hooks/useAppStore';
+import { useClockAlignment } from '../hooks/useClockAlignment';
 import { usePendingPhotoToast } from '../hooks/usePendingPhotoToast';
 import { useServices } from '../hooks/useServices';
 import RootNavigator from './root-navigator';
@@ -24,6 +25,7 @@ const AppShell = () => {
   const { lifecycleService, system } = useServices();
   const appearance = useAppStore((state) => state.preferences.appearance);
 
+  useClockAlignment();
   usePendingPhotoToast();
 
   // The system's pickers and keyboard follow this setting, not the theme.

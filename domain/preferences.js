@@ -13,6 +13,7 @@ export const DEFAULT_PREFERENCES = Object.freeze({
   lastFilters: EMPTY_FILTERS,
   lastSort: DEFAULT_SORT,
   lastBackupAt: null,
+  leaveOutTime: '07:00',
   repeatsReminders: false,
   savesToLibrary: true,
   cameraBiteId: null,
@@ -50,6 +51,9 @@ const PREFERENCE_SCHEMAS = {
     direction: createEnumSchema(SortDirection),
   }),
   lastBackupAt: timeSchema,
+  leaveOutTime: string()
+    .required()
+    .matches(/^([01]\d|2[0-3]):[0-5]\d$/),
   repeatsReminders: boolean().required(),
   savesToLibrary: boolean().required(),
   cameraBiteId: string().defined().nullable(),

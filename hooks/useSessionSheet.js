@@ -8,6 +8,7 @@ export const SheetKind = Object.freeze({
   DRAFT_BITE: 'draftBite',
   SAVED_BITE: 'savedBite',
   NOTES: 'notes',
+  REMIND_LATER: 'remindLater',
 });
 
 /** Returns the open sheet of `session`, or null, and functions that change it. */
@@ -26,6 +27,7 @@ export const useSessionSheet = (session) => {
     finishDraft: (draft) => openSheet({ kind: SheetKind.DRAFT_BITE, bite: draft }),
     editBite: (bite) => openSheet({ kind: SheetKind.SAVED_BITE, bite }),
     editNotes: () => openSheet({ kind: SheetKind.NOTES }),
+    remindLater: (rodId) => openSheet({ kind: SheetKind.REMIND_LATER, rodId }),
     closeSheet: () => setSheet(null),
   };
 

@@ -1,9 +1,9 @@
 import { deleteBite, findBite, insertBite, updateBite } from '../database/bites';
 import { deleteDraft, insertDraft } from '../database/drafts';
 import { beatsPersonalBest, listPersonalBestIds } from '../database/personalBests';
-import { findRod, updateRod } from '../database/rods';
 import { buildNewBite } from '../domain/bites';
-import { pauseTimer } from '../domain/timer';
+import { applyDraftChange, isPausedByDraft } from '../domain/takes';
+import { getTimerState, TimerState } from '../domain/timer';
 
 /**
  * Commands for bites and drafts. A bite gets its id when its form opens and keeps it as a draft, so
@@ -14,26 +14,26 @@ export const createBiteService = ({
   store,
   writer,
   photoService,
-  reminderService,
+  timerService,
+  restartOfferService,
   createId,
 }) => {
-  const commitWithPhotoInQueue = ({ pickedPhotoUri, ...bite }, writeRow) => {
+  const findDraft = (draftId) => store.getState().drafts.find(({ id }) => id === draftId);
+
+  const commitWithPhotoInQueue = ({ pickedPhotoUri, ...bite }, writeRow, writeTimers) => {
     const commitRow = (photoFileName) =>
-      photoService.commitAndPrunePhotosInQueue(bite.sessionId, () =>
-        writeRow({ ...bite, photoFileName }),
-      );
+      photoService.commitAndPrunePhotosInQueue(bite.sessionId, async () => {
+        await writeRow({ ...bite, photoFileName });
+        await writeTimers?.();
+      });
     return pickedPhotoUri
       ? photoService.storePickedPhoto(pickedPhotoUri, commitRow)
       : commitRow(bite.photoFileName);
   };
 
-  const writeBiteRow = async (bite) => {
+  const writeNewBiteRow = async (bite) => {
     await deleteDraft(database, bite.id);
-    if ((await findBite(database, bite.id)) === null) {
-      await insertBite(database, bite);
-    } else {
-      await updateBite(database, bite);
-    }
+    await insertBite(database, bite);
   };
 
   const writeDraftRow = async (draft) => {
@@ -41,17 +41,50 @@ export const createBiteService = ({
     await insertDraft(database, draft);
   };
 
-  const writeDraftRowAndPauseRod = async (draft) => {
-    await writeDraftRow(draft);
-    await updateRod(database, pauseTimer(await findRod(database, draft.rodId), Date.now()));
+  /**
+   * Replaces the draft `draftId`, if there is one, with `replacements`, and pauses or resumes the
+   * rods that they are on. `commitInQueue(writeTimers)` writes the rows.
+   */
+  const replaceDraftInQueue = (draftId, replacements, commitInQueue) => {
+    const { rods, drafts: previousDrafts } = store.getState();
+    const drafts = [...previousDrafts.filter(({ id }) => id !== draftId), ...replacements];
+    const rodIds = [findDraft(draftId), ...replacements].map((draft) => draft?.rodId);
+    return timerService.changeTimersInQueue(
+      rods.filter((rod) => rodIds.includes(rod.id)),
+      {
+        transition: (rod, now) => applyDraftChange(rod, { previousDrafts, drafts }, now),
+        commitInQueue,
+      },
+    );
+  };
+
+  /** Commits a new bite. A rod that its draft paused stays paused, unless the bite has left it. */
+  const commitNewBiteInQueue = (bite) => {
+    const draft = findDraft(bite.id);
+    const hasPausedRod = draft?.rodId === bite.rodId && draft.hasPausedRod;
+    return replaceDraftInQueue(bite.id, [{ ...bite, hasPausedRod }], (writeTimers) =>
+      commitWithPhotoInQueue(bite, writeNewBiteRow, writeTimers),
+    );
   };
 
   /** Commits a draft, unless its session has ended or it has already been saved as a bite. */
-  const commitDraftInQueue = async (draft, writeRow) => {
+  const commitDraftInQueue = async (draft) => {
     const isInActiveSession = store.getState().activeSession?.id === draft.sessionId;
     if (isInActiveSession && (await findBite(database, draft.id)) === null) {
-      await commitWithPhotoInQueue(draft, writeRow);
+      await replaceDraftInQueue(draft.id, [draft], (writeTimers) =>
+        commitWithPhotoInQueue(draft, writeDraftRow, writeTimers),
+      );
     }
+  };
+
+  /** Returns whether a draft can hold the pause of a rod. One that the angler paused is not its own. */
+  const canPauseRod = (rodId) => {
+    const { rods, drafts } = store.getState();
+    return rods.some(
+      (rod) =>
+        rod.id === rodId &&
+        (getTimerState(rod, Date.now()) === TimerState.RUNNING || isPausedByDraft(rod, drafts)),
+    );
   };
 
   return {
@@ -59,15 +92,24 @@ export const createBiteService = ({
     buildUnsavedBite: (session, rod) =>
       buildNewBite({ id: createId(), session, rod, now: Date.now() }),
 
-    /** Stores a new, finished or edited bite. Returns `{ isNewPersonalBest }`. */
-    saveBite: (bite) =>
+    /** Stores a new, finished or edited bite. Returns `{ isNewPersonalBest, hasRestartOffer }`. */
+    saveBite: (editedBite) =>
       writer.enqueue(async () => {
+        const bite = editedBite.lost
+          ? { ...editedBite, photoFileName: null, pickedPhotoUri: null }
+          : editedBite;
         const { weightUnit } = store.getState().preferences;
         const wasPersonalBest = await beatsPersonalBest(database, bite.id, weightUnit);
-        const biteWithoutPhoto = { ...bite, photoFileName: null, pickedPhotoUri: null };
-        await commitWithPhotoInQueue(bite.lost ? biteWithoutPhoto : bite, writeBiteRow);
+        const isNew = (await findBite(database, bite.id)) === null;
+        if (isNew) {
+          await commitNewBiteInQueue(bite);
+        } else {
+          await commitWithPhotoInQueue(bite, (row) => updateBite(database, row));
+        }
+        await restartOfferService.refreshOffersInQueue();
+        const hasRestartOffer = isNew && (await restartOfferService.addOfferInQueue(bite.id));
         const isPersonalBest = await beatsPersonalBest(database, bite.id, weightUnit);
-        return { isNewPersonalBest: isPersonalBest && !wasPersonalBest };
+        return { isNewPersonalBest: isPersonalBest && !wasPersonalBest, hasRestartOffer };
       }),
 
     getBite: (biteId) => findBite(database, biteId),
@@ -75,25 +117,34 @@ export const createBiteService = ({
     listPersonalBestIds: (weightUnit) => listPersonalBestIds(database, weightUnit),
 
     removeBite: (bite) =>
-      writer.enqueue(() =>
-        photoService.commitAndPrunePhotosInQueue(bite.sessionId, () =>
+      writer.enqueue(async () => {
+        await photoService.commitAndPrunePhotosInQueue(bite.sessionId, () =>
           deleteBite(database, bite.id),
-        ),
-      ),
+        );
+        await restartOfferService.refreshOffersInQueue();
+      }),
 
-    saveDraft: (draft) => writer.enqueue(() => commitDraftInQueue(draft, writeDraftRow)),
+    /** Stores a draft. One that has paused its rod takes that pause along to another rod. */
+    saveDraft: (draft) =>
+      writer.enqueue(() => {
+        const hasPausedRod = Boolean(findDraft(draft.id)?.hasPausedRod) && canPauseRod(draft.rodId);
+        return commitDraftInQueue({ ...draft, hasPausedRod });
+      }),
 
     /** Stores a draft and pauses its rod, which is out of the water. */
     postponeBite: (draft) =>
-      writer.enqueue(async () => {
-        await commitDraftInQueue(draft, writeDraftRowAndPauseRod);
-        await reminderService.syncRemindersInQueue();
-      }),
+      writer.enqueue(() =>
+        commitDraftInQueue({ ...draft, hasPausedRod: canPauseRod(draft.rodId) }),
+      ),
 
+    /** Deletes a draft, and resumes the rod that it paused. */
     discardDraft: (draft) =>
       writer.enqueue(() =>
-        photoService.commitAndPrunePhotosInQueue(draft.sessionId, () =>
-          deleteDraft(database, draft.id),
+        replaceDraftInQueue(draft.id, [], (writeTimers) =>
+          photoService.commitAndPrunePhotosInQueue(draft.sessionId, async () => {
+            await deleteDraft(database, draft.id);
+            await writeTimers();
+          }),
         ),
       ),
   };

@@ -14,6 +14,7 @@ import { createPreferenceService } from './preferenceService';
 import { openLog } from './recovery/openLog';
 import { createSetAsideService } from './recovery/setAsideService';
 import { createReminderService } from './reminderService';
+import { createRestartOfferService } from './restartOfferService';
 import { createRodService } from './rodService';
 import { createSessionEndService } from './sessionEndService';
 import { createSessionService } from './sessionService';
@@ -32,11 +33,13 @@ export const createServices = async (adapters) => {
 
   // These services are also dependencies of the others.
   const reminderService = createReminderService(baseDependencies);
+  const restartOfferService = createRestartOfferService(baseDependencies);
   const sharedServices = {
     reminderService,
+    restartOfferService,
     photoService,
     workspaceService,
-    timerService: createTimerService({ ...baseDependencies, reminderService }),
+    timerService: createTimerService({ ...baseDependencies, reminderService, restartOfferService }),
     preferenceService: createPreferenceService({ ...baseDependencies, reminderService }),
   };
   const dependencies = { ...baseDependencies, ...sharedServices };

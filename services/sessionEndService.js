@@ -1,4 +1,7 @@
+import { listBites } from '../database/bites';
 import { completeSession } from '../database/completeSession';
+import { findLastActivity } from '../database/sessionActivity';
+import { isSessionForgotten } from '../domain/sessionEnd';
 import { getPhoneTime } from '../domain/zonedTime';
 
 /** Ends the active session. */
@@ -9,16 +12,29 @@ export const createSessionEndService = ({
   reminderService,
   photoService,
 }) => ({
-  /** Completes the active session: stops its timers, cancels its reminders, discards its drafts. */
-  endSession: () =>
+  /** Returns `{ session, bites, drafts, lastActivity, isForgotten }`, the input of the End dialog. */
+  async getEndSummary() {
+    const { activeSession: session, rods, drafts } = store.getState();
+    const [bites, lastActivity] = await Promise.all([
+      listBites(database, session.id),
+      findLastActivity(database, session),
+    ]);
+    const isForgotten = isSessionForgotten({ session, rods, lastActivity }, Date.now());
+    return { session, bites, drafts, lastActivity, isForgotten };
+  },
+
+  /**
+   * Completes the active session at the zoned time `end`: stops its timers, cancels its reminders
+   * and discards its drafts.
+   */
+  endSession: (end = getPhoneTime(Date.now())) =>
     writer.enqueue(async () => {
       const session = store.getState().activeSession;
       if (session !== null) {
         await photoService.commitAndPrunePhotosInQueue(session.id, () =>
-          completeSession(database, session, getPhoneTime(Date.now())),
+          completeSession(database, session, end),
         );
-        await reminderService.cancelAllRemindersInQueue(session.id);
-        await reminderService.syncRemindersInQueue();
+        await reminderService.cancelAllRemindersInQueue();
       }
     }),
 });

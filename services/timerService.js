@@ -1,60 +1,172 @@
-import { pauseTimer, revertTimer, resumeTimer, startTimer } from '../domain/timer';
+import { closeCast, mergeCastIntoPrevious, openCast } from '../database/castRecording';
+import { updateRod } from '../database/rods';
+import { getLeaveOutDeadline } from '../domain/leaveOut';
+import { LATER_ACTION_MINUTES } from '../domain/reminders';
+import { isUndoAvailable } from '../domain/rodOffers';
+import { canResumeWithOthers } from '../domain/takes';
+import {
+  extendTimer,
+  getTimerState,
+  hasDeadline,
+  isRodOut,
+  isTimerAheadOfClock,
+  pauseTimer,
+  resumeTimer,
+  revertTimer,
+  runTimerUntil,
+  startTimer,
+  stopTimer,
+  TimerState,
+} from '../domain/timer';
 
-/** Timer commands for the rods of the active session. An inapplicable command changes nothing. */
-export const createTimerService = ({ store, writer, reminderService }) => {
+const isRunning = (rod) => getTimerState(rod, Date.now()) === TimerState.RUNNING;
+
+const dropUndo = () => undefined;
+
+// Every timer command changes `endsAt`, so an equal value shows that the reminder is current.
+const matchReminder = (rodId, fireAt) => (rod) => rod.id === rodId && rod.endsAt === fireAt;
+
+/**
+ * Timer commands for the rods of the active session. Each resolves to the rods that it applied to,
+ * as they were before. An inapplicable command changes nothing.
+ */
+export const createTimerService = ({
+  database,
+  store,
+  writer,
+  reminderService,
+  restartOfferService,
+  createId,
+}) => {
+  const getUndo = (rod) => store.getState().recastUndos[rod.id];
+
+  const setUndo = (rod, undo) =>
+    store.setState(({ recastUndos }) => ({ recastUndos: { ...recastUndos, [rod.id]: undo } }));
+
   /**
-   * Applies `transition(rod, now)` to each rod that satisfies `predicate`. Returns a
-   * `{ previousRod, rod }` pair for each rod that changed.
+   * The one function that changes timers. It stores `transition(rod, now)` for each of `rods`, ends
+   * the restart offers of those that change, and replaces the reminders of all.
+   * @param {function} [writeCasts] - Receives `{ rod, session, now }`, in the same transaction.
+   * @param {function} [getNextUndo] - Receives the unchanged rod. By default its Undo stays.
+   * @param {function} [commitInQueue] - Runs its argument in a transaction, with the caller's rows.
    */
-  const updateTimers = (predicate, transition) =>
-    writer.enqueue(async () => {
-      const now = Date.now();
-      const changes = store
-        .getState()
-        .rods.filter(predicate)
-        .map((previousRod) => ({ previousRod, rod: transition(previousRod, now) }))
-        .filter(({ previousRod, rod }) => rod !== previousRod);
-      if (changes.length === 0) {
-        return changes;
+  const changeTimersInQueue = async (
+    rods,
+    {
+      transition,
+      writeCasts,
+      getNextUndo = getUndo,
+      commitInQueue = writer.commitWithoutRevisionInQueue,
+    },
+  ) => {
+    const now = Date.now();
+    const session = store.getState().activeSession;
+    const changedRods = rods
+      .map((rod) => transition(rod, now))
+      .filter((rod) => !rods.includes(rod));
+    await commitInQueue(async () => {
+      for (const rod of changedRods) {
+        await updateRod(database, rod);
+        await writeCasts?.({ rod, session, now });
       }
-      await writer.commitTimersInQueue(changes.map(({ rod }) => rod));
-      await reminderService.replaceRemindersInQueue(changes.map(({ rod }) => rod.id));
-      return changes;
     });
+    rods.forEach((rod) => setUndo(rod, getNextUndo(rod)));
+    changedRods.forEach((rod) => restartOfferService.dismissOffer(rod.id));
+    if (rods.length > 0) {
+      await reminderService.replaceRemindersInQueue(rods.map((rod) => rod.id));
+    }
+    return rods;
+  };
 
-  const matchRod = (rodId) => (rod) => rod.id === rodId;
+  const selectRods = (predicate) => store.getState().rods.filter(predicate);
 
-  const matchEveryRod = () => true;
+  const changeTimers = (predicate, change) =>
+    writer.enqueue(() => changeTimersInQueue(selectRods(predicate), change));
 
-  // Every timer command changes `endsAt`, so an equal value shows that none has run in between.
-  const matchDeadline = (rodId, endsAt) => (rod) => rod.id === rodId && rod.endsAt === endsAt;
+  /** Returns the Undo after a recast of `rod`. Repeated recasts keep the timer before the first. */
+  const buildUndo = (rod, castId) => {
+    const createdAt = Date.now();
+    const undo = getUndo(rod);
+    return isUndoAvailable(undo, createdAt)
+      ? { ...undo, castIds: [...undo.castIds, castId], createdAt }
+      : { previousRod: rod, castIds: [castId], createdAt };
+  };
+
+  const buildCastChange = (castId) => ({
+    transition: startTimer,
+    writeCasts: (context) => openCast(database, { ...context, id: castId, isSetupChange: false }),
+    getNextUndo: dropUndo,
+  });
+
+  const buildExtension = (minutes) => ({
+    transition: (rod, now) => extendTimer(rod, minutes, now),
+  });
 
   return {
-    /** Starts or recasts a rod. Returns the change for `undoRecast`; undefined for a missing rod. */
+    changeTimersInQueue,
+
+    /** Start, Recast and Restart timer. On a rod that was already out, it can be undone. */
     async startRod(rodId) {
-      const [change] = await updateTimers(matchRod(rodId), startTimer);
+      const castId = createId();
+      const startedRods = await changeTimers((rod) => rod.id === rodId, {
+        ...buildCastChange(castId),
+        getNextUndo: (rod) => (isRodOut(rod) ? buildUndo(rod, castId) : undefined),
+      });
       await reminderService.requestPermissionOnce();
-      return change;
+      return startedRods;
     },
 
-    /** Reverts a change from `startRod`, unless the timer has changed again. */
-    undoRecast: ({ previousRod, rod }) =>
-      updateTimers(matchDeadline(rod.id, rod.endsAt), (currentRod) =>
-        revertTimer(currentRod, previousRod),
-      ),
+    undoRecast: (rodId) =>
+      changeTimers((rod) => rod.id === rodId && isUndoAvailable(getUndo(rod), Date.now()), {
+        transition: (rod) => revertTimer(rod, getUndo(rod).previousRod),
+        async writeCasts({ rod }) {
+          for (const castId of getUndo(rod).castIds) {
+            await mergeCastIntoPrevious(database, castId);
+          }
+        },
+        getNextUndo: dropUndo,
+      }),
 
-    /** Recasts a rod if the reminder for `fireAt` is still current. Returns the rod, or null. */
-    async recastFromReminder(rodId, fireAt) {
-      const [change] = await updateTimers(matchDeadline(rodId, fireAt), startTimer);
-      return change?.rod ?? null;
-    },
+    recastFromReminder: (rodId, fireAt) =>
+      changeTimers(matchReminder(rodId, fireAt), buildCastChange(createId())),
 
-    pauseRod: (rodId) => updateTimers(matchRod(rodId), pauseTimer),
+    extendFromReminder: (rodId, fireAt) =>
+      changeTimers(matchReminder(rodId, fireAt), buildExtension(LATER_ACTION_MINUTES)),
 
-    resumeRod: (rodId) => updateTimers(matchRod(rodId), resumeTimer),
+    extendRods: (rodIds, minutes) =>
+      changeTimers((rod) => rodIds.includes(rod.id) && hasDeadline(rod), buildExtension(minutes)),
 
-    pauseAllRods: () => updateTimers(matchEveryRod, pauseTimer),
+    leaveRodsOut: (rodIds, timeOfDay) =>
+      changeTimers((rod) => rodIds.includes(rod.id) && isRodOut(rod), {
+        transition: (rod, now) => runTimerUntil(rod, getLeaveOutDeadline(timeOfDay, now), now),
+      }),
 
-    resumeAllRods: () => updateTimers(matchEveryRod, resumeTimer),
+    reelInRods: (rodIds) =>
+      changeTimers((rod) => rodIds.includes(rod.id) && isRodOut(rod), {
+        transition: stopTimer,
+        writeCasts: (context) => closeCast(database, context),
+        getNextUndo: dropUndo,
+      }),
+
+    pauseRod: (rodId) =>
+      changeTimers((rod) => rod.id === rodId && isRunning(rod), { transition: pauseTimer }),
+
+    resumeRod: (rodId) =>
+      changeTimers((rod) => rod.id === rodId && rod.timerState === TimerState.PAUSED, {
+        transition: resumeTimer,
+      }),
+
+    pauseAllRods: () => changeTimers(isRunning, { transition: pauseTimer }),
+
+    resumeAllRods: () =>
+      changeTimers((rod) => canResumeWithOthers(rod, store.getState().drafts), {
+        transition: resumeTimer,
+      }),
+
+    /** After the clock is set back, moves each deadline to within its timer's duration. */
+    alignTimersWithClock: () =>
+      changeTimers((rod) => isTimerAheadOfClock(rod, Date.now()), {
+        transition: (rod, now) => runTimerUntil(rod, now + rod.durationMs, now),
+      }),
   };
 };

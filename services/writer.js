@@ -1,5 +1,4 @@
 import { replaceEqualDeep } from '@tanstack/query-core';
-import { updateRod } from '../database/rods';
 import { runTransaction } from '../database/runTransaction';
 import { readActiveSessionState } from './store';
 
@@ -22,7 +21,7 @@ export const createWriter = ({ database, store }) => {
     return result;
   };
 
-  const commitAndPublish = async (writeRows, revision) => {
+  const commitWithRevisionInQueue = async (writeRows, revision) => {
     const { result, activeSessionState } = await runTransaction(database, async () => ({
       result: await writeRows(),
       activeSessionState: await readActiveSessionState(database),
@@ -35,26 +34,12 @@ export const createWriter = ({ database, store }) => {
   };
 
   /** Runs `writeRows` in a transaction, publishes the change and returns its result. */
-  const commitInQueue = (writeRows) => commitAndPublish(writeRows, store.getState().revision + 1);
+  const commitInQueue = (writeRows) =>
+    commitWithRevisionInQueue(writeRows, store.getState().revision + 1);
 
   /** A `commitInQueue` for timers. Screens read those from the store, so no query runs again. */
   const commitWithoutRevisionInQueue = (writeRows) =>
-    commitAndPublish(writeRows, store.getState().revision);
+    commitWithRevisionInQueue(writeRows, store.getState().revision);
 
-  /**
-   * Stores rods of the active session whose timer fields changed. Screens read timers from the
-   * store and never from a query, so `revision` stays the same.
-   */
-  const commitTimersInQueue = async (changedRods) => {
-    await runTransaction(database, async () => {
-      for (const rod of changedRods) {
-        await updateRod(database, rod);
-      }
-    });
-    store.setState(({ rods }) => ({
-      rods: rods.map((rod) => changedRods.find(({ id }) => id === rod.id) ?? rod),
-    }));
-  };
-
-  return { enqueue, commitInQueue, commitWithoutRevisionInQueue, commitTimersInQueue };
+  return { enqueue, commitInQueue, commitWithoutRevisionInQueue };
 };

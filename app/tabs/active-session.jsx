@@ -1,22 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import BiteLog from '../../components/bites/BiteLog';
-import RestartOffer from '../../components/bites/RestartOffer';
 import Screen from '../../components/layout/Screen';
-import ActiveLogSummary from '../../components/sessions/ActiveLogSummary';
 import ActiveSessionHeader from '../../components/sessions/ActiveSessionHeader';
 import EndSessionDialog from '../../components/sessions/EndSessionDialog';
 import SessionButtons from '../../components/sessions/SessionButtons';
 import { runCommand } from '../../feedback/runCommand';
-import { useAppStore } from '../../hooks/useAppStore';
 import { useNavigationActions } from '../../hooks/useNavigationActions';
-import { useRestartOffer } from '../../hooks/useRestartOffer';
 import { useServices } from '../../hooks/useServices';
 import { useSessionLog } from '../../hooks/useSessionLog';
 import { useSessionSheet } from '../../hooks/useSessionSheet';
 import { useTimerActions } from '../../hooks/useTimerActions';
-import SessionSheet from '../sheets/session-sheet';
-import RodDashboard from './rod-dashboard';
+import ActiveSessionSheet from '../sheets/active-session-sheet';
+import ActiveSessionList from './active-session-list';
 
 /**
  * The Session tab while a session is active.
@@ -25,32 +20,24 @@ import RodDashboard from './rod-dashboard';
 const ActiveSessionScreen = ({ session }) => {
   const navigation = useNavigation();
   const { sessionEndService } = useServices();
-  const rods = useAppStore((state) => state.rods);
-  const drafts = useAppStore((state) => state.drafts);
   const logQuery = useSessionLog(session.id);
-  const { openSession, viewPhoto } = useNavigationActions();
+  const { openSession } = useNavigationActions();
   const [sheet, sheetActions] = useSessionSheet(session);
-  const { offer, offerRestart, withdrawOffer, declineOffer } = useRestartOffer(rods);
-  const [offerHeight, setOfferHeight] = useState(0);
-  const timerActions = useTimerActions({ toastMargin: offer ? offerHeight : 0 });
-  const [isConfirmingEnd, setIsConfirmingEnd] = useState(false);
-  const bites = logQuery.data?.bites;
+  const timerActions = useTimerActions();
+  const [endSummary, setEndSummary] = useState(null);
 
-  const handleEndSession = async () => {
-    setIsConfirmingEnd(false);
-    if (await runCommand(sessionEndService.endSession)) {
+  const handleAskToEnd = () =>
+    runCommand(async () => setEndSummary(await sessionEndService.getEndSummary()));
+
+  const handleEndSession = async (end) => {
+    setEndSummary(null);
+    if (await runCommand(() => sessionEndService.endSession(end))) {
       openSession(session.id);
     }
   };
 
-  const handleEditBite = (bite) => {
-    // An edit can invalidate the personal best that the offer announces.
-    withdrawOffer(bite.id);
-    sheetActions.editBite(bite);
-  };
-
   const handleFinishDraft = (draft) => {
-    setIsConfirmingEnd(false);
+    setEndSummary(null);
     sheetActions.finishDraft(draft);
   };
 
@@ -59,63 +46,31 @@ const ActiveSessionScreen = ({ session }) => {
       <ActiveSessionHeader
         session={session}
         onEdit={() => navigation.navigate('EditSession', { sessionId: session.id })}
+        onRemindLater={() => sheetActions.remindLater(null)}
         onOpenSettings={() => navigation.navigate('Settings')}
       >
         <SessionButtons
-          rods={rods}
           onPauseAll={timerActions.pauseAllRods}
           onResumeAll={timerActions.resumeAllRods}
           onAddRod={sheetActions.addRod}
-          onEndSession={() => setIsConfirmingEnd(true)}
+          onEndSession={handleAskToEnd}
         />
       </ActiveSessionHeader>
-      <BiteLog
-        bites={bites}
-        onEditBite={handleEditBite}
-        onViewPhoto={viewPhoto}
-        ListHeaderComponent={
-          <>
-            <RodDashboard
-              rods={rods}
-              drafts={drafts}
-              onAddRod={sheetActions.addRod}
-              onStart={timerActions.startRod}
-              onPause={timerActions.pauseRod}
-              onResume={timerActions.resumeRod}
-              onLogBite={sheetActions.logBite}
-              onEdit={sheetActions.editRod}
-              onFinishDraft={handleFinishDraft}
-            />
-            {rods.length > 0 && <ActiveLogSummary logQuery={logQuery} />}
-          </>
-        }
-      />
-      {offer && (
-        <RestartOffer
-          rodNumber={offer.rod.number}
-          personalBestGrams={offer.personalBestGrams}
-          onAccept={() => timerActions.startRod(offer.rod)}
-          onDecline={declineOffer}
-          onLayout={(event) => setOfferHeight(event.nativeEvent.layout.height)}
-        />
-      )}
+      <ActiveSessionList notes={session.notes} logQuery={logQuery} sheetActions={sheetActions} />
       {sheet && (
-        <SessionSheet
+        <ActiveSessionSheet
           sheet={sheet}
           session={session}
-          rods={rods}
-          bites={bites}
-          drafts={drafts}
-          onBiteLogged={offerRestart}
+          bites={logQuery.data?.bites}
           onClose={sheetActions.closeSheet}
         />
       )}
-      {isConfirmingEnd && (
+      {endSummary && (
         <EndSessionDialog
-          drafts={drafts}
+          summary={endSummary}
           onConfirm={handleEndSession}
           onFinishDraft={handleFinishDraft}
-          onCancel={() => setIsConfirmingEnd(false)}
+          onCancel={() => setEndSummary(null)}
         />
       )}
     </Screen>

@@ -1,38 +1,37 @@
 import { StyleSheet, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 import NoRodsCard from '../../components/rods/NoRodsCard';
 import ReminderBanner from '../../components/rods/ReminderBanner';
-import RodCard from '../../components/rods/RodCard';
+import NotesCard from '../../components/sessions/NotesCard';
 import { spacing } from '../../config/theme';
-import { selectBitesOnRod } from '../../domain/bites';
-import { ReminderStatus } from '../../domain/reminders';
 import { useAppStore } from '../../hooks/useAppStore';
-import { useServices } from '../../hooks/useServices';
-import { useSettingsCommands } from '../../hooks/useSettingsCommands';
+import ActiveRod from './active-rod';
+
+const selectRodIds = (state) => state.rods.map((rod) => rod.id);
 
 /**
- * The reminder banner and the rod cards of the active session. Other props go to each `RodCard`.
- * @param {object[]} rods
- * @param {object[]} drafts
- * @param {function} onAddRod
+ * The reminder banner, the rod cards and the notes of the active session.
+ * @param {object} ref - Receives the root view.
+ * @param {string} notes
+ * @param {object} sheetActions - From `useSessionSheet`.
+ * @param {function} onOfferAppear - Receives the view of a new restart offer.
  */
-const RodDashboard = ({ rods, drafts, onAddRod, ...cardHandlers }) => {
-  const { reminderService } = useServices();
-  const { openSystemSettings } = useSettingsCommands();
-  const reminderStatus = useAppStore((state) => state.reminderStatus);
+const RodDashboard = ({ ref, notes, sheetActions, onOfferAppear }) => {
+  const rodIds = useAppStore(useShallow(selectRodIds));
 
   return (
-    <View style={styles.dashboard}>
-      {reminderStatus !== ReminderStatus.OK && (
-        <ReminderBanner
-          status={reminderStatus}
-          onOpenSettings={openSystemSettings}
-          onRetry={reminderService.refreshReminders}
+    <View ref={ref} collapsable={false} style={styles.dashboard}>
+      <ReminderBanner />
+      {rodIds.length === 0 && <NoRodsCard onAddRod={sheetActions.addRod} />}
+      {rodIds.map((rodId) => (
+        <ActiveRod
+          key={rodId}
+          rodId={rodId}
+          sheetActions={sheetActions}
+          onOfferAppear={onOfferAppear}
         />
-      )}
-      {rods.length === 0 && <NoRodsCard onAddRod={onAddRod} />}
-      {rods.map((rod) => (
-        <RodCard key={rod.id} rod={rod} drafts={selectBitesOnRod(drafts, rod)} {...cardHandlers} />
       ))}
+      <NotesCard notes={notes} onEdit={sheetActions.editNotes} />
     </View>
   );
 };

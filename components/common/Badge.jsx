@@ -8,6 +8,7 @@ import Row from './Row';
 const VARIANT_COLORS = {
   neutral: { background: 'surfaceMuted', content: 'textMuted' },
   primary: { background: 'primaryMuted', content: 'primaryText' },
+  action: { background: 'primary', content: 'onPrimary' },
   accent: { background: 'accent', content: 'onAccent' },
   success: { background: 'successMuted', content: 'successText' },
   warning: { background: 'warning', content: 'onWarning' },

@@ -1,15 +1,11 @@
 import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
-import { applyPickedTime, getPhoneTime, getPickerTime } from '../../domain/zonedTime';
-import { useDisplayFormats } from '../../hooks/useDisplayFormats';
-import { useServices } from '../../hooks/useServices';
-import { useTheme } from '../../hooks/useTheme';
 import AppPressable from '../common/AppPressable';
 import AppText from '../common/AppText';
 import IconButton from '../common/IconButton';
-import PickerDialog from '../overlays/PickerDialog';
 import InputBox from './InputBox';
+import ZonedTimePicker from './ZonedTimePicker';
 
 /**
  * Displays a date or a time in an input outline, and opens the system picker when pressed.
@@ -36,21 +32,17 @@ const PickerButton = ({
   onChange,
   onClear,
 }) => {
-  const { DateTimePicker } = useServices();
-  const { colorScheme } = useTheme();
-  const { clockFormat } = useDisplayFormats();
-  const [initialPickerTime, setInitialPickerTime] = useState(null);
-  const isPicking = initialPickerTime !== null;
+  const [isPicking, setIsPicking] = useState(false);
   const hasValue = value !== null && !isBlank;
 
   const handleOpenPicker = () => {
     Keyboard.dismiss();
-    setInitialPickerTime(value === null ? Date.now() : getPickerTime(value));
+    setIsPicking(true);
   };
 
   const handleConfirmTime = (pickedTime) => {
-    setInitialPickerTime(null);
-    onChange(value === null ? getPhoneTime(pickedTime) : applyPickedTime(value, pickedTime));
+    setIsPicking(false);
+    onChange(pickedTime);
   };
 
   return (
@@ -68,15 +60,12 @@ const PickerButton = ({
         </View>
       )}
       {isPicking && (
-        <DateTimePicker
+        <ZonedTimePicker
           mode={mode}
           title={label}
-          value={initialPickerTime}
-          clockFormat={clockFormat}
-          colorScheme={colorScheme}
-          Dialog={PickerDialog}
+          value={value}
           onConfirm={handleConfirmTime}
-          onCancel={() => setInitialPickerTime(null)}
+          onCancel={() => setIsPicking(false)}
         />
       )}
     </View>

@@ -17,21 +17,20 @@ const VARIANT_ICONS = {
 };
 
 /**
- * Displays a floating message, with its children below it. It is dark in both themes, to stand
- * out from the cards behind it.
+ * Displays a floating message. It is dark in both themes, to stand out from the cards behind it.
+ * Without an action it lets touches through, so it never blocks a rod's buttons.
  * @param {'success'|'info'|'error'} variant
  * @param {string} title
  * @param {string} [message]
  * @param {string} [icon] - An Ionicons name that replaces the variant's icon.
  * @param {{label: string, onPress: function}} [action]
- * @param {number} [marginBottom]
  */
-const ToastCard = ({ variant, title, message, icon, action, marginBottom, children }) => {
+const ToastCard = ({ variant, title, message, icon, action }) => {
   const { name, color } = VARIANT_ICONS[variant];
 
   return (
     <ThemeProvider appearance={Appearance.DARK}>
-      <Card style={[styles.card, { marginBottom }]}>
+      <Card style={[styles.card, !action && styles.inert]}>
         <Row gap="md" style={styles.row}>
           <AppIcon name={icon ?? name} size={24} color={color} />
           <SplitRow
@@ -57,7 +56,6 @@ const ToastCard = ({ variant, title, message, icon, action, marginBottom, childr
             </View>
           </SplitRow>
         </Row>
-        {children && <View style={styles.footer}>{children}</View>}
       </Card>
     </ThemeProvider>
   );
@@ -66,7 +64,6 @@ const ToastCard = ({ variant, title, message, icon, action, marginBottom, childr
 const styles = StyleSheet.create({
   card: {
     alignSelf: 'stretch',
-    gap: spacing.xs,
     marginHorizontal: spacing.md,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
@@ -77,7 +74,7 @@ const styles = StyleSheet.create({
   },
   row: { minHeight: sizes.touchTarget },
   texts: { gap: 2, paddingVertical: spacing.sm },
-  footer: { paddingBottom: spacing.sm },
+  inert: { pointerEvents: 'none' },
 });
 
 export default ToastCard;

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import { formatClockTime } from '../../domain/timeFormats';
@@ -15,20 +16,24 @@ import Divider from '../common/Divider';
  */
 const DraftItem = ({ draft, onPress }) => {
   const { clockFormat } = useDisplayFormats();
-  const time = formatClockTime(getCatchTime(draft), clockFormat);
+  const { rodNumber } = draft;
+  const clockTime = formatClockTime(getCatchTime(draft), clockFormat);
 
   return (
     <View style={styles.item}>
       <Divider />
       <AppPressable
-        aria-label={`Finish bite from ${time} on rod ${draft.rodNumber}`}
+        aria-label={t`Finish bite from ${clockTime} on rod ${rodNumber}`}
         onPress={() => onPress(draft)}
         style={styles.row}
       >
         <AppIcon name="scale-outline" color="primaryText" />
-        <AppText variant="chip" style={styles.label}>{`Unfinished bite from ${time}`}</AppText>
+        <AppText
+          variant="chip"
+          style={styles.label}
+        >{t`Unfinished bite from ${clockTime}`}</AppText>
         <AppText variant="label" color="primaryText">
-          Finish
+          {t({ message: 'Finish', context: 'complete an unfinished bite' })}
         </AppText>
       </AppPressable>
     </View>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import LakeScene from '../artwork/LakeScene';
@@ -16,10 +17,10 @@ const NoRodsCard = ({ onAddRod }) => (
     </View>
     <View style={styles.body}>
       <MessageBlock
-        title="No rods out yet"
-        message="Add up to four rods. Each gets its own recast timer."
+        title={t`No rods out yet`}
+        message={t`Add up to four rods. Each gets its own recast timer.`}
       />
-      <AppButton title="Add your first rod" icon="add" onPress={onAddRod} />
+      <AppButton title={t`Add your first rod`} icon="add" onPress={onAddRod} />
     </View>
   </Card>
 );

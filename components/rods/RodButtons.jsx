@@ -1,30 +1,27 @@
+import { t } from '@lingui/core/macro';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { sizes, spacing } from '../../config/theme';
 import { TimerState } from '../../domain/timer';
-import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
+import { useHasRoomForIcons } from '../../hooks/useHasRoomForIcons';
 import AppButton from '../common/AppButton';
+import { getRodButtonProps } from './rodButtonProps';
 
 // Wider than any label, so the buttons keep their positions when a label changes.
 const MIN_BUTTON_WIDTH = 66;
-const MIN_WINDOW_WIDTH_WITH_ICONS = 375;
+const GAP = 6;
+// The padding of the screen and of the card, the gaps and the Edit button.
+const RESERVED_WIDTH = 4 * spacing.md + 3 * GAP + sizes.touchTarget;
 
-const RECAST_BUTTON = { title: 'Recast', icon: 'refresh', variant: 'tonal' };
+const getLongestTitle = (buttons) =>
+  buttons.reduce((longest, { title }) => (title.length > longest.length ? title : longest), '');
 
-const START_BUTTONS = {
-  [TimerState.IDLE]: { title: 'Start', icon: 'play', variant: 'primary' },
-  [TimerState.RUNNING]: RECAST_BUTTON,
-  [TimerState.PAUSED]: RECAST_BUTTON,
-  [TimerState.DUE]: { ...RECAST_BUTTON, variant: 'warning' },
-};
-
-// Dropping the icons keeps all four buttons on one line in a narrow window.
-const RodButton = ({ icon, ...buttonProps }) => {
-  const isNarrow = useIsNarrowWindow(MIN_WINDOW_WIDTH_WITH_ICONS);
+const LabelledButton = ({ icon, hasIcon, ...buttonProps }) => {
   const { fontScale } = useWindowDimensions();
 
   return (
     <AppButton
       size="compact"
-      icon={isNarrow ? null : icon}
+      icon={hasIcon ? icon : null}
       style={{ flexGrow: 1, flexBasis: MIN_BUTTON_WIDTH * fontScale }}
       {...buttonProps}
     />
@@ -32,64 +29,67 @@ const RodButton = ({ icon, ...buttonProps }) => {
 };
 
 /**
- * Displays the buttons of a rod card. Each handler receives the rod.
- * @param {object} rod
+ * Displays the buttons of a rod card.
+ * @param {number} rodNumber
  * @param {string} timerState
  * @param {function} onStart - Start and Recast.
  * @param {function} onPause
  * @param {function} onResume
+ * @param {function} onLater
  * @param {function} onLogBite
  * @param {function} onEdit
  */
-const RodButtons = ({ rod, timerState, onStart, onPause, onResume, onLogBite, onEdit }) => {
-  const startButton = START_BUTTONS[timerState];
-  const variant = timerState === TimerState.DUE ? 'surface' : 'neutral';
+const RodButtons = ({
+  rodNumber,
+  timerState,
+  onStart,
+  onPause,
+  onResume,
+  onLater,
+  onLogBite,
+  onEdit,
+}) => {
+  const buttons = getRodButtonProps(rodNumber);
+  const longestTitle = getLongestTitle(Object.values(buttons));
+  // The three labelled buttons are equally wide.
+  const hasIcon = useHasRoomForIcons([longestTitle, longestTitle, longestTitle], RESERVED_WIDTH);
+  const isIdle = timerState === TimerState.IDLE;
+  const isDue = timerState === TimerState.DUE;
+  const variant = isDue ? 'surface' : 'neutral';
+
+  const firstButton = isIdle
+    ? { ...buttons.start, variant: 'primary' }
+    : { ...buttons.recast, variant: isDue ? 'warning' : 'tonal' };
+  const secondButtons = {
+    [TimerState.IDLE]: { ...buttons.pause, disabled: true },
+    [TimerState.RUNNING]: { ...buttons.pause, onPress: onPause },
+    [TimerState.PAUSED]: { ...buttons.resume, onPress: onResume },
+    [TimerState.DUE]: { ...buttons.later, onPress: onLater },
+  };
 
   return (
     <View style={styles.row}>
-      <RodButton
-        {...startButton}
-        aria-label={`${startButton.title} rod ${rod.number}`}
-        onPress={() => onStart(rod)}
-      />
-      {timerState === TimerState.PAUSED ? (
-        <RodButton
-          title="Resume"
-          icon="play-outline"
-          variant={variant}
-          aria-label={`Resume rod ${rod.number}`}
-          onPress={() => onResume(rod)}
-        />
-      ) : (
-        <RodButton
-          title="Pause"
-          icon="pause-outline"
-          variant={variant}
-          aria-label={`Pause rod ${rod.number}`}
-          disabled={timerState !== TimerState.RUNNING}
-          onPress={() => onPause(rod)}
-        />
-      )}
-      <RodButton
-        title="Log bite"
-        icon="fish-outline"
+      <LabelledButton hasIcon={hasIcon} onPress={onStart} {...firstButton} />
+      <LabelledButton hasIcon={hasIcon} variant={variant} {...secondButtons[timerState]} />
+      <LabelledButton
+        hasIcon={hasIcon}
         variant={variant}
-        aria-label={`Log bite on rod ${rod.number}`}
-        onPress={() => onLogBite(rod)}
+        onPress={onLogBite}
+        {...buttons.logBite}
       />
       <AppButton
         icon="create-outline"
         size="compact"
         variant={variant}
-        aria-label={`Edit rod ${rod.number}`}
-        onPress={() => onEdit(rod)}
+        aria-label={t`Edit rod ${rodNumber}`}
+        onPress={onEdit}
       />
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP },
 });
 
 export default RodButtons;

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { getElapsedMinutes } from '../../domain/time';
 import { formatClockTime, formatMinutes } from '../../domain/timeFormats';
 import { TimerState } from '../../domain/timer';
@@ -10,7 +11,7 @@ const DueBadge = ({ endsAt }) => {
   const overdueMinutes = useCurrentTime((now) => getElapsedMinutes(endsAt, now));
   const detail = overdueMinutes > 0 ? `· ${formatMinutes(overdueMinutes)}` : null;
 
-  return <Badge variant="warning" label="Recast due" detail={detail} />;
+  return <Badge variant="warning" label={t`Recast due`} detail={detail} />;
 };
 
 /**
@@ -26,17 +27,17 @@ const TimerBadge = ({ rod, timerState }) => {
       return (
         <Badge
           variant="success"
-          label="Running"
+          label={t({ message: 'Running', context: 'timer state' })}
           detailIcon={rod.notificationId ? 'notifications-outline' : 'notifications-off-outline'}
           detail={formatClockTime(getPhoneTime(rod.endsAt), clockFormat)}
         />
       );
     case TimerState.PAUSED:
-      return <Badge variant="primary" label="Paused" />;
+      return <Badge variant="primary" label={t({ message: 'Paused', context: 'timer state' })} />;
     case TimerState.DUE:
       return <DueBadge endsAt={rod.endsAt} />;
     default:
-      return <Badge label="Idle" />;
+      return <Badge label={t({ message: 'Idle', context: 'timer state' })} />;
   }
 };
 

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { getRemainingFraction, TimerState } from '../../domain/timer';
@@ -10,6 +11,8 @@ const STROKE_WIDTH = 5;
 const CENTER = DIAMETER / 2;
 const RADIUS = CENTER - STROKE_WIDTH / 2;
 const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
+// A smaller step would move the arc by less than a pixel.
+const STEP_COUNT = 200;
 const CIRCLE_PROPS = { cx: CENTER, cy: CENTER, r: RADIUS, fill: 'none', strokeWidth: STROKE_WIDTH };
 
 const STATE_COLORS = {
@@ -26,7 +29,10 @@ const STATE_COLORS = {
  */
 const TimerRing = ({ rod, timerState }) => {
   const { colors } = useTheme();
-  const fraction = useCurrentTime((now) => getRemainingFraction(rod, now));
+  const fraction = useCurrentTime(
+    (now) => Math.ceil(getRemainingFraction(rod, now) * STEP_COUNT) / STEP_COUNT,
+  );
+  const rodNumber = rod.number;
   const { track, arc } = STATE_COLORS[timerState];
 
   return (
@@ -41,8 +47,8 @@ const TimerRing = ({ rod, timerState }) => {
           transform={`rotate(-90 ${CENTER} ${CENTER})`}
         />
       </Svg>
-      <AppText variant="title" role="heading" aria-label={`Rod ${rod.number}`}>
-        {rod.number}
+      <AppText variant="title" role="heading" aria-label={t`Rod ${rodNumber}`}>
+        {rodNumber}
       </AppText>
     </View>
   );

@@ -33,12 +33,12 @@ const ActiveLogSummary = ({ logQuery }) => {
           <SessionTotals totals={totals} />
         </Card>
       )}
-      <SectionHeading title="Bite log" />
+      <SectionHeading title={t`Bite log`} />
       {totals.biteCount === 0 && (
         <NoticeCard
           icon="fish-outline"
-          title="No bites yet"
-          message="When an alarm goes, tap Log bite on that rod."
+          title={t`No bites yet`}
+          message={t`When an alarm goes, tap Log bite on that rod.`}
         />
       )}
     </View>

@@ -1,10 +1,15 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { t } from '@lingui/core/macro';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../config/theme';
+import { joinDetails } from '../../domain/text';
 import { getElapsedMinutes } from '../../domain/time';
 import { formatMinutes } from '../../domain/timeFormats';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import HeaderBackground from '../artwork/HeaderBackground';
+import AppIcon from '../common/AppIcon';
+import AppPressable from '../common/AppPressable';
 import AppText from '../common/AppText';
 import IconButton from '../common/IconButton';
 import IconLabel from '../common/IconLabel';
@@ -19,39 +24,55 @@ const ElapsedTime = ({ startAt }) => {
 /**
  * Displays the name, location and elapsed time of the active session above its children.
  * @param {object} session
- * @param {function} onEdit
+ * @param {function} onEdit - Called by a tap on the name.
+ * @param {function} onRemindLater
  * @param {function} onOpenSettings
  */
-const ActiveSessionHeader = ({ session, onEdit, onOpenSettings, children }) => {
+const ActiveSessionHeader = ({ session, onEdit, onRemindLater, onOpenSettings, children }) => {
   const { top } = useSafeAreaInsets();
-  const { fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrowWindow();
 
   return (
     <HeaderBackground style={[styles.header, { paddingTop: top + spacing.xs }]}>
       <View style={styles.titleRow}>
         <View style={styles.texts}>
-          <AppText
-            variant="title"
-            color="onHeader"
-            role="heading"
-            numberOfLines={fontScale > 1 ? 2 : 1}
+          <AppPressable
+            aria-label={t`Edit session`}
+            accessibilityValue={{ text: session.name }}
+            onPress={onEdit}
+            style={styles.nameButton}
           >
-            {session.name}
-          </AppText>
-          <Row variant="wrap" gap="md">
+            <AppText
+              variant="title"
+              color="onHeader"
+              numberOfLines={isNarrow ? 2 : 1}
+              style={styles.name}
+            >
+              {session.name}
+            </AppText>
+            <AppIcon name="create-outline" size={16} color="onHeaderMuted" />
+          </AppPressable>
+          <Row variant={isNarrow ? 'wrap' : 'line'} gap="md" style={styles.details}>
             <IconLabel
               icon="location-outline"
-              text={session.location}
+              text={joinDetails([session.location, session.swim])}
               variant="bodySmall"
               color="onHeaderMuted"
             />
-            <ElapsedTime startAt={session.startAt} />
+            <View style={styles.elapsedTime}>
+              <ElapsedTime startAt={session.startAt} />
+            </View>
           </Row>
         </View>
-        <IconButton icon="create-outline" label="Edit session" color="onHeader" onPress={onEdit} />
+        <IconButton
+          icon="moon-outline"
+          label={t`Remind me later`}
+          color="onHeader"
+          onPress={onRemindLater}
+        />
         <IconButton
           icon="settings-outline"
-          label="Settings"
+          label={t`Settings`}
           color="onHeader"
           onPress={onOpenSettings}
         />
@@ -70,6 +91,17 @@ const styles = StyleSheet.create({
     marginRight: -spacing.sm,
   },
   texts: { flex: 1 },
+  // The touch target reaches down behind the details, so the header keeps its height.
+  nameButton: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingBottom: spacing.xl,
+    marginBottom: -spacing.xl,
+  },
+  name: { flexShrink: 1 },
+  details: { pointerEvents: 'none' },
+  elapsedTime: { flexShrink: 0, maxWidth: '100%' },
 });
 
 export default ActiveSessionHeader;

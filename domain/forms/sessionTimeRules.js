@@ -34,7 +34,7 @@ export const createSessionTimeRules = (storedTimes, bites, clockFormat) => {
     if (isEarlier(end, start)) {
       return t`End can’t be before the start`;
     }
-    if (isSameLogTime(end, storedTimes.end)) {
+    if (storedTimes.end !== null && isSameLogTime(end, storedTimes.end)) {
       return null;
     }
     if (isInFuture(end, Date.now())) {

@@ -65,10 +65,7 @@ export const scenarios = [
       await app.tapControl('Fish lost');
       await app.closeOverlay('Save');
       await inspectState('restart-offer');
-      await app.tapControl('Recast rod 3');
-      await app.getControl('Undo').waitFor();
-      await inspectState('undo-toast');
-      await app.tapControl('Not now');
+      await app.tapControl('Not now for rod 2');
       await app.tapControl('Pause all');
       await app.scrollDown(3000);
       await inspectState('bite-log');

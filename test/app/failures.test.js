@@ -14,6 +14,7 @@ import {
   renderWithActiveSession,
   renderWithSessions,
 } from '../helpers/renderApp';
+import { RUNNING_ROD } from '../helpers/timerStates';
 
 const STORAGE_FULL_ERROR = new Error('database or disk is full');
 const DISK_ERROR = new Error('disk I/O error');
@@ -68,7 +69,11 @@ describe.each([
       { ...ACTIVE_SESSION, bites: [{}] },
       ['Common carp', 'Delete', 'Delete bite'],
     ],
-    ['ending a session', ACTIVE_SESSION, ['End session', 'End session']],
+    [
+      'ending a session',
+      { ...ACTIVE_SESSION, rods: [RUNNING_ROD] },
+      ['End session', 'End session'],
+    ],
     ['deleting a session', { name: 'May trip' }, ['May trip', 'Delete session', 'Delete']],
     ['storing a preference', ACTIVE_SESSION, ['Settings', 'Yards']],
   ])('appears when %s fails', async (_, session, controlNames) => {

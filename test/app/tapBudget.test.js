@@ -9,6 +9,8 @@ import {
   typeText,
 } from '../helpers/interactions';
 import { advanceTime, renderWithActiveSession, renderWithSessions } from '../helpers/renderApp';
+import { getSheetTitle } from '../helpers/sheets';
+import { DUE_ROD, PAUSED_ROD, RUNNING_ROD } from '../helpers/timerStates';
 
 describe('the tap budget', () => {
   it('is 7 taps to three running rods when the angler returns to a location', async () => {
@@ -52,6 +54,24 @@ describe('the tap budget', () => {
 
     expect(getControl('Finish bite from 06:00 on rod 1')).toBeOnTheScreen();
     expect(tapCount).toBe(2);
+  });
+
+  it('is 2 taps when all rods are left out until the morning', async () => {
+    await renderWithActiveSession({ rods: [RUNNING_ROD, DUE_ROD, PAUSED_ROD] });
+
+    const tapCount = await countTaps(() => tapControls(['Remind me later', 'Set']));
+
+    expect(screen.getAllByText('07:00')).toHaveLength(3);
+    expect(tapCount).toBe(2);
+  });
+
+  it('is 1 tap when the notes are opened during a session', async () => {
+    await renderWithActiveSession();
+
+    const tapCount = await countTaps(() => tapControl('Add notes'));
+
+    expect(getSheetTitle()).toBe('Session notes');
+    expect(tapCount).toBe(1);
   });
 
   it.each([

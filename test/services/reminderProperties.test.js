@@ -12,18 +12,33 @@ import { startAppProcess } from '../helpers/startAppProcess';
 
 const SEED = 20261010;
 
-/** Expects one pending reminder for each running rod in the database, at its endsAt, and no other. */
-const expectRemindersToMatchRods = async (adapters) => {
+const FIRST_REMINDER = [undefined];
+const FIRST_REMINDER_AND_REPEATS = [undefined, 2, 5, 10, 20, 30];
+
+/**
+ * Expects for each running rod in the database a pending reminder at its endsAt, with its repeats
+ * when that setting is on. The only others allowed are the remaining repeats of a due rod.
+ */
+const expectRemindersToMatchRods = async (adapters, { services }) => {
+  const { repeatsReminders } = services.store.getState().preferences;
+  const repeatMinutes = repeatsReminders ? FIRST_REMINDER_AND_REPEATS : FIRST_REMINDER;
   const database = await adapters.openDatabase();
-  const runningTimers = await database.getAllAsync(
-    `SELECT id AS rodId, ends_at AS fireAt
-     FROM rods WHERE timer_state = 'running' AND ends_at > ?`,
-    [Date.now()],
+  const timers = await database.getAllAsync(
+    "SELECT id AS rodId, ends_at AS fireAt FROM rods WHERE timer_state = 'running'",
+  );
+  const runningTimers = timers.filter(({ fireAt }) => fireAt > Date.now());
+  const dueTimers = timers.filter(({ fireAt }) => fireAt <= Date.now());
+  const isRepeatOfDueRod = ({ rodId, fireAt }) =>
+    repeatsReminders && dueTimers.some((timer) => timer.rodId === rodId && timer.fireAt === fireAt);
+
+  const expectedReminders = runningTimers.flatMap((timer) =>
+    repeatMinutes.map((repeatMin) => ({ ...timer, repeatMin })),
   );
   const pendingReminders = adapters.reminders
     .listPending()
-    .map(({ rodId, fireAt }) => ({ rodId, fireAt }));
-  expect(new Set(pendingReminders)).toEqual(new Set(runningTimers));
+    .filter((reminder) => !isRepeatOfDueRod(reminder))
+    .map(({ rodId, fireAt, repeatMin }) => ({ rodId, fireAt, repeatMin }));
+  expect(new Set(pendingReminders)).toEqual(new Set(expectedReminders));
 };
 
 beforeEach(installFakeClock);
@@ -37,7 +52,7 @@ describe('reminders after any sequence of overlapping commands', () => {
       await appProcess.completeCalls();
 
       expect(unexpectedErrors).toEqual([]);
-      await expectRemindersToMatchRods(adapters);
+      await expectRemindersToMatchRods(adapters, appProcess);
     });
 
     await fc.assert(property, { seed: SEED, numRuns: 200 });
@@ -55,7 +70,7 @@ describe('reminders after any sequence of overlapping commands', () => {
       await relaunchedProcess.completeCalls();
 
       expect(unexpectedErrors).toEqual([]);
-      await expectRemindersToMatchRods(adapters);
+      await expectRemindersToMatchRods(adapters, relaunchedProcess);
     });
 
     await fc.assert(property, { seed: SEED, numRuns: 500 });
@@ -71,7 +86,7 @@ describe('reminders after any sequence of overlapping commands', () => {
       await appProcess.completeCalls();
 
       expect(unexpectedErrors).toEqual([]);
-      await expectRemindersToMatchRods(adapters);
+      await expectRemindersToMatchRods(adapters, appProcess);
     });
 
     await fc.assert(property, { seed: SEED, numRuns: 100 });

@@ -18,16 +18,17 @@ const launchWithEveryRecord = async () => {
   await seedSession(app.adapters, { id: 'completed', bites: [{ photoFileName: 'old.jpg' }] });
   await timerService.startRod('paused');
   await timerService.pauseRod('paused');
-  const recast = await timerService.startRod('running');
+  await timerService.startRod('running');
   const { uri: pickedPhotoUri } = await photoService.pickPhoto('camera');
   await biteService.saveDraft({
     ...biteService.buildUnsavedBite(session, rods[0]),
     pickedPhotoUri,
   });
   advanceMinutes(1);
+  await timerService.startRod('running');
   return {
     ...app,
-    recast,
+    fireAt: app.store.getState().rods[1].endsAt,
     pickedPhotoUri,
     draft: app.store.getState().drafts[0],
     newBite: {
@@ -41,6 +42,7 @@ const launchWithEveryRecord = async () => {
 const readPhoneState = async ({ database, store, adapters }) => ({
   sessions: await database.getAllAsync('SELECT * FROM sessions'),
   rods: await database.getAllAsync('SELECT * FROM rods'),
+  casts: await database.getAllAsync('SELECT * FROM casts'),
   bites: await database.getAllAsync('SELECT * FROM bites'),
   drafts: await database.getAllAsync('SELECT * FROM bite_drafts'),
   store: store.getState(),
@@ -83,11 +85,11 @@ const WRITES = [
   ['deleting a rod', (app) => app.rodService.removeRod('running')],
   ['starting a rod', (app) => app.timerService.startRod('idle')],
   ['recasting a rod', (app) => app.timerService.startRod('running')],
-  ['undoing a recast', (app) => app.timerService.undoRecast(app.recast)],
-  [
-    'the reminder action',
-    (app) => app.timerService.recastFromReminder('running', app.recast.rod.endsAt),
-  ],
+  ['undoing a recast', (app) => app.timerService.undoRecast('running')],
+  ['the reminder action', (app) => app.timerService.recastFromReminder('running', app.fireAt)],
+  ['extending a rod', (app) => app.timerService.extendRods(['running'], 5)],
+  ['leaving a rod out', (app) => app.timerService.leaveRodsOut(['paused'], '09:00')],
+  ['reeling in a rod', (app) => app.timerService.reelInRods(['running'])],
   ['pausing a rod', (app) => app.timerService.pauseRod('running')],
   ['resuming a rod', (app) => app.timerService.resumeRod('paused')],
   ['pausing all rods', (app) => app.timerService.pauseAllRods()],

@@ -44,9 +44,9 @@ const ColumnsStep = ({ onCancel }) => {
     importService.setAnswers(answers);
   }, [answers, importService]);
 
-  const handleChangeField = (field) => {
+  const handleChangeField = (column, field) => {
     form.changeValues(getEmptyAnswers(field));
-    importService.setColumnField(editedColumn.index, field);
+    importService.setColumnField(column.index, field);
   };
 
   const handleContinue = () =>

@@ -11,7 +11,7 @@ const FIELD_OPTIONS = [null, ...Object.values(Field)];
 /**
  * The sheet that chooses what a column of an imported file holds.
  * @param {object} column
- * @param {function} onChange - Receives a Field value, or null to leave the column out.
+ * @param {function} onChange - Receives the column and a Field value, or null to leave it out.
  * @param {function} onClose
  */
 const ColumnFieldSheet = ({ column, onChange, onClose }) => {
@@ -19,7 +19,7 @@ const ColumnFieldSheet = ({ column, onChange, onClose }) => {
   const title = getColumnTitle(column);
 
   const handleSelectField = (field) => {
-    onChange(field);
+    onChange(column, field);
     sheetRef.current.close();
   };
 

@@ -1,7 +1,12 @@
 import { lightFormat } from 'date-fns/lightFormat';
 import Papa from 'papaparse';
 import { convertDistance } from '../distance';
-import { convertToKilograms, convertToPoundsAndOunces, WeightUnit } from '../weight';
+import {
+  convertToKilograms,
+  convertToPoundsAndOunces,
+  GRAMS_PER_OUNCE,
+  WeightUnit,
+} from '../weight';
 import { getCalendarDate, getCatchTime, getLocalDate } from '../zonedTime';
 import { formatUtcOffset } from './cells/times';
 import { escapeFormula } from './formulaEscaping';
@@ -34,6 +39,12 @@ const createNumberColumn = (title, propertyName, convertValue) => ({
 const createWeightColumn = (unitLabel, convertGrams) =>
   createNumberColumn(`Weight (${unitLabel})`, 'weightGrams', convertGrams);
 
+/** A fish under half an ounce gets decimals, because 0 lb 0 oz reads as no weight. */
+const formatOunces = (grams) =>
+  grams < GRAMS_PER_OUNCE / 2
+    ? (grams / GRAMS_PER_OUNCE).toFixed(2)
+    : convertToPoundsAndOunces(grams).ounces;
+
 // Anglers read "20.08" as 20 lb 8 oz, so pounds and ounces get a column each.
 const WEIGHT_COLUMNS = {
   [WeightUnit.KILOGRAMS]: [
@@ -41,7 +52,7 @@ const WEIGHT_COLUMNS = {
   ],
   [WeightUnit.POUNDS]: [
     createWeightColumn('lb', (grams) => convertToPoundsAndOunces(grams).pounds),
-    createWeightColumn('oz', (grams) => convertToPoundsAndOunces(grams).ounces),
+    createWeightColumn('oz', formatOunces),
   ],
 };
 

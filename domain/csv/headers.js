@@ -31,7 +31,8 @@ const HEADER_NAMES = {
 };
 
 // These can also mean something else, so they match only when no other column holds their field.
-const VAGUE_NAMES = 'Caught, When, Day, Jour, Dzień, Water, Woda, Ort, Place, Miejsce, Fish, Fisch, Art, Poisson, Ryba';
+const VAGUE_NAMES =
+  'Caught, When, Day, Jour, Dzień, Water, Woda, Ort, Place, Miejsce, Fish, Fisch, Art, Poisson, Ryba';
 
 // Brackets hold a unit or a format. A temperature stays in the name: "Water (°C)" is no location.
 const BRACKETED_TEXT = /[([][^()[\]°]*[)\]]/g;
@@ -50,7 +51,9 @@ const listKeys = (names) => names.split(',').map(getHeaderKey);
 const VAGUE_KEYS = listKeys(VAGUE_NAMES);
 
 const FIELDS_BY_KEY = new Map(
-  Object.entries(HEADER_NAMES).flatMap(([field, names]) => listKeys(names).map((key) => [key, field])),
+  Object.entries(HEADER_NAMES).flatMap(([field, names]) =>
+    listKeys(names).map((key) => [key, field]),
+  ),
 );
 
 /** A header that is only a unit, such as "lb", still shows what its column holds. */

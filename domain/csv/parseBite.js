@@ -16,6 +16,9 @@ import { isPlaceholder, parseLost } from './cells/words';
 import { parseCatchTime } from './parseCatchTime';
 import { InvalidRowError, RowProblem } from './rowProblems';
 
+// An export rounds the shortest distance, 1 m, down to 1 yd or to a quarter wrap.
+const MIN_ROUNDED_DISTANCE_CM = 91;
+
 const ROD_PATTERN = /^(?:rod|rute|canne|wedka|r|#)? ?(\d+)(?:[.,]0+)?$/;
 // "Dam Wall (Cedar Pond)". The location can have brackets of its own.
 const SWIM_AND_LOCATION_PATTERN = /^(.{1,160}?) \(([^()\s](?:[^()]|\([^()]*\)){0,160})\)$/;
@@ -66,11 +69,11 @@ const readDistance = (cell, { distanceUnit }) => {
     return null;
   }
   const distanceCm = parseDistance(cell, distanceUnit);
-  const isInRange = distanceCm >= MIN_DISTANCE_CM && distanceCm <= MAX_DISTANCE_CM;
+  const isInRange = distanceCm >= MIN_ROUNDED_DISTANCE_CM && distanceCm <= MAX_DISTANCE_CM;
   if (!isInRange) {
     throw new InvalidRowError(RowProblem.INVALID_DISTANCE, cell);
   }
-  return distanceCm;
+  return Math.max(distanceCm, MIN_DISTANCE_CM);
 };
 
 const readRodNumber = (cell) => {

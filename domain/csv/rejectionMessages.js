@@ -21,10 +21,12 @@ const describeDistanceRange = ({ cell, distanceUnit }) => {
 const DESCRIBERS = {
   [RowProblem.EXTRA_CELL]: ({ cell }) =>
     t`“${cell}” is beyond the last column. A comma may have split a cell`,
-  [RowProblem.SPLIT_WEIGHT]: ({ cell }) => t`“${cell}” could be one weight or two cells. Use a decimal point`,
+  [RowProblem.SPLIT_WEIGHT]: ({ cell }) =>
+    t`“${cell}” could be one weight or two cells. Use a decimal point`,
   [RowProblem.NO_DATE]: () => t`The date is missing`,
   [RowProblem.INVALID_DATE]: ({ cell }) => t`“${cell}” isn’t a date`,
-  [RowProblem.SERIAL_DATE]: ({ cell }) => t`“${cell}” is a number. Format it as a date in your spreadsheet`,
+  [RowProblem.SERIAL_DATE]: ({ cell }) =>
+    t`“${cell}” is a number. Format it as a date in your spreadsheet`,
   [RowProblem.OTHER_DATE_ORDER]: ({ cell }) =>
     t`“${cell}” has the day and month the other way round`,
   [RowProblem.FUTURE_DATE]: ({ cell }) => t`“${cell}” is in the future`,

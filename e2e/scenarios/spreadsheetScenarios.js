@@ -13,7 +13,11 @@ const CATCHES_FILE = buildFile([
   '08/10/2025,Willow Mere,,Mirror,37lb 4oz,',
   'Season total,,,,113lb 9oz,',
 ]);
-const UNCLEAR_FILE = buildFile(['Date,Size,Distance', '2019-04-03,22.04,85', ...Array(40).fill('last spring,17,')]);
+const UNCLEAR_FILE = buildFile([
+  'Date,Size,Distance',
+  '2019-04-03,22.04,85',
+  ...Array(40).fill('last spring,17,'),
+]);
 const LATIN1_FILE = buildFile(['Datum;Gewässer;Gewicht'], 'latin1');
 
 const openFile = async (app, file) => {

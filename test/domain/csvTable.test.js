@@ -78,7 +78,10 @@ describe('matchFields', () => {
       ['Weight (kg)', 'Weight (lb)', 'Weight (oz)'],
       ['weight', null, null],
     ],
-    [['Notizen', 'notes'], ['comment', null]],
+    [
+      ['Notizen', 'notes'],
+      ['comment', null],
+    ],
   ])('matches %j to %j', (headers, expectedFields) => {
     expect(matchFields(headers)).toEqual(expectedFields);
   });

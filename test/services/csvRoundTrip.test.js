@@ -7,7 +7,8 @@ import { convertLocalMs, getCalendarDate, getNoonLocalMs } from '../../domain/zo
 import { installFakeClock, launchWithSessions } from '../helpers/launchServices';
 import { exportText, importCsv, readBites } from '../helpers/spreadsheets';
 
-const RUN_OPTIONS = { seed: 20261010, numRuns: 8 };
+const FIRST_SEED = 20261010;
+const RUN_COUNT = 10;
 const FIRST_START_AT = Date.parse('2025-10-20T00:00Z');
 const SESSION_MINUTES = 3 * 24 * 60;
 
@@ -93,9 +94,9 @@ const FORMATS = ['kg', 'lb'].flatMap((weightUnit) =>
 
 beforeEach(installFakeClock);
 
-describe.each(FORMATS)(
+describe.each(FORMATS.map((format, index) => [...format, FIRST_SEED + index]))(
   'an export in %s and %s, in the %s style',
-  (weightUnit, distanceUnit, style) => {
+  (weightUnit, distanceUnit, style, seed) => {
     const exportLog = async (app) => {
       await app.preferenceService.setPreference('weightUnit', weightUnit);
       await app.preferenceService.setPreference('distanceUnit', distanceUnit);
@@ -123,7 +124,7 @@ describe.each(FORMATS)(
 
           expect(await readDisplayedBites(destination)).toEqual(await readDisplayedBites(source));
         }),
-        RUN_OPTIONS,
+        { seed, numRuns: RUN_COUNT },
       ));
 
     it('adds nothing when it is imported into the original log', () =>
@@ -135,7 +136,7 @@ describe.each(FORMATS)(
 
           expect(plan).toMatchObject({ summary: { biteCount: 0 }, rejections: [] });
         }),
-        RUN_OPTIONS,
+        { seed, numRuns: RUN_COUNT },
       ));
   },
 );

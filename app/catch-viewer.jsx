@@ -33,29 +33,41 @@ const CatchViewer = ({ query, initialBiteId, onClose }) => {
     if (needsNextPage) {
       loadNextPage();
     }
-  }, [needsNextPage, loadNextPage]);
+  }, [needsNextPage, catches.length, loadNextPage]);
 
   return (
     <>
       <ViewerToolbar
         index={index}
-        loadedCount={catches.length}
         matchCount={matchCount}
         onChangeIndex={setIndex}
         onClose={onClose}
       />
-      {nextPageError && followingCount === 0 && (
-        <View style={styles.notice}>
+      <CatchGallery
+        catches={catches}
+        matchCount={matchCount}
+        index={index}
+        onChangeIndex={setIndex}
+      />
+      {bite ? (
+        <>
+          <CatchDetails
+            key={bite.id}
+            bite={bite}
+            isPersonalBest={personalBestIds.includes(bite.id)}
+          />
+          <CatchActions bite={bite} />
+        </>
+      ) : (
+        <View style={styles.nextPage}>
           <QueryPlaceholder
             variant="section"
-            errorTitle={t`Could not load more catches`}
             query={{ error: nextPageError, retry: loadNextPage }}
+            errorTitle={t`Could not load more catches`}
+            loadingLabel={t`Loading this catch`}
           />
         </View>
       )}
-      <CatchGallery catches={catches} index={index} onChangeIndex={setIndex} />
-      <CatchDetails key={bite.id} bite={bite} isPersonalBest={personalBestIds.includes(bite.id)} />
-      <CatchActions bite={bite} />
     </>
   );
 };
@@ -105,7 +117,7 @@ const CatchViewerScreen = ({ navigation, route }) => {
 
 const styles = StyleSheet.create({
   content: { flex: 1 },
-  notice: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  nextPage: { padding: spacing.lg },
 });
 
 export default CatchViewerScreen;

@@ -8,7 +8,7 @@ const findCatchIndex = (catches, biteId, fallbackIndex) => {
 
 /**
  * Returns `[index, setIndex]` for the non-empty `catches`, starting at `initialBiteId`. The index
- * follows its catch when an edit reorders the list.
+ * follows its catch when an edit reorders the list. It can exceed `catches` while a page loads.
  */
 export const useCatchIndex = (catches, initialBiteId) => {
   const [index, setIndex] = useState(() => findCatchIndex(catches, initialBiteId, 0));
@@ -17,7 +17,7 @@ export const useCatchIndex = (catches, initialBiteId) => {
   if (catches === previousCatches) {
     return [index, setIndex];
   }
-  const newIndex = findCatchIndex(catches, previousCatches[index].id, index);
+  const newIndex = findCatchIndex(catches, previousCatches[index]?.id, index);
   setPreviousCatches(catches);
   setIndex(newIndex);
   return [newIndex, setIndex];

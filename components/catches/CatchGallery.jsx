@@ -9,25 +9,33 @@ const MOUNTED_PHOTO_COUNT = 3;
 // Also the scale after a double tap.
 const MAX_SCALE = 4;
 
-// `Gallery` does not render a changed item again, so a replaced photo needs a new key.
-const getPhotoKey = (bite) => `${bite.id}:${bite.photoFileName}`;
+// Each render of `Gallery` resets its zoom and cancels a swipe. So its data is one empty slot for
+// each match, and what changes while the user swipes reaches the pages through this context.
+const GalleryContext = createContext(null);
 
-// Each render of `Gallery` resets its zoom and cancels a swipe, so the index bypasses its props.
-const DisplayedIndexContext = createContext(0);
+const GalleryPage = ({ index }) => {
+  const { catches, displayedIndex, size } = useContext(GalleryContext);
+  const bite = catches[index];
 
-const GalleryPage = ({ bite, index, size }) => (
-  <View aria-hidden={index !== useContext(DisplayedIndexContext)}>
-    <GalleryPhoto fileName={bite.photoFileName} maxSize={size} />
-  </View>
-);
+  return (
+    <View aria-hidden={index !== displayedIndex}>
+      {bite && (
+        <GalleryPhoto key={bite.photoFileName} fileName={bite.photoFileName} maxSize={size} />
+      )}
+    </View>
+  );
+};
+
+const renderPage = (_slot, index) => <GalleryPage index={index} />;
 
 /**
  * Displays the photo of one of `catches`, with swipe, pinch, double tap and pan.
- * @param {object[]} catches
+ * @param {object[]} catches - The loaded part of the list.
+ * @param {number} matchCount - The length of the whole list.
  * @param {number} index
  * @param {function} onChangeIndex - Must be stable: `Gallery` keeps the first one that it receives.
  */
-const CatchGallery = ({ catches, index, onChangeIndex }) => {
+const CatchGallery = ({ catches, matchCount, index, onChangeIndex }) => {
   const galleryRef = useRef(null);
   const galleryIndexRef = useRef(index);
   const [initialIndex] = useState(index);
@@ -52,21 +60,20 @@ const CatchGallery = ({ catches, index, onChangeIndex }) => {
   const gallery = size && (
     <Gallery
       ref={galleryRef}
-      data={catches}
-      keyExtractor={getPhotoKey}
+      data={Array(matchCount).fill(null)}
       initialIndex={initialIndex}
       windowSize={MOUNTED_PHOTO_COUNT}
       maxScale={MAX_SCALE}
       gap={spacing.lg}
       tapOnEdgeToItem={false}
       onIndexChange={handleIndexChange}
-      renderItem={(bite, pageIndex) => <GalleryPage bite={bite} index={pageIndex} size={size} />}
+      renderItem={renderPage}
     />
   );
 
   return (
     <View style={styles.container} onLayout={handleLayout}>
-      <DisplayedIndexContext value={index}>{gallery}</DisplayedIndexContext>
+      <GalleryContext value={{ catches, displayedIndex: index, size }}>{gallery}</GalleryContext>
     </View>
   );
 };

@@ -9,12 +9,11 @@ import Row from '../common/Row';
 /**
  * Displays the viewer's Close button and, for several catches, the position and the arrows.
  * @param {number} [index]
- * @param {number} [loadedCount] - How many catches the arrows can reach now.
  * @param {number} [matchCount] - The length of the whole list.
  * @param {function} [onChangeIndex]
  * @param {function} onClose
  */
-const ViewerToolbar = ({ index = 0, loadedCount = 0, matchCount = 0, onChangeIndex, onClose }) => {
+const ViewerToolbar = ({ index = 0, matchCount = 0, onChangeIndex, onClose }) => {
   const position = formatInteger(index + 1);
   const total = formatInteger(matchCount);
 
@@ -37,7 +36,7 @@ const ViewerToolbar = ({ index = 0, loadedCount = 0, matchCount = 0, onChangeInd
             icon="chevron-forward"
             label={t`Next catch`}
             color="text"
-            disabled={index === loadedCount - 1}
+            disabled={index === matchCount - 1}
             onPress={() => onChangeIndex(index + 1)}
           />
         </>

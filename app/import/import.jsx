@@ -47,7 +47,7 @@ const ImportScreen = ({ navigation }) => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       const returnsToColumns = isPreview && navigation.isFocused();
       if (returnsToColumns) {
-        importService.closePreview();
+        importService.returnToColumns();
       }
       return returnsToColumns;
     });
@@ -88,7 +88,7 @@ const ImportScreen = ({ navigation }) => {
   const renderError = () => {
     const actions = {
       [ImportStep.IDLE]: { title: t`Choose another file`, onPress: pickFile },
-      [ImportStep.COLUMNS]: { title: t`Try again`, onPress: importService.openPreview },
+      [ImportStep.COLUMNS]: { title: t`Try again`, onPress: importService.returnToColumns },
       [ImportStep.PREVIEW]: { title: t`Try again`, onPress: handleImportBites },
     };
     return <EmptyState isError {...describeImportError(error)} action={actions[step]} />;
@@ -135,7 +135,7 @@ const ImportScreen = ({ navigation }) => {
     <Screen>
       <BackHeader
         title={isPreview ? t`Check and import` : t`Import bites`}
-        onBack={isPreview ? importService.closePreview : navigation.goBack}
+        onBack={isPreview ? importService.returnToColumns : navigation.goBack}
       />
       {error === null ? renderStep() : renderError()}
     </Screen>

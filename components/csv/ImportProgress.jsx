@@ -4,6 +4,7 @@ import { spacing } from '../../config/theme';
 import { useImportStore } from '../../hooks/useImportStore';
 import { useTheme } from '../../hooks/useTheme';
 import AppButton from '../common/AppButton';
+import Card from '../common/Card';
 import MessageBlock from '../common/MessageBlock';
 import ProgressBar from '../common/ProgressBar';
 import FormFooter from '../forms/FormFooter';
@@ -21,22 +22,24 @@ const ImportProgress = ({ title, hasProgressBar = false, onCancel }) => {
   return (
     <>
       <ScrollView contentContainerStyle={styles.content}>
-        <ActivityIndicator size="large" color={colors.primary} aria-hidden />
-        <MessageBlock
-          title={title}
-          message={t`You can go back to your rods. Keep Rodwatch open until this finishes.`}
-        />
-        {hasProgressBar && (
-          <ProgressBar
-            fraction={percent / 100}
-            accessible
-            role="progressbar"
-            aria-label={t`Progress`}
-            aria-valuemin={0}
-            aria-valuemax={100}
-            aria-valuenow={percent}
+        <Card style={styles.card}>
+          <ActivityIndicator size="large" color={colors.primary} aria-hidden />
+          <MessageBlock
+            title={title}
+            message={t`You can go back to your rods. Keep Rodwatch open until this finishes.`}
           />
-        )}
+          {hasProgressBar && (
+            <ProgressBar
+              fraction={percent / 100}
+              accessible
+              role="progressbar"
+              aria-label={t`Progress`}
+              aria-valuemin={0}
+              aria-valuemax={100}
+              aria-valuenow={percent}
+            />
+          )}
+        </Card>
       </ScrollView>
       <FormFooter>
         <AppButton title={t`Cancel`} variant="surface" onPress={onCancel} />
@@ -46,7 +49,8 @@ const ImportProgress = ({ title, hasProgressBar = false, onCancel }) => {
 };
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, justifyContent: 'center', gap: spacing.xl, padding: spacing.xl },
+  content: { flexGrow: 1, justifyContent: 'center', padding: spacing.lg },
+  card: { gap: spacing.lg, padding: spacing.xl },
 });
 
 export default ImportProgress;

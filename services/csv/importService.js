@@ -84,7 +84,7 @@ export const createImportService = (dependencies) => {
         plan: await tasks.createPlan(getState(), scheduler),
       })),
 
-    closePreview: () => setState({ step: ImportStep.COLUMNS, plan: null, error: null }),
+    returnToColumns: () => setState({ step: ImportStep.COLUMNS, plan: null, error: null }),
 
     importBites: () =>
       runStep(ImportStep.WRITING, async (scheduler) => {

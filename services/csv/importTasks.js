@@ -75,13 +75,18 @@ export const createImportTasks = ({
    */
   const writePlan = async ({ table, answers, plan }, scheduler, onProgress) => {
     const importId = createId();
+    // Staging and inserting each fill half of the progress.
+    const reportStaging = (percent) => onProgress(Math.floor(percent / 2));
+    const reportInserting = (percent) => onProgress(50 + Math.floor(percent / 2));
     const isPlanCurrent = () => plan.revision === getRevision();
-    const batches = isPlanCurrent() ? await stagePlan(plan, importId, scheduler) : [];
+    const batches = isPlanCurrent()
+      ? await stagePlan({ plan, importId }, scheduler, reportStaging)
+      : [];
     const isWritten = await writer.enqueue(async () => {
       if (!isPlanCurrent()) {
         return false;
       }
-      await insertBatchesInQueue(batches, scheduler, onProgress);
+      await insertBatchesInQueue(batches, scheduler, reportInserting);
       return true;
     });
     if (isWritten) {

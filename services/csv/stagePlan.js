@@ -2,6 +2,7 @@ import { createIdSequence, createImportStage } from '../../database/csv/imported
 import { buildImportedSession } from '../../domain/csv/newSessions';
 import { getSetup } from '../../domain/setup';
 import { IDLE_TIMER } from '../../domain/timer';
+import { startProgress } from '../progress';
 
 /** A rod that the log lacks takes the setup of its first bite. */
 const buildRod = (bite) => ({
@@ -12,7 +13,9 @@ const buildRod = (bite) => ({
 });
 
 /** Returns the batches of sessions, rods and bites that `plan`, from `planImport`, adds. */
-export const stagePlan = async (plan, importId, scheduler) => {
+export const stagePlan = async ({ plan, importId }, scheduler, onProgress) => {
+  const progress = startProgress(onProgress);
+  progress.setStepCount(plan.summary.biteCount);
   const now = Date.now();
   const createId = createIdSequence(importId);
   const stage = createImportStage();
@@ -31,6 +34,7 @@ export const stagePlan = async (plan, importId, scheduler) => {
       }
       const rodId = rodIds[bite.rodNumber];
       stage.addBite({ ...bite, id: createId(), sessionId, rodId, photoFileName: null });
+      progress.completeStep();
     });
   }
   return stage.listBatches();

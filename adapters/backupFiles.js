@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { copyAsync } from 'expo-file-system/legacy';
 import { backupDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 import { Platform } from 'react-native';
 import { getUnusedFileName } from '../domain/fileNames';
@@ -86,8 +87,11 @@ const createWorkspace = async (workspaceId) => {
     async importFile(pickedFile, fileName) {
       const file = getFile(fileName);
       // The iOS picker returns a temporary copy that the app owns; Android's returns the original.
+      // `File.copy` takes the size 0 of a streamed original for its end. `copyAsync` reads it all.
       await runDiskWrite(() =>
-        Platform.OS === 'ios' ? pickedFile.move(file) : pickedFile.copy(file),
+        Platform.OS === 'ios'
+          ? pickedFile.move(file)
+          : copyAsync({ from: pickedFile.uri, to: file.uri }),
       );
       return file.size;
     },

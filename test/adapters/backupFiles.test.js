@@ -1,3 +1,4 @@
+import './native/legacyFileSystem';
 import './native/sqliteBackup';
 import { Directory, File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
@@ -74,6 +75,14 @@ describe('importFile', () => {
 
   it('returns the size of the file', async () => {
     expect(await workspace.importFile(new File(directory, 'backup.db'), 'imported.db')).toBe(5);
+  });
+
+  it('imports the whole file when its provider streams it', async () => {
+    const pickedFile = new File(directory, 'backup.db');
+    // Android's `copy` succeeds without a byte when the source is a pipe.
+    jest.spyOn(pickedFile, 'copy').mockImplementation(async (destination) => destination.write(''));
+
+    expect(await workspace.importFile(pickedFile, 'imported.db')).toBe(5);
   });
 
   it("keeps Android's original and consumes the copy that iOS makes", async () => {

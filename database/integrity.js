@@ -14,9 +14,9 @@ export const IntegrityCheck = Object.freeze({
 export const isCorruptionError = (error) => CORRUPTION_PATTERN.test(getErrorMessage(error));
 
 /** Returns the first row of `sql`, or null when SQLite reports corruption. */
-export const findRowUnlessCorrupt = async (database, sql) => {
+export const findRowUnlessCorrupt = async (database, sql, parameters = []) => {
   try {
-    return await database.getFirstAsync(sql);
+    return await database.getFirstAsync(sql, parameters);
   } catch (error) {
     if (isCorruptionError(error)) {
       return null;

@@ -1,28 +1,45 @@
-import { countBatches, forEachBatch, insertBatch, listColumns } from './batches';
+import { countBatches } from './batches';
 
-// The log is every session, rod and bite; drafts are not part of it. These functions accept any
-// database with the app's schema.
+// The log is every session, rod, cast and bite; drafts are not part of it. These functions accept a
+// database or a backup of any version.
 
 /** A table precedes the tables that reference it. */
-export const LOG_TABLES = ['sessions', 'rods', 'bites'];
+export const LOG_TABLES = ['sessions', 'rods', 'casts', 'bites'];
+
+/** Returns the names of the tables that store rows, which excludes views and virtual tables. */
+export const listTables = async (database) => {
+  const rows = await database.getAllAsync(
+    "SELECT name FROM sqlite_schema WHERE type = 'table' AND rootpage > 0",
+  );
+  return rows.map((row) => row.name);
+};
+
+/** Returns those of LOG_TABLES that the version of `database` has. */
+export const listLogTables = async (database) => {
+  const tables = await listTables(database);
+  return LOG_TABLES.filter((table) => tables.includes(table));
+};
+
+export const countRows = async (database, table) => {
+  const row = await database.getFirstAsync(`SELECT count(*) AS rowCount FROM ${table}`);
+  return row.rowCount;
+};
 
 export const countLogRows = (database) =>
   database.getFirstAsync(
     `SELECT (SELECT count(*) FROM sessions) AS sessionCount,
-            (SELECT count(*) FROM rods) AS rodCount,
             (SELECT count(*) FROM bites) AS biteCount,
             (SELECT count(*) FROM bites WHERE photo_file_name IS NOT NULL) AS photoCount`,
   );
 
-/** Returns how many batches `copyLog` copies, from the result of `countLogRows`. */
-export const countLogBatches = ({ sessionCount, rodCount, biteCount }) =>
-  countBatches(sessionCount) + countBatches(rodCount) + countBatches(biteCount);
-
-/** Returns `{ firstStartAt, lastEndAt }`. Both are null without sessions. */
-export const getLogTimeRange = (database) =>
-  database.getFirstAsync(
-    'SELECT min(start_at) AS firstStartAt, max(end_at) AS lastEndAt FROM sessions',
-  );
+/** Returns the number of batches in one pass over the log. */
+export const countLogBatches = async (database) => {
+  let batchCount = 0;
+  for (const table of await listLogTables(database)) {
+    batchCount += countBatches(await countRows(database, table));
+  }
+  return batchCount;
+};
 
 /** Returns the size of the database file in bytes, according to its header. */
 export const getDatabaseSize = async (database) => {
@@ -31,44 +48,3 @@ export const getDatabaseSize = async (database) => {
   );
   return row.byteCount;
 };
-
-/** Inserts the log of `source` into `destination`, whose columns and constraints apply. */
-export const copyLog = async (source, destination, onBatchCopied) => {
-  for (const table of LOG_TABLES) {
-    const selection = { table, columns: await listColumns(destination, table) };
-    await forEachBatch(source, selection, async (batchJson) => {
-      await insertBatch(destination, selection, batchJson);
-      onBatchCopied();
-    });
-  }
-};
-
-/** Awaits `handleReferences` with batches of `{ biteId, fileName }`, one per bite with a photo. */
-export const forEachPhotoBatch = (database, handleReferences) =>
-  forEachBatch(
-    database,
-    {
-      table: 'bites',
-      columns: ['id', 'photo_file_name'],
-      condition: 'photo_file_name IS NOT NULL',
-    },
-    (batchJson) =>
-      handleReferences(JSON.parse(batchJson).map(([biteId, fileName]) => ({ biteId, fileName }))),
-  );
-
-/**
- * Awaits `getNewFileName({ biteId, fileName })` for each bite with a photo, one at a time, and
- * stores the result, which may be null, as the bite's photo file name.
- */
-export const replacePhotoFileNames = (database, getNewFileName) =>
-  forEachPhotoBatch(database, async (references) => {
-    const changes = [];
-    for (const reference of references) {
-      changes.push({ biteId: reference.biteId, fileName: await getNewFileName(reference) });
-    }
-    await database.runAsync(
-      `UPDATE bites SET photo_file_name = value ->> 'fileName'
-       FROM json_each(?) WHERE bites.id = value ->> 'biteId'`,
-      [JSON.stringify(changes)],
-    );
-  });

@@ -94,6 +94,12 @@ const getStartDateMs = (session) => Date.parse(getCalendarDate(getStartTime(sess
 
 const getStartMinute = (session) => getEpochMinute(getLocalMs(getStartTime(session)));
 
+/** Returns the two shifts that can move `session` to `details`: by whole days, or with its start. */
+export const getMoveShifts = (session, details) => ({
+  dayShiftMs: getStartDateMs(details) - getStartDateMs(session),
+  startShiftMs: (getStartMinute(details) - getStartMinute(session)) * MS_PER_MINUTE,
+});
+
 /** Returns whether the edit to `details` looks like a correction of when the session took place. */
 const suggestsMove = (log, details, now) => {
   const { session } = log;
@@ -115,8 +121,7 @@ export const findSessionMove = (log, details, now) => {
   if (bites.length + casts.length === 0 || !suggestsMove(log, details, now)) {
     return null;
   }
-  const dayShiftMs = getStartDateMs(details) - getStartDateMs(session);
-  const startShiftMs = (getStartMinute(details) - getStartMinute(session)) * MS_PER_MINUTE;
+  const { dayShiftMs, startShiftMs } = getMoveShifts(session, details);
   const moves = [dayShiftMs, startShiftMs].map((shiftMs) => ({
     details: moveUneditedEnd(session, details, shiftMs),
     shiftMs,

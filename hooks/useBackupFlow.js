@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import { describeBackupResult } from '../domain/backup/backupMessages';
+import { describeBackupResult, describeLogProblem } from '../domain/backup/backupMessages';
 import { useServices } from './useServices';
 
 const getBackupTexts = () => ({
@@ -7,6 +7,7 @@ const getBackupTexts = () => ({
   progressTitle: t`Backing up…`,
   failureTitle: t`Could not back up`,
   cancellationTitle: t`Backup cancelled`,
+  describeError: describeLogProblem,
 });
 
 /**

@@ -2,6 +2,7 @@ import { t } from '@lingui/core/macro';
 import {
   describeBackupContents,
   describeBackupProblem,
+  describeNothingToAdd,
   describeRestoreResult,
 } from '../domain/backup/backupMessages';
 import { showToast } from '../feedback/showToast';
@@ -26,8 +27,7 @@ export const useRestoreFlow = ({ transfer, restoreService, onDone }) => {
       restoreService.restoreBackup(backup, onProgress),
     );
     if (result) {
-      const title = result.addedCount > 0 ? t`Backup restored` : t`Nothing to add`;
-      transfer.showSuccess(title, { ...describeRestoreResult(result), onDone });
+      transfer.showSuccess(t`Backup restored`, { ...describeRestoreResult(result), onDone });
     }
   };
 
@@ -37,18 +37,31 @@ export const useRestoreFlow = ({ transfer, restoreService, onDone }) => {
     showToast({ variant: 'info', title: getRestoreTexts().cancellationTitle });
   };
 
+  const showQuestion = (backup) =>
+    transfer.showConfirmation({
+      icon: getRestoreTexts().icon,
+      title: t`Restore this backup?`,
+      ...describeBackupContents(backup.summary),
+      confirmTitle: t`Restore`,
+      onConfirm: () => confirmRestore(backup),
+      onCancel: () => cancelRestore(backup),
+    });
+
+  const showNothingToAdd = (backup) => {
+    restoreService.closeBackup(backup);
+    transfer.showSuccess(t`Nothing to add`, describeNothingToAdd(backup.summary));
+  };
+
   return async () => {
     const texts = { ...getRestoreTexts(), progressTitle: t`Checking the backup…` };
     const backup = await transfer.runTransfer(texts, restoreService.openBackup);
-    if (backup) {
-      transfer.showConfirmation({
-        icon: texts.icon,
-        title: t`Restore this backup?`,
-        ...describeBackupContents(backup.summary),
-        confirmTitle: t`Restore`,
-        onConfirm: () => confirmRestore(backup),
-        onCancel: () => cancelRestore(backup),
-      });
+    if (backup === null) {
+      return;
+    }
+    if (Object.values(backup.summary.additions).some((count) => count > 0)) {
+      showQuestion(backup);
+    } else {
+      showNothingToAdd(backup);
     }
   };
 };

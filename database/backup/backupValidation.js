@@ -1,47 +1,20 @@
 import {
   BackupProblem,
+  checkMaximum,
   InvalidBackupError,
   MAX_BACKUP_BITE_COUNT,
-  MAX_BACKUP_PHOTO_BYTES,
+  MAX_BACKUP_ROW_BYTES,
   MAX_BACKUP_SESSION_COUNT,
-  MAX_BACKUP_TIME,
-  MIN_BACKUP_TIME,
 } from '../../domain/backup/backupProblems';
-import { MS_PER_MINUTE } from '../../domain/time';
-import { countLogRows, getDatabaseSize, LOG_TABLES } from '../log';
+import { listColumns } from '../batches';
+import { IntegrityCheck, isDatabaseIntact } from '../integrity';
+import { countLogRows, getDatabaseSize, listLogTables, listTables } from '../log';
 import { APPLICATION_ID, MIGRATIONS } from '../migrations';
 import { getSchemaVersion } from '../prepareDatabase';
-import { BACKUP_PHOTO_TABLE } from './backupPhotos';
+import { verifyBackupRows } from './backupRows';
+import { CHECKSUM_TABLE, hasChecksums, listValueColumns, PHOTO_TABLE } from './backupSchema';
 
-// expo-sqlite exposes no SQLite result code, so the message is the only signal.
-const SQLITE_ERROR_PATTERNS = [
-  { reason: BackupProblem.NOT_A_BACKUP, pattern: /not a database|unsupported file format/ },
-  { reason: BackupProblem.TRUNCATED, pattern: /image is malformed|malformed database schema/ },
-  {
-    reason: BackupProblem.INVALID_ROW,
-    pattern: /constraint failed|cannot store \w+ value|JSON cannot hold|no such column/,
-  },
-];
-
-/** Returns an InvalidBackupError when the content of a backup caused `error`, else `error`. */
-export const convertBackupError = (error) => {
-  const match = SQLITE_ERROR_PATTERNS.find(({ pattern }) => pattern.test(error.message));
-  return match ? new InvalidBackupError(match.reason, error.message) : error;
-};
-
-const checkMaximum = (reason, name, value, maximum) => {
-  if (value > maximum) {
-    throw new InvalidBackupError(reason, `${name} is ${value}, expected at most ${maximum}`);
-  }
-};
-
-/** Throws INVALID_ROW when `sql`, which selects the `id` of invalid rows, finds one. */
-const checkNoRowMatches = async (database, description, sql) => {
-  const row = await database.getFirstAsync(`${sql} LIMIT 1`);
-  if (row !== null) {
-    throw new InvalidBackupError(BackupProblem.INVALID_ROW, `${description}, id is ${row.id}`);
-  }
-};
+const COLUMN_NAME_PATTERN = /^[a-z][a-z\d_]*$/;
 
 /** Checks that `database`, a file of `fileSize` bytes, is a whole backup in a known version. */
 export const validateBackupFormat = async (database, fileSize) => {
@@ -58,57 +31,66 @@ export const validateBackupFormat = async (database, fileSize) => {
   checkMaximum(BackupProblem.NEWER_VERSION, 'user_version', version, MIGRATIONS.length);
 
   // SQLite detects a missing page, but pads an incomplete last page with zeros.
-  checkMaximum(BackupProblem.TRUNCATED, 'database size', await getDatabaseSize(database), fileSize);
+  checkMaximum(BackupProblem.DAMAGED, 'database size', await getDatabaseSize(database), fileSize);
 
-  const tables = await database.getAllAsync("SELECT name FROM sqlite_schema WHERE type = 'table'");
-  for (const name of [...LOG_TABLES, BACKUP_PHOTO_TABLE]) {
-    if (!tables.some((table) => table.name === name)) {
-      throw new InvalidBackupError(BackupProblem.NOT_A_BACKUP, `table ${name} is missing`);
-    }
+  if (!(await listTables(database)).includes(PHOTO_TABLE)) {
+    throw new InvalidBackupError(BackupProblem.NOT_A_BACKUP, `table ${PHOTO_TABLE} is missing`);
   }
 };
 
-/** Checks the row counts of a backup, and that each referenced photo is present and not too big. */
-export const validateBackupContent = async (database) => {
-  const { TOO_MANY_SESSIONS, TOO_MANY_BITES, PHOTO_TOO_LARGE } = BackupProblem;
+/** Returns the size in bytes of the largest row. `octet_length` does not load the value. */
+const getMaxRowSize = async (database, table) => {
+  const columns = await listColumns(database, table);
+  // The names come from the file and become part of this statement and of later ones.
+  if (!columns.every((column) => COLUMN_NAME_PATTERN.test(column))) {
+    throw new InvalidBackupError(BackupProblem.DAMAGED, `${table} has an invalid column name`);
+  }
+  const sizes = columns.map((column) => `coalesce(octet_length(${column}), 0)`);
+  const row = await database.getFirstAsync(
+    `SELECT coalesce(max(${sizes.join(' + ')}), 0) AS byteCount FROM ${table}`,
+  );
+  return row.byteCount;
+};
+
+/** Checks the number and size of the rows, which bounds the memory of every later step. */
+export const validateBackupLimits = async (database) => {
+  const { TOO_MANY_SESSIONS, TOO_MANY_BITES, INVALID_ROW } = BackupProblem;
 
   const { sessionCount, biteCount } = await countLogRows(database);
   checkMaximum(TOO_MANY_SESSIONS, 'sessionCount', sessionCount, MAX_BACKUP_SESSION_COUNT);
   checkMaximum(TOO_MANY_BITES, 'biteCount', biteCount, MAX_BACKUP_BITE_COUNT);
 
-  const { photoSize } = await database.getFirstAsync(
-    'SELECT coalesce(max(length(content)), 0) AS photoSize FROM backup_photos',
-  );
-  checkMaximum(PHOTO_TOO_LARGE, 'photoSize', photoSize, MAX_BACKUP_PHOTO_BYTES);
-
-  await checkNoRowMatches(
-    database,
-    'bite has no photo content',
-    `SELECT id FROM bites WHERE photo_file_name IS NOT NULL
-     EXCEPT
-     SELECT bite_id FROM backup_photos WHERE typeof(content) = 'blob' AND length(content) > 0`,
-  );
+  for (const table of await listLogTables(database)) {
+    const rowSize = await getMaxRowSize(database, table);
+    checkMaximum(INVALID_ROW, `row size in ${table}`, rowSize, MAX_BACKUP_ROW_BYTES);
+  }
 };
 
-const buildRangeCondition = (column) =>
-  `${column} BETWEEN ${MIN_BACKUP_TIME} AND ${MAX_BACKUP_TIME}`;
+/** Throws DAMAGED when a row differs from what was written, as far as the format can tell. */
+export const validateBackupIntegrity = async (database, onBatchRead) => {
+  // Either mark suffices, so that one changed byte cannot turn the checksums off.
+  if (
+    hasChecksums(await getSchemaVersion(database)) ||
+    (await listTables(database)).includes(CHECKSUM_TABLE)
+  ) {
+    await verifyBackupRows(database, onBatchRead);
+  } else if (!(await isDatabaseIntact(database, IntegrityCheck.FULL))) {
+    throw new InvalidBackupError(BackupProblem.DAMAGED, 'integrity_check fails');
+  }
+};
 
-// The offset keeps the dividend positive, so the division rounds down as `getEpochMinute` does.
-const buildMinuteExpression = (column) => `(${column} - (${MIN_BACKUP_TIME})) / ${MS_PER_MINUTE}`;
-
-/** Checks the time rules that are not constraints of the schema. No session may be active. */
-export const validateLogTimes = async (database) => {
-  await checkNoRowMatches(
-    database,
-    'session time is out of range',
-    `SELECT id FROM sessions
-     WHERE NOT (${['start_at', 'end_at', 'created_at'].map(buildRangeCondition).join(' AND ')})`,
-  );
-  await checkNoRowMatches(
-    database,
-    'bite time is outside its session',
-    `SELECT bites.id FROM bites JOIN sessions ON sessions.id = session_id
-     WHERE ${buildMinuteExpression('caught_at')}
-       NOT BETWEEN ${buildMinuteExpression('start_at')} AND ${buildMinuteExpression('end_at')}`,
-  );
+/** Checks that `database` has the log tables and value columns of `referenceDatabase`. */
+export const validateBackupSchema = async (database, referenceDatabase) => {
+  const tables = await listLogTables(database);
+  for (const table of await listLogTables(referenceDatabase)) {
+    if (!tables.includes(table)) {
+      throw new InvalidBackupError(BackupProblem.NOT_A_BACKUP, `table ${table} is missing`);
+    }
+    const columns = (await listValueColumns(database, table)).join();
+    const expectedColumns = (await listValueColumns(referenceDatabase, table)).join();
+    if (columns !== expectedColumns) {
+      const detail = `columns of ${table} are ${columns}, expected ${expectedColumns}`;
+      throw new InvalidBackupError(BackupProblem.DAMAGED, detail);
+    }
+  }
 };

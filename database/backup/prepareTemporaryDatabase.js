@@ -1,7 +1,7 @@
 import { prepareDatabase } from '../prepareDatabase';
 
 /**
- * Gives the app's schema to a temporary database. It has one connection and is discarded on
+ * Applies `migrations` to a temporary database. It has one connection and is discarded on
  * failure, so it needs no journal, no flush to disk and no lock for each statement.
  */
 export const prepareTemporaryDatabase = async (database, migrations) => {

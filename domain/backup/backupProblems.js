@@ -1,25 +1,34 @@
+import { MS_PER_DAY } from '../time';
+
 export const MAX_BACKUP_SESSION_COUNT = 100_000;
 export const MAX_BACKUP_BITE_COUNT = 1_000_000;
 export const MAX_BACKUP_PHOTO_MEGABYTES = 20;
 export const MAX_BACKUP_PHOTO_BYTES = MAX_BACKUP_PHOTO_MEGABYTES * 1024 * 1024;
 
+// The largest valid row is a session with 2,000 emoji of notes, at about 9 KB.
+export const MAX_BACKUP_ROW_BYTES = 12 * 1024;
+
 // Wider, in every time zone, than the times that the forms accept.
 export const MIN_BACKUP_TIME = Date.UTC(1800, 0, 1);
 export const MAX_BACKUP_TIME = Date.UTC(2200, 0, 1);
 
-/** The reasons for which a file cannot be restored. TRUNCATED also covers damaged pages. */
+/** How far a session may lie ahead of the clock, which can be a year wrong on either phone. */
+export const MAX_FUTURE_MS = 2 * 366 * MS_PER_DAY;
+
+/** The reasons for which a file cannot be restored. */
 export const BackupProblem = Object.freeze({
   EMPTY: 'empty',
-  TRUNCATED: 'truncated',
+  DAMAGED: 'damaged',
   NOT_A_BACKUP: 'notABackup',
   NEWER_VERSION: 'newerVersion',
   INVALID_ROW: 'invalidRow',
+  FUTURE_SESSION: 'futureSession',
   TOO_MANY_SESSIONS: 'tooManySessions',
   TOO_MANY_BITES: 'tooManyBites',
   PHOTO_TOO_LARGE: 'photoTooLarge',
 });
 
-/** The picked file cannot be restored. */
+/** A file cannot be restored. */
 export class InvalidBackupError extends Error {
   /**
    * @param {string} reason - A BackupProblem value.
@@ -30,3 +39,10 @@ export class InvalidBackupError extends Error {
     this.reason = reason;
   }
 }
+
+/** Throws an InvalidBackupError with `reason` when `value` exceeds `maximum`. */
+export const checkMaximum = (reason, name, value, maximum) => {
+  if (value > maximum) {
+    throw new InvalidBackupError(reason, `${name} is ${value}, expected at most ${maximum}`);
+  }
+};

@@ -1,17 +1,13 @@
-import { createBackupPhotoTable, insertBackupPhoto } from '../../database/backup/backupPhotos';
-import { prepareTemporaryDatabase } from '../../database/backup/prepareTemporaryDatabase';
-import {
-  copyLog,
-  countLogBatches,
-  countLogRows,
-  forEachPhotoBatch,
-  getDatabaseSize,
-  replacePhotoFileNames,
-} from '../../database/log';
+import { countSessionsEndedSince } from '../../database/backup/countSessionsEndedSince';
+import { forEachPhoto } from '../../database/backup/photoFileNames';
+import { getDatabaseSize } from '../../database/log';
+import { reportError } from '../../domain/errors';
 import { getBackupFileName } from '../../domain/fileNames';
 import { startProgress } from '../progress';
+import { writeBackup } from './writeBackup';
 
 const TEMPORARY_FILE_NAME = 'backup.db';
+const HINT_SESSION_COUNT = 5;
 
 /** Writes the log and its photos to one SQLite file in a directory that the user picks. */
 export const createBackupService = ({
@@ -25,44 +21,25 @@ export const createBackupService = ({
   const estimateRequiredBytes = async () => {
     const databaseSize = await getDatabaseSize(database);
     let backupSize = databaseSize;
-    await forEachPhotoBatch(database, async (references) => {
-      for (const { fileName } of references) {
-        backupSize += (await photoStorage.getPhotoSize(fileName)) ?? 0;
-      }
+    await forEachPhoto(database, async ({ fileName }) => {
+      backupSize += (await photoStorage.getPhotoSize(fileName)) ?? 0;
     });
     return databaseSize + 2 * backupSize;
   };
 
-  /** Copies the photo files into the backup. A bite loses its reference to a missing or empty one. */
-  const embedPhotos = (backupDatabase, progress) =>
-    replacePhotoFileNames(backupDatabase, async ({ biteId, fileName }) => {
-      const bytes = await photoStorage.readPhoto(fileName);
-      const hasContent = bytes !== null && bytes.length > 0;
-      if (hasContent) {
-        await insertBackupPhoto(backupDatabase, biteId, bytes);
-      }
-      progress.completeStep();
-      return hasContent ? fileName : null;
-    });
-
-  const writeBackup = async (workspace, directory, progress) => {
-    const snapshot = await workspaceService.createSnapshot(workspace);
-    const snapshotCounts = await countLogRows(snapshot);
-    progress.setStepCount(countLogBatches(snapshotCounts) + snapshotCounts.photoCount);
-
+  const saveBackup = async (workspace, directory, progress) => {
     // The snapshot is not the backup, because it holds drafts and, in free pages, deleted rows.
+    const snapshot = await workspaceService.createSnapshot(workspace);
     const backupDatabase = await workspace.openDatabase(TEMPORARY_FILE_NAME);
-    await prepareTemporaryDatabase(backupDatabase);
-    await createBackupPhotoTable(backupDatabase);
-    await copyLog(snapshot, backupDatabase, progress.completeStep);
-    await embedPhotos(backupDatabase, progress);
-
-    const { sessionCount, biteCount, photoCount } = await countLogRows(backupDatabase);
-    const missingPhotoCount = snapshotCounts.photoCount - photoCount;
+    const counts = await writeBackup({ snapshot, backupDatabase, photoStorage }, progress);
     const preferredFileName = getBackupFileName(Date.now());
     const fileName = await workspace.saveFile(TEMPORARY_FILE_NAME, directory, preferredFileName);
-    return { fileName, sessionCount, biteCount, photoCount, missingPhotoCount };
+    return { fileName, ...counts };
   };
+
+  /** Never rejects: after a failed write, the preference still holds until the app closes. */
+  const storeCurrentTime = (preferenceName) =>
+    preferenceService.setPreference(preferenceName, Date.now()).catch(reportError);
 
   return {
     /**
@@ -77,12 +54,24 @@ export const createBackupService = ({
       const progress = startProgress(onProgress);
       await workspaceService.checkFreeSpace(await estimateRequiredBytes());
       const result = await workspaceService.runInWorkspace((workspace) =>
-        writeBackup(workspace, directory, progress),
+        saveBackup(workspace, directory, progress),
       );
-      await preferenceService.setPreference('lastBackupAt', Date.now()).catch(() => {
-        // The file is saved, so the backup succeeded even when its date cannot be stored.
-      });
+      await storeCurrentTime('lastBackupAt');
       return result;
     },
+
+    /**
+     * Returns `{ sessionCount }`, the sessions that no backup holds, once enough have ended since
+     * both the last backup and the last dismissal. Returns null until then.
+     */
+    async getBackupHint({ lastBackupAt, backupHintDismissedAt }) {
+      const sessionCount = await countSessionsEndedSince(database, lastBackupAt);
+      const isDue =
+        sessionCount >= HINT_SESSION_COUNT &&
+        (await countSessionsEndedSince(database, backupHintDismissedAt)) >= HINT_SESSION_COUNT;
+      return isDue ? { sessionCount } : null;
+    },
+
+    dismissBackupHint: () => storeCurrentTime('backupHintDismissedAt'),
   };
 };

@@ -1,19 +1,14 @@
 import { readBackupPhoto, sumBackupPhotoSizes } from '../../database/backup/backupPhotos';
-import { convertBackupError } from '../../database/backup/backupValidation';
-import { deleteStagedSessions, listExistingSessions } from '../../database/backup/staging';
-import {
-  copyLog,
-  countLogBatches,
-  countLogRows,
-  forEachPhotoBatch,
-  getDatabaseSize,
-  getLogTimeRange,
-  replacePhotoFileNames,
-} from '../../database/log';
+import { convertBackupError } from '../../database/backup/convertBackupError';
+import { updatePhotoFileNames } from '../../database/backup/photoFileNames';
+import { writeSessionMerge } from '../../database/backup/sessionRecords';
+import { copyStagedSessions, getStagedTimeRange } from '../../database/backup/staging';
+import { countLogBatches, countLogRows, getDatabaseSize } from '../../database/log';
 import { startProgress } from '../progress';
+import { planRestore } from './planRestore';
 import { stageBackup } from './stageBackup';
 
-/** Adds the sessions of a backup that the log lacks. It never changes a stored session. */
+/** Adds the sessions, bites and photos of a backup that the phone lacks. */
 export const createRestoreService = ({
   database,
   store,
@@ -23,7 +18,7 @@ export const createRestoreService = ({
   photoService,
   workspaceService,
 }) => {
-  // The workspace and databases of each backup that awaits the user's confirmation.
+  // The workspace and the result of `stageBackup` for each backup that awaits confirmation.
   const resourcesByBackup = new Map();
 
   /** Returns the resources of `backup` to the first caller, and undefined to later ones. */
@@ -33,30 +28,25 @@ export const createRestoreService = ({
     return resources;
   };
 
-  const listSkippedSessions = (stagingDatabase) =>
-    writer.enqueue(() => listExistingSessions(stagingDatabase, database));
+  const createPlan = (stagingDatabase) =>
+    writer.enqueue(() => planRestore({ database, photoStorage }, stagingDatabase));
 
-  const buildSummary = async (stagingDatabase) => {
-    const { sessionCount, biteCount, photoCount } = await countLogRows(stagingDatabase);
-    const { firstStartAt, lastEndAt } = await getLogTimeRange(stagingDatabase);
-    const skippedSessions = await listSkippedSessions(stagingDatabase);
-    const newSessionCount = sessionCount - skippedSessions.length;
-    return { sessionCount, biteCount, photoCount, newSessionCount, firstStartAt, lastEndAt };
+  const buildSummary = async ({ stagingDatabase, endedSessionId, damagedPhotoCount }) => {
+    const { additions, newSessionIds, sessionMerges } = await createPlan(stagingDatabase);
+    return {
+      ...(await getStagedTimeRange(stagingDatabase)),
+      totals: await countLogRows(stagingDatabase),
+      additions,
+      damagedPhotoCount,
+      extendedSessionCount: sessionMerges.filter((merge) => merge.extendedSession !== null).length,
+      addsRunningSession: newSessionIds.has(endedSessionId),
+    };
   };
 
-  const estimateRequiredBytes = async ({ backupDatabase, stagingDatabase }) => {
-    let byteCount = await getDatabaseSize(stagingDatabase);
-    await forEachPhotoBatch(stagingDatabase, async (references) => {
-      const biteIds = references.map((reference) => reference.biteId);
-      byteCount += await sumBackupPhotoSizes(backupDatabase, biteIds);
-    });
-    return byteCount;
-  };
-
-  const commitStagedRows = (stagingDatabase, progress) =>
+  const commitRows = (writeRows) =>
     writer.enqueue(async () => {
       try {
-        await writer.commitInQueue(() => copyLog(stagingDatabase, database, progress.completeStep));
+        await writer.commitInQueue(writeRows);
       } catch (error) {
         // Queries share the connection, so a screen may have read rows that are now rolled back.
         store.setState(({ revision }) => ({ revision: revision + 1 }));
@@ -65,41 +55,38 @@ export const createRestoreService = ({
     });
 
   /** Writes the photo files, then commits the rows. The files are deleted when either step fails. */
-  const addStagedSessions = async ({ backupDatabase, stagingDatabase }, progress) => {
-    const writtenFileNames = [];
+  const applyPlan = async ({ backupDatabase, stagingDatabase }, plan, progress) => {
+    const photoReferences = [];
     try {
-      await replacePhotoFileNames(stagingDatabase, async ({ biteId }) => {
+      for (const biteId of plan.photoBiteIds) {
         const fileName = photoService.createFileName();
-        writtenFileNames.push(fileName);
+        photoReferences.push({ biteId, fileName });
         await photoStorage.writePhoto(fileName, await readBackupPhoto(backupDatabase, biteId));
         progress.completeStep();
-        return fileName;
+      }
+      await commitRows(async () => {
+        const { newSessionIds, sessionMerges } = plan;
+        await copyStagedSessions(stagingDatabase, database, newSessionIds, progress.completeStep);
+        for (const merge of sessionMerges) {
+          await writeSessionMerge(database, merge);
+        }
+        await updatePhotoFileNames(database, photoReferences);
       });
-      await commitStagedRows(stagingDatabase, progress);
     } catch (error) {
-      await photoService.deletePhotos(writtenFileNames);
+      await photoService.deletePhotos(photoReferences.map(({ fileName }) => fileName));
       throw error;
     }
   };
 
   const mergeBackup = async (resources, progress) => {
-    const { stagingDatabase } = resources;
-    const skippedSessions = await listSkippedSessions(stagingDatabase);
-    const skippedSessionIds = skippedSessions.map((session) => session.id);
-    await deleteStagedSessions(stagingDatabase, skippedSessionIds);
-
-    const counts = await countLogRows(stagingDatabase);
-    progress.setStepCount(counts.photoCount + countLogBatches(counts));
-    await workspaceService.checkFreeSpace(await estimateRequiredBytes(resources));
-    await addStagedSessions(resources, progress);
-
-    return {
-      addedCount: counts.sessionCount,
-      skippedCount: skippedSessions.length,
-      sessionsWithMoreBites: skippedSessions
-        .filter((session) => session.backupBiteCount > session.storedBiteCount)
-        .map(({ id, ...session }) => session),
-    };
+    const { backupDatabase, stagingDatabase, damagedPhotoCount } = resources;
+    // The log may have changed since the summary.
+    const plan = await createPlan(stagingDatabase);
+    progress.setStepCount(plan.photoBiteIds.length + (await countLogBatches(stagingDatabase)));
+    const photoBytes = await sumBackupPhotoSizes(backupDatabase, plan.photoBiteIds);
+    await workspaceService.checkFreeSpace(photoBytes + (await getDatabaseSize(stagingDatabase)));
+    await applyPlan(resources, plan, progress);
+    return { additions: plan.additions, damagedPhotoCount };
   };
 
   return {
@@ -116,11 +103,11 @@ export const createRestoreService = ({
       const progress = startProgress(onProgress);
       const workspace = await workspaceService.createWorkspace();
       try {
-        const databases = await stageBackup(workspace, pickedFile, progress).catch((error) => {
+        const stagedBackup = await stageBackup(workspace, pickedFile, progress).catch((error) => {
           throw convertBackupError(error);
         });
-        const backup = { summary: await buildSummary(databases.stagingDatabase) };
-        resourcesByBackup.set(backup, { workspace, ...databases });
+        const backup = { summary: await buildSummary(stagedBackup) };
+        resourcesByBackup.set(backup, { workspace, ...stagedBackup });
         return backup;
       } catch (error) {
         await workspaceService.releaseWorkspace(workspace);
@@ -129,8 +116,8 @@ export const createRestoreService = ({
     },
 
     /**
-     * Adds every new session of `backup`, or none, and closes it. Returns
-     * `{ addedCount, skippedCount, sessionsWithMoreBites }`.
+     * Adds all that the phone lacks of `backup`, or nothing, and closes it. Returns
+     * `{ additions, damagedPhotoCount }`.
      */
     async restoreBackup(backup, onProgress) {
       const resources = claimResources(backup);
@@ -139,8 +126,6 @@ export const createRestoreService = ({
       }
       try {
         return await mergeBackup(resources, startProgress(onProgress));
-      } catch (error) {
-        throw convertBackupError(error);
       } finally {
         await workspaceService.releaseWorkspace(resources.workspace);
       }

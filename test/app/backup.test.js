@@ -3,6 +3,7 @@ import { backUpSessions } from '../helpers/backups';
 import { captureReportedErrors } from '../helpers/captureReportedErrors';
 import { flushUpdates } from '../helpers/flushUpdates';
 import { doubleTapControl, tapControl, tapControls, tapReminder } from '../helpers/interactions';
+import { readVersion1Backup } from '../helpers/releaseFiles';
 import { advanceTime, renderWithSessions } from '../helpers/renderApp';
 import { suspendCalls } from '../helpers/suspendCalls';
 
@@ -32,14 +33,26 @@ const pickBackup = async (bytes) => {
 };
 
 describe('backing up', () => {
-  it('shows 75% when three of four steps are complete', async () => {
-    const { photoStorage } = await openSettings([SESSION_WITH_PHOTO]);
-    // The steps copy the sessions, the rods, the bites and, last, the one photo.
-    suspendCalls(photoStorage, 'readPhoto');
+  it('shows 10% when one of ten steps is complete', async () => {
+    const bites = [{ photoFileName: 'first.jpg' }, { photoFileName: 'second.jpg' }];
+    const { photoStorage } = await openSettings([{ bites }]);
+    // Five steps write the two photos, the sessions, the rods and the bites, and five verify them.
+    jest
+      .spyOn(photoStorage, 'readPhoto')
+      .mockResolvedValueOnce(Uint8Array.of(1))
+      .mockReturnValue(new Promise(() => {}));
 
     await tapControl('Back up');
 
-    expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now: 75 });
+    expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now: 10 });
+  });
+
+  it('says what to correct when a session is dated 2127', async () => {
+    await openSettings([{ startAt: Date.UTC(2127, 0, 1) }]);
+
+    await tapControl('Back up');
+
+    expect(screen.getByText(/^A session is dated years from now\. Correct/)).toBeOnTheScreen();
   });
 
   it('names the file when it is saved', async () => {
@@ -86,7 +99,7 @@ describe('restoring', () => {
   it('says what the backup adds when the file is valid', async () => {
     await pickBackup(backupBytes);
 
-    expect(screen.getByText(/^It adds 1 session\./)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Sessions to add: 1')).toBeOnTheScreen();
   });
 
   it('names the cause when the file is refused', async () => {
@@ -109,22 +122,15 @@ describe('restoring', () => {
     await pickBackup(backupBytes);
     await tapControls(['Restore', 'Done']);
 
-    await tapControls(['Restore a backup', 'Restore']);
+    await tapControl('Restore a backup');
 
     expect(screen.getByText('Nothing to add')).toBeOnTheScreen();
   });
 
-  it('names a skipped session when it has more bites in the backup', async () => {
-    const { backupFiles } = await openSettings([{ ...SESSION_WITH_PHOTO, bites: [] }]);
-    backupFiles.setPickedFile(backupBytes);
+  it('says that a running session arrives ended', async () => {
+    await pickBackup(readVersion1Backup());
 
-    await tapControls(['Restore a backup', 'Restore']);
-
-    expect(
-      screen.getByText(
-        /“Spring trip” was skipped\. It has 1 bite in the backup and 0 on this phone\.$/,
-      ),
-    ).toBeOnTheScreen();
+    expect(screen.getByText(/A session that was still running arrives ended/)).toBeOnTheScreen();
   });
 
   it('deletes the temporary copy when the question is cancelled', async () => {

@@ -1,3 +1,5 @@
+import { computeTableChecksum } from '../../database/backup/backupRows';
+import { LOG_TABLES } from '../../database/log';
 import { openSqlJsDatabase } from '../fakes/openSqlJsDatabase';
 import { launchWithSessions } from './launchServices';
 
@@ -26,6 +28,18 @@ export const editDatabaseBytes = async (bytes, sql) => {
   return database.serializeAsync();
 };
 
+/** As `editDatabaseBytes`, but the backup gets the checksums of its edited rows. */
+export const editBackupWithChecksums = async (bytes, sql) => {
+  const database = await openSqlJsDatabase(await editDatabaseBytes(bytes, sql));
+  for (const table of LOG_TABLES) {
+    await database.runAsync('UPDATE backup_checksums SET checksum = ? WHERE table_name = ?', [
+      await computeTableChecksum(database, table, () => {}),
+      table,
+    ]);
+  }
+  return database.serializeAsync();
+};
+
 export const queryDatabaseBytes = async (bytes, sql) =>
   (await openSqlJsDatabase(bytes)).getAllAsync(sql);
 
@@ -33,6 +47,7 @@ export const queryDatabaseBytes = async (bytes, sql) =>
 export const readLog = async ({ database, adapters }) => ({
   sessions: await database.getAllAsync('SELECT * FROM sessions'),
   rods: await database.getAllAsync('SELECT * FROM rods'),
+  casts: await database.getAllAsync('SELECT * FROM casts'),
   bites: await database.getAllAsync('SELECT * FROM bites'),
   photoFileNames: await adapters.photoStorage.listPhotos(),
 });

@@ -1,5 +1,6 @@
 import { isStorageFullError, StorageFullError } from '../../domain/errors';
 import { backUpSessions, openBackupBytes, readLog, restoreBackupBytes } from '../helpers/backups';
+import { captureReportedErrors } from '../helpers/captureReportedErrors';
 import { failEachCall } from '../helpers/failEachCall';
 import { launchServices, launchWithSessions } from '../helpers/launchServices';
 import { exportText } from '../helpers/spreadsheets';
@@ -7,51 +8,53 @@ import { exportText } from '../helpers/spreadsheets';
 let app;
 let backupBytes;
 
-beforeEach(async () => {
+const launchWithBackup = async () => {
   app = await launchWithSessions([{ bites: [{ photoFileName: 'a.jpg' }] }]);
   backupBytes = await backUpSessions([
     { bites: [{ photoFileName: 'a.jpg' }, { photoFileName: 'b.jpg' }] },
   ]);
-});
+};
 
 describe.each([
   ['backup', () => app.backupService.createBackup(jest.fn())],
   ['restore', () => restoreBackupBytes(app, backupBytes)],
   ['export', () => exportText(app)],
 ])('a failed %s', (_, operation) => {
-  const STORAGE_FULL_ERROR = new Error('database or disk is full');
+  describe.each(['disk I/O error', 'database or disk is full'])(
+    'after %p at any step',
+    (message) => {
+      const injectedError = new Error(message);
+      let initialLog;
+      let outcomes;
 
-  it.each([new Error('disk I/O error'), STORAGE_FULL_ERROR])(
-    'leaves the log unchanged after %s at any step',
-    async (error) => {
-      const initialLog = await readLog(app);
+      beforeAll(async () => {
+        await launchWithBackup();
+        initialLog = await readLog(app);
+        outcomes = await failEachCall(app, injectedError, operation);
+      });
 
-      const outcomes = await failEachCall(app, error, operation);
+      it('leaves the log unchanged', () => {
+        const distinctLogs = new Set(outcomes.map(({ log }) => JSON.stringify(log)));
 
-      const distinctLogs = new Set(outcomes.map(({ log }) => JSON.stringify(log)));
-      expect([...distinctLogs]).toEqual([JSON.stringify(initialLog)]);
+        expect([...distinctLogs]).toEqual([JSON.stringify(initialLog)]);
+      });
+
+      it('rejects with the original error', () => {
+        expect(new Set(outcomes.map(({ error }) => error))).toEqual(new Set([injectedError]));
+      });
+
+      it('leaves no temporary file', () => {
+        expect(new Set(outcomes.map(({ workspaceCount }) => workspaceCount))).toEqual(new Set([0]));
+      });
+
+      it('saves no file', () => {
+        expect(outcomes.at(-1).savedFiles).toEqual([]);
+      });
     },
   );
 
-  it('rejects with the original error at any step', async () => {
-    const outcomes = await failEachCall(app, STORAGE_FULL_ERROR, operation);
-
-    expect(new Set(outcomes.map(({ error }) => error))).toEqual(new Set([STORAGE_FULL_ERROR]));
-  });
-
-  it('leaves no temporary file at any step', async () => {
-    const outcomes = await failEachCall(app, STORAGE_FULL_ERROR, operation);
-
-    expect(new Set(outcomes.map(({ workspaceCount }) => workspaceCount))).toEqual(new Set([0]));
-  });
-
-  it('saves no file at any step', async () => {
-    const outcomes = await failEachCall(app, STORAGE_FULL_ERROR, operation);
-
-    expect(outcomes.at(-1).savedFiles).toEqual([]);
-  });
-
   it('throws StorageFullError when the free space is too small', async () => {
+    await launchWithBackup();
     app.adapters.backupFiles.setAvailableBytes(1000);
 
     await expect(operation()).rejects.toThrow(StorageFullError);
@@ -59,6 +62,8 @@ describe.each([
 });
 
 describe('createBackup', () => {
+  beforeEach(launchWithBackup);
+
   it('requires space for a temporary and a saved copy of the photos', async () => {
     await app.adapters.photoStorage.writePhoto('a.jpg', new Uint8Array(3_000_000));
     app.adapters.backupFiles.setAvailableBytes(5_000_000);
@@ -75,6 +80,7 @@ describe('createBackup', () => {
   });
 
   it('succeeds when only lastBackupAt cannot be stored', async () => {
+    captureReportedErrors();
     jest.spyOn(app.adapters.preferenceStorage, 'setItem').mockRejectedValue(new StorageFullError());
 
     expect(await app.backupService.createBackup(jest.fn())).toMatchObject({ sessionCount: 1 });
@@ -82,6 +88,8 @@ describe('createBackup', () => {
 });
 
 describe('a restore that fills the database', () => {
+  beforeEach(launchWithBackup);
+
   /** Returns the error of a restore whose sessions fit and whose bites raise a real SQLITE_FULL. */
   const restoreIntoFullDatabase = async () => {
     const bytes = await backUpSessions([{ bites: Array(100).fill({ photoFileName: 'a.jpg' }) }]);
@@ -109,6 +117,8 @@ describe('a restore that fills the database', () => {
 });
 
 describe('launch', () => {
+  beforeEach(launchWithBackup);
+
   it('deletes the temporary files of a killed process', async () => {
     await openBackupBytes(app, backupBytes);
 
@@ -118,6 +128,7 @@ describe('launch', () => {
   });
 
   it('succeeds when the temporary files cannot be deleted', async () => {
+    captureReportedErrors();
     jest
       .spyOn(app.adapters.backupFiles, 'deleteWorkspaces')
       .mockRejectedValue(new Error('I/O error'));

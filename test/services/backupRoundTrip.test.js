@@ -52,7 +52,7 @@ describe('sample seasons restored into an empty app', () => {
     expect(totals.biteCount).toBe(2500);
   });
 
-  it.each(['sessions', 'rods', 'bites'])('have equal %s, photo bytes included', (table) =>
+  it.each(['sessions', 'rods', 'casts', 'bites'])('have equal %s, photo bytes included', (table) =>
     expectEqualResults(async (app) => (await readLog(app))[table]),
   );
 

@@ -46,7 +46,7 @@ describe('createBackup', () => {
 
     await backupService.createBackup(onProgress);
 
-    expect(onProgress.mock.calls.flat()).toEqual([0, 50, 100]);
+    expect(onProgress.mock.calls.flat()).toEqual([0, 25, 50, 75, 100]);
   });
 
   it('reports each percentage once when there are more than 100 photos', async () => {

@@ -1,28 +1,29 @@
 import { BackupProblem } from '../../domain/backup/backupProblems';
 import {
   backUpSessions,
+  createBackupBytes,
+  editBackupWithChecksums,
   editDatabaseBytes,
   openBackupBytes,
   restoreBackupBytes,
 } from '../helpers/backups';
-import { launchWithSessions } from '../helpers/launchServices';
+import { parseTime } from '../helpers/factories';
+import { installFakeClock, launchWithSessions } from '../helpers/launchServices';
+import { readVersion1Backup } from '../helpers/releaseFiles';
 
 let validBytes;
 let app;
 
 beforeEach(async () => {
-  validBytes = await backUpSessions([{ bites: [{ id: 'bite-1', photoFileName: 'a.jpg' }] }]);
+  installFakeClock();
+  validBytes = await backUpSessions([
+    { casts: [{}], bites: [{ id: 'bite-1', photoFileName: 'a.jpg' }] },
+  ]);
   app = await launchWithSessions([]);
 });
 
-/** Returns SQL that replaces `table` with one that has the same rows and no constraints. */
-const removeConstraints = (table) =>
-  `CREATE TABLE copy AS SELECT * FROM ${table}; DROP TABLE ${table};
-   ALTER TABLE copy RENAME TO ${table};`;
-
 const addRows = (table, rowCount) =>
-  `${removeConstraints(table)}
-   WITH RECURSIVE ids (id) AS (SELECT 1 UNION ALL SELECT id + 1 FROM ids LIMIT ${rowCount})
+  `WITH RECURSIVE ids (id) AS (SELECT 1 UNION ALL SELECT id + 1 FROM ids LIMIT ${rowCount})
    INSERT INTO ${table} (id) SELECT id FROM ids`;
 
 const openEditedBackup = async (sql) =>
@@ -41,13 +42,13 @@ describe('the file format', () => {
     ['1 byte before its end', -1],
   ])('refuses a file that is cut %s', async (_, endIndex) => {
     await expect(openBackupBytes(app, validBytes.slice(0, endIndex))).rejects.toMatchObject({
-      reason: BackupProblem.TRUNCATED,
+      reason: BackupProblem.DAMAGED,
     });
   });
 
   it('refuses a file with damaged pages', async () => {
     await expect(openBackupBytes(app, validBytes.fill(0, 8192))).rejects.toMatchObject({
-      reason: BackupProblem.TRUNCATED,
+      reason: BackupProblem.DAMAGED,
     });
   });
 
@@ -93,53 +94,100 @@ describe('the limits', () => {
       'UPDATE backup_photos SET content = zeroblob(20971521)',
       BackupProblem.PHOTO_TOO_LARGE,
     ],
+    [
+      'a 150 MB comment',
+      'UPDATE bites SET comment = CAST(zeroblob(150e6) AS TEXT)',
+      BackupProblem.INVALID_ROW,
+    ],
   ])('refuses %s', async (_, sql, reason) => {
     await expect(openEditedBackup(sql)).rejects.toMatchObject({ reason });
   });
 
   it('accepts a photo of exactly 20 MB', async () => {
-    const backup = await openEditedBackup('UPDATE backup_photos SET content = zeroblob(20971520)');
+    const sourceApp = await launchWithSessions([{ bites: [{ photoFileName: 'a.jpg' }] }]);
+    await sourceApp.adapters.photoStorage.writePhoto('a.jpg', new Uint8Array(20_971_520));
 
-    expect(backup.summary.photoCount).toBe(1);
+    const backup = await openBackupBytes(app, await createBackupBytes(sourceApp));
+
+    expect(backup.summary.additions.photoCount).toBe(1);
   });
 });
 
-describe('the rows of a file without constraints', () => {
-  const NO_CONSTRAINTS = ['sessions', 'rods', 'bites', 'backup_photos']
-    .map(removeConstraints)
-    .join('');
-
+describe('rows with matching checksums', () => {
   it.each([
     ['a weight above 60 kg', 'UPDATE bites SET weight_grams = 60001'],
     ['a landed fish without a weight', 'UPDATE bites SET weight_grams = NULL'],
     ['text in a number column', "UPDATE bites SET caught_at = 'noon'"],
     ['a fraction in an integer column', 'UPDATE rods SET distance_cm = 150.5'],
-    ['a blob in a text column', "UPDATE bites SET comment = x'ffd8ff'"],
+    ['long text after a NUL', "UPDATE bites SET comment = 'ok' || char(0) || hex(zeroblob(200))"],
     ['a null id', 'UPDATE sessions SET id = NULL'],
     ['a duplicate id', 'INSERT INTO bites SELECT * FROM bites'],
-    ['a bite without its rod', 'DELETE FROM rods'],
-    ['a missing column', 'ALTER TABLE bites DROP COLUMN species'],
+    ['a bite without its rod', 'DELETE FROM casts; DELETE FROM rods'],
     ['an end that no Date can hold', 'UPDATE sessions SET end_at = 9000000000000000'],
     ['a start that no Date can hold', 'UPDATE sessions SET start_at = -9000000000000000'],
-    ['a bite before its session', 'UPDATE bites SET caught_at = caught_at - 1'],
-    [
-      'a bite after its session',
-      'UPDATE bites SET caught_at = (SELECT end_at + 60000 FROM sessions)',
-    ],
-    ['a photo reference without a photo', 'DELETE FROM backup_photos'],
-    ['text as a photo', "UPDATE backup_photos SET content = 'text'"],
+    ['a cast that no Date can hold', 'UPDATE casts SET end_at = 9000000000000000'],
+    ['a bite that no Date can hold', 'UPDATE bites SET caught_at = -9000000000000000'],
   ])('refuses %s', async (_, sql) => {
-    await expect(openEditedBackup(NO_CONSTRAINTS + sql)).rejects.toMatchObject({
+    const bytes = await editBackupWithChecksums(validBytes, sql);
+
+    await expect(openBackupBytes(app, bytes)).rejects.toMatchObject({
+      reason: BackupProblem.INVALID_ROW,
+    });
+  });
+});
+
+describe('the keys in a file of format 1', () => {
+  it('refuses a 20 MB key', async () => {
+    const sql = 'UPDATE sessions SET name_sort_key = hex(zeroblob(10e6)) WHERE end_at IS NULL';
+    const bytes = await editDatabaseBytes(readVersion1Backup(), sql);
+
+    await expect(openBackupBytes(app, bytes)).rejects.toMatchObject({
       reason: BackupProblem.INVALID_ROW,
     });
   });
 
-  it('accepts a bite that precedes the start within the same minute', async () => {
-    const backup = await openEditedBackup(
-      `${NO_CONSTRAINTS} UPDATE sessions SET start_at = start_at + 37000`,
-    );
+  it('recomputes a wrong key', async () => {
+    const bytes = await editDatabaseBytes(readVersion1Backup(), "UPDATE bites SET bait_key = 'x'");
 
-    expect(backup.summary.biteCount).toBe(1);
+    await restoreBackupBytes(app, bytes);
+
+    const row = await app.database.getFirstAsync("SELECT bait_key FROM bites WHERE bait = 'Maïs'");
+    expect(row.bait_key).toBe('mais');
+  });
+});
+
+describe('a wrong clock', () => {
+  it('refuses to restore a session in 2127', async () => {
+    const sql = `UPDATE sessions SET end_at = ${parseTime('2127-01-01 12:00')}`;
+    const bytes = await editBackupWithChecksums(validBytes, sql);
+
+    await expect(openBackupBytes(app, bytes)).rejects.toMatchObject({
+      reason: BackupProblem.FUTURE_SESSION,
+    });
+  });
+
+  it('refuses to write a backup that holds a session in 2127', async () => {
+    const sessions = [{ startAt: parseTime('2127-01-01 12:00') }];
+
+    await expect(backUpSessions(sessions)).rejects.toMatchObject({
+      reason: BackupProblem.FUTURE_SESSION,
+    });
+  });
+
+  it.each([
+    ['a session a year ahead', { startAt: parseTime('2027-10-10 06:00') }],
+    ['a session whose date was corrected from 2127', { createdAt: parseTime('2127-01-01 12:00') }],
+    [
+      'a bite a year before its session',
+      {
+        startAt: parseTime('2026-10-09 16:00'),
+        bites: [{ caughtAt: parseTime('2025-10-09 16:00') }],
+      },
+    ],
+  ])('backs up and restores %s', async (_, session) => {
+    const { additions } = await restoreBackupBytes(app, await backUpSessions([session]));
+
+    expect(additions.sessionCount).toBe(1);
   });
 });
 

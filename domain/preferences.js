@@ -13,6 +13,7 @@ export const DEFAULT_PREFERENCES = Object.freeze({
   lastFilters: EMPTY_FILTERS,
   lastSort: DEFAULT_SORT,
   lastBackupAt: null,
+  backupHintDismissedAt: null,
   leaveOutTime: '07:00',
   repeatsReminders: false,
   savesToLibrary: true,
@@ -51,6 +52,7 @@ const PREFERENCE_SCHEMAS = {
     direction: createEnumSchema(SortDirection),
   }),
   lastBackupAt: timeSchema,
+  backupHintDismissedAt: timeSchema,
   leaveOutTime: string()
     .required()
     .matches(/^([01]\d|2[0-3]):[0-5]\d$/),

@@ -7,6 +7,7 @@ import MessageBlock from '../../components/common/MessageBlock';
 import SectionHeading from '../../components/common/SectionHeading';
 import Screen from '../../components/layout/Screen';
 import ReminderBanner from '../../components/rods/ReminderBanner';
+import BackupHint from '../../components/sessions/BackupHint';
 import LakeHeader from '../../components/sessions/LakeHeader';
 import SessionCard from '../../components/sessions/SessionCard';
 import QueryPlaceholder from '../../components/states/QueryPlaceholder';
@@ -32,18 +33,19 @@ const NoSessionScreen = () => {
         <View style={styles.content}>
           <ReminderBanner />
           <MessageBlock
-            title="No session running"
+            title={t`No session running`}
             titleVariant="headline"
-            message="Set up your rods and get a reminder when each one is due a recast."
+            message={t`Set up your rods and get a reminder when each one is due a recast.`}
           />
           <AppButton
-            title="New session"
+            title={t`New session`}
             icon="add"
             onPress={() => navigation.navigate('NewSession')}
           />
+          <BackupHint />
           {lastSessionQuery.data && (
             <View style={styles.lastSession}>
-              <SectionHeading title="Last session" variant="subheading" />
+              <SectionHeading title={t`Last session`} variant="subheading" />
               <SessionCard session={lastSessionQuery.data} onOpen={openSession} />
             </View>
           )}

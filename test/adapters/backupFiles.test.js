@@ -1,6 +1,6 @@
-import './native/legacyFileSystem';
 import './native/sqliteBackup';
 import { Directory, File, Paths } from 'expo-file-system';
+import { copyAsync } from 'expo-file-system/legacy';
 import { Platform } from 'react-native';
 import { backupFiles } from '../../adapters/backupFiles';
 import { StorageFullError } from '../../domain/errors';
@@ -71,7 +71,13 @@ describe('pickFile', () => {
 });
 
 describe('importFile', () => {
-  beforeEach(() => new File(directory, 'backup.db').write('12345'));
+  beforeEach(() => {
+    new File(directory, 'backup.db').write('12345');
+    // jest-expo's mock copies nothing. Android reads to the end of the stream.
+    copyAsync.mockImplementation(async ({ from, to }) =>
+      new File(to).write(await new File(from).bytes()),
+    );
+  });
 
   it('returns the size of the file', async () => {
     expect(await workspace.importFile(new File(directory, 'backup.db'), 'imported.db')).toBe(5);

@@ -6,33 +6,35 @@ import { getPhotoDirectory } from './photoStorage';
 
 const getSetAsideDirectory = () => new Directory(Paths.document, 'set-aside');
 
+const ensureDirectory = async (directory) => {
+  await runDiskWrite(() => directory.create({ idempotent: true, intermediates: true }));
+  return directory;
+};
+
 const listFilesRecursively = (directory) =>
   directory
     .list()
     .flatMap((entry) => (entry instanceof Directory ? listFilesRecursively(entry) : entry));
 
-/** A move within the app's storage is a rename: it is atomic and copies no data. */
-const moveAside = (source, destination) =>
-  runDiskWrite(() => {
-    getSetAsideDirectory().create({ idempotent: true });
-    return source.move(destination);
-  });
-
-/** Returns the file operations of a recovery, for the result of `createDatabaseOpener`. */
+/**
+ * Returns the file operations of a recovery, for the result of `createDatabaseOpener`. A move within
+ * the app's storage is a rename: it is atomic and copies no data.
+ */
 export const createLogFiles = (databaseOpener) => ({
   /** Closes the database and moves it aside as `fileName`. An empty file stays in place. */
   async setDatabaseAside(fileName) {
     await databaseOpener.closeDatabase();
     const file = new File(`file://${encodeURI(defaultDatabaseDirectory)}`, databaseOpener.fileName);
     if (file.exists && file.size > 0) {
-      await moveAside(file, new File(getSetAsideDirectory(), fileName));
+      await file.move(new File(await ensureDirectory(getSetAsideDirectory()), fileName));
     }
   },
 
   async setPhotosAside(directoryName) {
     const photoDirectory = getPhotoDirectory();
     if (photoDirectory.exists) {
-      await moveAside(photoDirectory, new Directory(getSetAsideDirectory(), directoryName));
+      const parentDirectory = new Directory(getSetAsideDirectory(), directoryName);
+      await photoDirectory.move(await ensureDirectory(parentDirectory));
     }
   },
 

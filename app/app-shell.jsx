@@ -6,6 +6,7 @@ import SheetHost from '../components/overlays/SheetHost';
 import ToastHost from '../components/overlays/ToastHost';
 import FailureScreen from '../components/states/FailureScreen';
 import RenderErrorBoundary from '../components/states/RenderErrorBoundary';
+import { reportError } from '../domain/errors';
 import { useAppStore } from '../hooks/useAppStore';
 import { useClockAlignment } from '../hooks/useClockAlignment';
 import { usePendingPhotoToast } from '../hooks/usePendingPhotoToast';
@@ -22,7 +23,7 @@ const renderFailure = (onRetry) => (
 
 /** Stacks the screens, sheets and toasts, and connects the app to the system's state. */
 const AppShell = () => {
-  const { lifecycleService, system } = useServices();
+  const { integrityService, lifecycleService, system } = useServices();
   const appearance = useAppStore((state) => state.preferences.appearance);
 
   useClockAlignment();
@@ -42,10 +43,13 @@ const AppShell = () => {
     return () => subscription.remove();
   }, [lifecycleService]);
 
+  // SQLite can return a damaged row without an error, which then fails in a component.
+  const verifyLog = () => integrityService.verifyLog().catch(reportError);
+
   return (
     <GestureHandlerRootView>
       <ThemeProvider appearance={appearance}>
-        <RenderErrorBoundary renderFallback={renderFailure}>
+        <RenderErrorBoundary renderFallback={renderFailure} onError={verifyLog}>
           <SheetHost>
             <RootNavigator />
           </SheetHost>

@@ -12,6 +12,9 @@ export const createIntegrityService = ({ adapters, databaseMonitor, store, write
   let queuedRepair = null;
 
   const repairLogInQueue = async () => {
+    if (store.getState().isLogDamaged) {
+      throw new DamagedLogError('Cannot repair the log: isLogDamaged is already true');
+    }
     try {
       if (await databaseMonitor.runExclusively((connection) => repairLog(connection, adapters))) {
         const activeSessionState = await readActiveSessionState(database);
@@ -37,7 +40,7 @@ export const createIntegrityService = ({ adapters, databaseMonitor, store, write
 
   /** Queues a repair when `error` reports corruption. Statements that fail together share one. */
   const handleDatabaseError = (error) => {
-    if (isCorruptionError(error) && !store.getState().isLogDamaged) {
+    if (isCorruptionError(error)) {
       queuedRepair ??= writer
         .enqueue(repairLogInQueue)
         .catch(reportError)

@@ -12,7 +12,9 @@ export const openSqlJsDatabase = async (fileBytes) => {
 
   const readFileBytes = () => {
     try {
-      connection.exec('PRAGMA page_count');
+      const [{ page_count: pageCount }] = selectRows('PRAGMA page_count');
+      // An export would write a first page to an empty file.
+      return pageCount === 0 ? new Uint8Array(0) : connection.export();
     } catch (error) {
       // sql.js cannot export a file whose schema SQLite cannot read, nor can it have changed one.
       if (isCorruptionError(error)) {
@@ -20,7 +22,6 @@ export const openSqlJsDatabase = async (fileBytes) => {
       }
       throw error;
     }
-    return connection.export();
   };
 
   const selectRows = (sql, parameters) => {

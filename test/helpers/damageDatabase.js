@@ -1,4 +1,3 @@
-const BLOCK_SIZE = 4096;
 const HEADER_SIZE = 100;
 
 export const readDatabaseBytes = async (adapters) =>
@@ -16,11 +15,6 @@ const zeroBytes = async (adapters, startOffset, byteCount) => {
 export const emptyDatabase = (adapters) => writeDatabaseBytes(adapters, new Uint8Array(0));
 
 export const zeroHeader = (adapters) => zeroBytes(adapters, 0, HEADER_SIZE);
-
-export const countBlocks = (bytes) => bytes.length / BLOCK_SIZE;
-
-export const zeroBlock = (adapters, blockIndex) =>
-  zeroBytes(adapters, blockIndex * BLOCK_SIZE, BLOCK_SIZE);
 
 /** Zeroes the root page of the table or index called `name`. */
 export const zeroRootPage = async (adapters, name) => {

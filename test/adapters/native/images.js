@@ -11,6 +11,9 @@ Object.assign(globalThis.expo.modules, {
   ExpoMediaLibraryNext: {
     Asset: class {
       static create = jest.fn();
+
+      // jest-expo replaces a class that has no method with a mock function.
+      delete() {}
     },
     Album: class {},
     Query: class {},

@@ -6,7 +6,6 @@ import SheetHost from '../components/overlays/SheetHost';
 import ToastHost from '../components/overlays/ToastHost';
 import FailureScreen from '../components/states/FailureScreen';
 import RenderErrorBoundary from '../components/states/RenderErrorBoundary';
-import { reportError } from '../domain/errors';
 import { useAppStore } from '../hooks/useAppStore';
 import { useClockAlignment } from '../hooks/useClockAlignment';
 import { usePendingPhotoToast } from '../hooks/usePendingPhotoToast';
@@ -23,7 +22,7 @@ const renderFailure = (onRetry) => (
 
 /** Stacks the screens, sheets and toasts, and connects the app to the system's state. */
 const AppShell = () => {
-  const { integrityService, lifecycleService, system } = useServices();
+  const { lifecycleService, system } = useServices();
   const appearance = useAppStore((state) => state.preferences.appearance);
 
   useClockAlignment();
@@ -43,13 +42,10 @@ const AppShell = () => {
     return () => subscription.remove();
   }, [lifecycleService]);
 
-  // SQLite can return a damaged row without an error, which then fails in a component.
-  const verifyLog = () => integrityService.verifyLog().catch(reportError);
-
   return (
     <GestureHandlerRootView>
       <ThemeProvider appearance={appearance}>
-        <RenderErrorBoundary renderFallback={renderFailure} onError={verifyLog}>
+        <RenderErrorBoundary renderFallback={renderFailure}>
           <SheetHost>
             <RootNavigator />
           </SheetHost>

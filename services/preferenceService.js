@@ -6,8 +6,9 @@ import { getTextKey } from '../domain/text';
 const readPreference = async (preferenceStorage, name) => {
   try {
     return parsePreference(name, await preferenceStorage.getItem(name));
-  } catch {
+  } catch (error) {
     // An unreadable preference must not block the launch, and with it the timers and the log.
+    reportError(error);
     return DEFAULT_PREFERENCES[name];
   }
 };

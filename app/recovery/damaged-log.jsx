@@ -8,7 +8,6 @@ import MessageBlock from '../../components/common/MessageBlock';
 import TransferDialog from '../../components/settings/TransferDialog';
 import { spacing } from '../../config/theme';
 import { describeDamagedLog, describeSavedFiles } from '../../domain/recovery';
-import { runCommand } from '../../feedback/runCommand';
 import { useRestoreFlow } from '../../hooks/useRestoreFlow';
 import { useTheme } from '../../hooks/useTheme';
 import { useTransferDialog } from '../../hooks/useTransferDialog';
@@ -21,6 +20,9 @@ import { useTransferDialog } from '../../hooks/useTransferDialog';
  */
 const DamagedLogScreen = ({ recoveryService, photoCount, onRecovered }) => {
   const { colorScheme, colors } = useTheme();
+  const isDark = colorScheme === 'dark';
+  // The light background is too close to the tonal and the neutral button.
+  const backgroundColor = isDark ? colors.background : colors.surface;
   const { top, bottom } = useSafeAreaInsets();
   const transfer = useTransferDialog();
   const startRestore = useRestoreFlow({
@@ -44,7 +46,8 @@ const DamagedLogScreen = ({ recoveryService, photoCount, onRecovered }) => {
 
   const startNewLog = async () => {
     transfer.closeDialog();
-    if (await runCommand(recoveryService.setLogAside, t`Could not start a new log`)) {
+    const texts = { failureTitle: t`Could not start a new log` };
+    if ((await transfer.runTransfer(texts, recoveryService.setLogAside)) !== null) {
       onRecovered();
     }
   };
@@ -60,13 +63,8 @@ const DamagedLogScreen = ({ recoveryService, photoCount, onRecovered }) => {
     });
 
   return (
-    <View
-      style={[
-        styles.screen,
-        { backgroundColor: colors.background, paddingTop: top, paddingBottom: bottom },
-      ]}
-    >
-      <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
+    <View style={[styles.screen, { backgroundColor, paddingTop: top, paddingBottom: bottom }]}>
+      <StatusBar style={isDark ? 'light' : 'dark'} />
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         <View style={styles.explanation}>
           <CarpEmblem />
@@ -81,7 +79,7 @@ const DamagedLogScreen = ({ recoveryService, photoCount, onRecovered }) => {
             onPress={handleSavePhotos}
           />
         )}
-        <AppButton variant="surface" title={t`Start a new log`} onPress={confirmNewLog} />
+        <AppButton variant="neutral" title={t`Start a new log`} onPress={confirmNewLog} />
       </ScrollView>
       {transfer.dialog && <TransferDialog {...transfer.dialog} />}
     </View>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { StatusBar } from 'expo-status-bar';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -26,7 +27,7 @@ const FailureScreen = ({ title, message, onRetry }) => {
         isError
         title={title}
         message={message}
-        action={{ title: 'Try again', onPress: onRetry }}
+        action={{ title: t`Try again`, onPress: onRetry }}
       />
     </View>
   );

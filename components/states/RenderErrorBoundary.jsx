@@ -17,10 +17,6 @@ class RenderErrorBoundary extends Component {
   }
 
   componentDidCatch() {
-    this.props.onError();
-  }
-
-  componentDidCatch() {
     // SQLite can return a damaged row without an error, which then fails in a component.
     this.context.integrityService.verifyLog().catch(reportError);
   }

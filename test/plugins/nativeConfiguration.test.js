@@ -114,6 +114,7 @@ describe('Info.plist', () => {
   it.each([
     ['NSCameraUsageDescription', 'photograph your catch'],
     ['NSPhotoLibraryUsageDescription', 'your bite log'],
+    ['NSPhotoLibraryAddUsageDescription', 'to your photo library'],
   ])('states the purpose in %s', (key, expectedPurpose) => {
     expect(readPlist('Info.plist')[key]).toContain(expectedPurpose);
   });

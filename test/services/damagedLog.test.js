@@ -1,3 +1,5 @@
+import { MIGRATIONS } from '../../database/migrations';
+import { prepareDatabase } from '../../database/prepareDatabase';
 import { DamagedLogError, NewerVersionError } from '../../domain/errors';
 import { createFakeAdapters } from '../fakes/createFakeAdapters';
 import { createBackupBytes, openBackupBytes } from '../helpers/backups';
@@ -11,6 +13,7 @@ import {
 } from '../helpers/damageDatabase';
 import { flushPromises, launchServices, launchWithActiveSession } from '../helpers/launchServices';
 import { recordStatements } from '../helpers/recordStatements';
+import { exportText } from '../helpers/spreadsheets';
 
 let app;
 let adapters;
@@ -79,6 +82,19 @@ describe('a launch', () => {
     expect(store.getState().activeSession).toEqual(app.session);
   });
 
+  it('migrates a log of version 1 that has a damaged index', async () => {
+    await emptyDatabase(adapters);
+    await prepareDatabase(app.database, MIGRATIONS.slice(0, 1));
+    await app.database.execAsync(
+      "INSERT INTO sessions VALUES ('s1', 'Old trip', '', 1, 'Lake', 'lake', 0, NULL, 'active', 0)",
+    );
+    await zeroRootPage(adapters, 'sessions_by_start');
+
+    const { store } = await launchServices(adapters);
+
+    expect(store.getState().activeSession.name).toBe('Old trip');
+  });
+
   it('leaves the database of a newer version unchanged', async () => {
     await app.database.execAsync('PRAGMA user_version = 999');
     const expectedContent = await readFileContent();
@@ -97,7 +113,7 @@ describe('damage while the app runs', () => {
     ['a write', () => app.biteService.saveBite({ ...app.bites[0], comment: 'At dawn' })],
     ['a backup', () => createBackupBytes(app)],
     ['a restore', () => openBackupBytes(app, backupBytes)],
-    ['an export', () => app.exportService.exportBites(jest.fn())],
+    ['an export', () => exportText(app)],
   ];
 
   beforeEach(async () => {

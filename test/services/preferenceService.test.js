@@ -1,5 +1,6 @@
 import { StorageFullError } from '../../domain/errors';
 import { EMPTY_FILTERS } from '../../domain/history';
+import { captureReportedErrors } from '../helpers/captureReportedErrors';
 import {
   flushPromises,
   installFakeClock,
@@ -33,6 +34,7 @@ describe('readPreferences', () => {
   it('uses the default when the storage cannot be read', async () => {
     const { adapters } = await launchWithSessions([]);
     jest.spyOn(adapters.preferenceStorage, 'getItem').mockRejectedValue(new Error('I/O error'));
+    captureReportedErrors();
 
     const { store } = await launchServices(adapters);
 

@@ -17,6 +17,13 @@ const FAILED_OUTCOME = Object.freeze({ hasFailed: true, notificationIdsByRodId: 
 
 const isDue = (rod) => getTimerState(rod, Date.now()) === TimerState.DUE;
 
+/** Resolves as `pendingOutcome` does, or with null after TIMEOUT_MS. */
+const waitForOutcome = (pendingOutcome) =>
+  withTimeout(pendingOutcome, TIMEOUT_MS).catch((error) => {
+    reportError(error);
+    return null;
+  });
+
 /**
  * Derives the system's reminders from the rods in the store. A Reminders call that fails or times
  * out never fails a command: it sets `reminderStatus`, and the next synchronization repeats it.
@@ -51,18 +58,18 @@ export const createReminderService = ({ database, reminders, store, writer }) =>
 
   /** Stores the status, and each notification id that `outcome` of `sync` changed. */
   const storeOutcomeInQueue = async (sync, outcome) => {
-    const getNotificationId = (rod) => outcome.notificationIdsByRodId[rod.id] ?? null;
-    const changedRods = store
-      .getState()
-      .rods.filter(
-        (rod) => sync.changedRodIds.includes(rod.id) || (sync.coversAllRods && !isDue(rod)),
-      )
-      .filter((rod) => rod.notificationId !== getNotificationId(rod));
+    const isCovered = (rod) =>
+      sync.changedRodIds.includes(rod.id) || (sync.coversAllRods && !isDue(rod));
+    const getScheduledId = (rod) => outcome.notificationIdsByRodId[rod.id] ?? null;
+    const { rods } = store.getState();
+    const changedRods = rods.filter(
+      (rod) => isCovered(rod) && rod.notificationId !== getScheduledId(rod),
+    );
     try {
       if (changedRods.length > 0) {
         await writer.commitWithoutRevisionInQueue(async () => {
           for (const rod of changedRods) {
-            await updateNotificationId(database, rod.id, getNotificationId(rod));
+            await updateNotificationId(database, rod.id, getScheduledId(rod));
           }
         });
       }
@@ -99,17 +106,15 @@ export const createReminderService = ({ database, reminders, store, writer }) =>
     }
   };
 
-  /** Starts a synchronization and waits up to TIMEOUT_MS for it. See `updateReminders` for `scope`. */
+  /** Starts a synchronization of `scope` (see `updateReminders`), and waits up to TIMEOUT_MS. */
   const startSyncInQueue = async (scope) => {
     // After one timeout, commands do not wait until a synchronization finishes again.
     const isSystemResponding = !latestSync.isRunning;
     const sync = { changedRodIds: [], coversAllRods: true, ...scope, isRunning: true };
     latestSync = sync;
     const pendingOutcome = runSync(sync);
-    const outcome = isSystemResponding
-      ? await withTimeout(pendingOutcome, TIMEOUT_MS).catch(reportError)
-      : undefined;
-    if (outcome === undefined) {
+    const outcome = isSystemResponding ? await waitForOutcome(pendingOutcome) : null;
+    if (outcome === null) {
       pendingOutcome.then((lateOutcome) =>
         writer.enqueue(() => finishLateSyncInQueue(sync, lateOutcome)),
       );
@@ -171,7 +176,7 @@ export const createReminderService = ({ database, reminders, store, writer }) =>
 
   return {
     replaceRemindersInQueue,
-    cancelAllRemindersInQueue: rebuildRemindersInQueue,
+    rebuildRemindersInQueue,
     syncRemindersInQueue,
     refreshReminders,
     rebuildReminders,

@@ -34,7 +34,7 @@ export const createSessionEndService = ({
         await photoService.commitAndPrunePhotosInQueue(session.id, () =>
           completeSession(database, session, end),
         );
-        await reminderService.cancelAllRemindersInQueue();
+        await reminderService.rebuildRemindersInQueue();
       }
     }),
 });

@@ -83,9 +83,11 @@ const NameList = ({ entries, onRename }) => {
               onChangeText={setSearchText}
             />
           )}
-          <AppText variant="detail" color="textMuted" style={styles.hint}>
-            {t`Tap a name to change it everywhere, or to merge it with another.`}
-          </AppText>
+          {matches.length > 0 && (
+            <AppText variant="detail" color="textMuted" style={styles.hint}>
+              {t`Tap a name to rename or merge it.`}
+            </AppText>
+          )}
         </View>
       }
       ListEmptyComponent={

@@ -1,3 +1,5 @@
+import { LONG_LOCATION } from '../../dev/fixtures/longTexts';
+
 const openNames = async (app) => {
   await app.tapControl('Settings');
   await app.tapControl('Names');
@@ -33,7 +35,7 @@ export const scenarios = [
     allowsConsoleErrors: true,
     async visitStates(app, inspectState) {
       await openNames(app);
-      await app.tapControl('Spots');
+      await app.typeText('Search names', LONG_LOCATION);
       await inspectState('long');
       await app.launchApp('fixture=empty');
       await openNames(app);

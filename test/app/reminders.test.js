@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { createFakeReminders } from '../fakes/createFakeReminders';
 import { captureReportedErrors } from '../helpers/captureReportedErrors';
 import { parseTime } from '../helpers/factories';
@@ -19,6 +19,7 @@ import {
   setAppState,
 } from '../helpers/renderApp';
 import { getSheetTitle } from '../helpers/sheets';
+import { suspendCalls } from '../helpers/suspendCalls';
 
 describe('the reminder banner', () => {
   const startRodWithoutPermission = async () => {
@@ -71,6 +72,25 @@ describe('the reminder banner', () => {
     expect(screen.queryByRole('alert')).toBeNull();
   });
 
+  it('says that reminders are muted when they have no sound', async () => {
+    await renderWithActiveSession({}, { reminders: createFakeReminders('muted') });
+
+    await tapControl('Start rod 1');
+
+    expect(screen.getByRole('alert', { name: 'Reminders are muted' })).toBeOnTheScreen();
+  });
+
+  it('reports a call that never returns when there is no session', async () => {
+    captureReportedErrors();
+    const { reminders } = await renderWithSessions([]);
+    suspendCalls(reminders, 'getPermission');
+
+    await setAppState('active');
+    await act(() => jest.advanceTimersByTimeAsync(3000));
+
+    expect(screen.getByRole('alert', { name: 'Could not update reminders' })).toBeOnTheScreen();
+  });
+
   it('reports the failure when scheduling throws', async () => {
     await startRodWithSchedulingError();
 
@@ -100,6 +120,16 @@ describe('the reminder banner', () => {
     await tapControls(['End session', 'End session', 'Fish here again', 'Save']);
 
     expect(screen.queryByRole('alert')).toBeNull();
+  });
+});
+
+describe('"Repeat until I recast"', () => {
+  it('adds five repeats to the reminder of a running rod', async () => {
+    const { reminders } = await renderWithActiveSession();
+
+    await tapControls(['Start rod 1', 'Settings', 'Repeat until I recast']);
+
+    expect(reminders.listPending()).toHaveLength(6);
   });
 });
 

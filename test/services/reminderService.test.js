@@ -1,6 +1,7 @@
 import { captureReportedErrors } from '../helpers/captureReportedErrors';
 import { parseTime } from '../helpers/factories';
 import {
+  advanceMinutes,
   flushPromises,
   installFakeClock,
   launchServices,
@@ -78,6 +79,13 @@ describe('syncRemindersInQueue', () => {
     expect(store.getState().rods[0].notificationId).toBe('rod-rod-1');
   });
 
+  it('schedules the reminder and reports the status when reminders are muted', async () => {
+    const { store, adapters } = await launchWithRunningRod({ permission: 'muted' });
+
+    expect(adapters.reminders.listPending()).toHaveLength(1);
+    expect(store.getState().reminderStatus).toBe('muted');
+  });
+
   it('runs the timer and reports the failure when scheduling throws', async () => {
     const { timerService, store, adapters } = await launchWithIdleRod();
     jest.spyOn(adapters.reminders, 'schedule').mockRejectedValue(new Error('Alarm limit reached'));
@@ -112,6 +120,50 @@ describe('syncRemindersInQueue', () => {
 
     expect(store.getState().reminderStatus).toBe('failed');
   });
+});
+
+describe('a Recast', () => {
+  const launchWithTwoRunningRods = async () => {
+    const { timerService, adapters } = await launchWithRunningRod({
+      rods: [{ id: 'rod-1' }, { id: 'rod-2' }],
+    });
+    await timerService.startRod('rod-2');
+    advanceMinutes(5);
+    return launchServices(adapters);
+  };
+
+  it('schedules only the reminder of its rod', async () => {
+    const { timerService, adapters } = await launchWithTwoRunningRods();
+    const schedule = jest.spyOn(adapters.reminders, 'schedule');
+
+    await timerService.startRod('rod-1');
+
+    expect(schedule.mock.calls.map(([rodId]) => rodId)).toEqual(['rod-1']);
+  });
+
+  it('needs no store update for its reminder', async () => {
+    const { reminderService, store } = await launchWithTwoRunningRods();
+    const listener = jest.fn();
+    store.subscribe(listener);
+
+    await reminderService.replaceRemindersInQueue(['rod-1']);
+
+    expect(listener).not.toHaveBeenCalled();
+  });
+});
+
+describe('refreshReminders', () => {
+  it.each(['configureNotifications', 'schedule'])(
+    'sends the texts of %s again',
+    async (methodName) => {
+      const { reminderService, adapters } = await launchWithRunningRod();
+      const method = jest.spyOn(adapters.reminders, methodName);
+
+      await reminderService.refreshReminders();
+
+      expect(method).toHaveBeenCalledTimes(1);
+    },
+  );
 });
 
 describe('rebuildReminders', () => {

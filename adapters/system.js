@@ -18,6 +18,9 @@ export const system = {
   /** Returns "." or ",", as the phone's region writes decimals. */
   getDecimalSeparator: () => getLocales()[0].decimalSeparator,
 
+  /** Returns the codes of the phone's languages, most preferred first. */
+  listLanguages: () => getLocales().map((locale) => locale.languageCode),
+
   /** Applies `appearance` to the app, including its keyboard and system dialogs. */
   setAppearance(appearance) {
     NativeAppearance.setColorScheme(COLOR_SCHEMES[appearance]);

@@ -1,5 +1,7 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { Fragment } from 'react';
+import { useAppStore } from '../hooks/useAppStore';
 import { useTheme } from '../hooks/useTheme';
 import CatchViewerScreen from './catch-viewer';
 import CatchesScreen from './catches';
@@ -17,6 +19,13 @@ import TabNavigator from './tabs/tab-navigator';
 
 const Stack = createNativeStackNavigator();
 
+// Components memoize their translated texts, so a new language mounts each screen's content again.
+const LanguageBoundary = ({ children }) => (
+  <Fragment key={useAppStore((state) => state.language)}>{children}</Fragment>
+);
+
+const renderScreenLayout = ({ children }) => <LanguageBoundary>{children}</LanguageBoundary>;
+
 /** The tabs, and the screens that stack above them. Each screen draws its own header. */
 const RootNavigator = () => {
   const { colorScheme, colors } = useTheme();
@@ -25,7 +34,7 @@ const RootNavigator = () => {
 
   return (
     <NavigationContainer theme={theme}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenLayout={renderScreenLayout} screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="NewSession" component={NewSessionScreen} />
         <Stack.Screen name="PastSession" component={PastSessionScreen} />

@@ -8,6 +8,9 @@ import { pl } from 'date-fns/locale/pl';
 
 const DEFAULT_LANGUAGE = 'en';
 
+/** The language preference that follows the phone. */
+export const AUTOMATIC_LANGUAGE = 'automatic';
+
 /** Each language by its code. `name` is its own name, and `dayPattern` a date-fns pattern. */
 export const LANGUAGES = {
   en: { name: 'English', numberLocale: 'en-GB', dateLocale: enUS, dayPattern: 'd' },
@@ -15,6 +18,10 @@ export const LANGUAGES = {
   fr: { name: 'Français', numberLocale: 'fr-FR', dateLocale: fr, dayPattern: 'd' },
   pl: { name: 'Polski', numberLocale: 'pl-PL', dateLocale: pl, dayPattern: 'd' },
 };
+
+/** Returns the chosen language, or else the first of `phoneLanguages` that the app has. */
+export const resolveLanguage = (preference, phoneLanguages) =>
+  [preference, ...phoneLanguages].find((language) => language in LANGUAGES) ?? DEFAULT_LANGUAGE;
 
 /** Makes `language`, a key of LANGUAGES, that of every message, date and number from now on. */
 export const activateLanguage = (language) =>

@@ -2,6 +2,7 @@ import { array, boolean, number, object, string } from 'yup';
 import { Appearance } from './appearance';
 import { DistanceUnit } from './distance';
 import { DEFAULT_SORT, EMPTY_FILTERS, HistoryView, SortDirection, SortField } from './history';
+import { AUTOMATIC_LANGUAGE, LANGUAGES } from './language';
 import { WeightUnit } from './weight';
 import { getCalendarDate, getPhoneTime } from './zonedTime';
 
@@ -9,6 +10,7 @@ export const DEFAULT_PREFERENCES = Object.freeze({
   weightUnit: WeightUnit.KILOGRAMS,
   distanceUnit: DistanceUnit.METERS,
   appearance: Appearance.AUTOMATIC,
+  language: AUTOMATIC_LANGUAGE,
   historyView: HistoryView.LIST,
   lastFilters: EMPTY_FILTERS,
   lastSort: DEFAULT_SORT,
@@ -35,6 +37,9 @@ const PREFERENCE_SCHEMAS = {
   weightUnit: createEnumSchema(WeightUnit),
   distanceUnit: createEnumSchema(DistanceUnit),
   appearance: createEnumSchema(Appearance),
+  language: string()
+    .required()
+    .oneOf([AUTOMATIC_LANGUAGE, ...Object.keys(LANGUAGES)]),
   historyView: createEnumSchema(HistoryView),
   lastFilters: object({
     locationKeys: array(string().defined()).required(),

@@ -8,6 +8,7 @@ import { createQueryClient } from './createQueryClient';
 import { createExportService } from './csv/exportService';
 import { createImportService } from './csv/importService';
 import { createHistoryService } from './historyService';
+import { activateStoredLanguage, createLanguageService } from './languageService';
 import { createLifecycleService } from './lifecycleService';
 import { createNameService } from './nameService';
 import { createPreferenceService } from './preferenceService';
@@ -28,6 +29,7 @@ import { createTimerService } from './timerService';
  */
 export const createServices = async (adapters) => {
   const { system, DateTimePicker } = adapters;
+  await activateStoredLanguage(adapters);
   const baseDependencies = await createCoreServices(adapters, await openLog(adapters));
   const { store, integrityService, photoService, workspaceService } = baseDependencies;
 
@@ -44,7 +46,8 @@ export const createServices = async (adapters) => {
   };
   const dependencies = { ...baseDependencies, ...sharedServices };
 
-  const lifecycleService = createLifecycleService(dependencies);
+  const languageService = createLanguageService(dependencies);
+  const lifecycleService = createLifecycleService({ ...dependencies, languageService });
   const biteService = createBiteService(dependencies);
   const cameraService = createCameraService({ ...dependencies, biteService });
 
@@ -59,6 +62,7 @@ export const createServices = async (adapters) => {
     system,
     DateTimePicker,
     ...sharedServices,
+    languageService,
     lifecycleService,
     sessionService: createSessionService(dependencies),
     sessionEndService: createSessionEndService(dependencies),

@@ -7,6 +7,7 @@ export const createLifecycleService = ({
   store,
   system,
   reminderService,
+  languageService,
   photoService,
   preferenceService,
 }) => ({
@@ -21,6 +22,7 @@ export const createLifecycleService = ({
   /** Reads again the system settings that can change while the app is in the background. */
   enterForeground() {
     store.setState({ clockFormat: system.getClockFormat() });
+    languageService.followPhoneLanguage();
     return reminderService.refreshReminders();
   },
 });

@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import { listDrafts } from '../database/drafts';
 import { listRodsWithCastTime } from '../database/rods';
 import { findActiveSession } from '../database/sessions';
+import { getActiveLanguage } from '../domain/language';
 import { PendingPhotoStatus } from '../domain/photos';
 import { ReminderStatus } from '../domain/reminders';
 
@@ -20,6 +21,7 @@ export const createAppStore = ({ preferences, clockFormat }) =>
     reminderStatus: ReminderStatus.OK,
     preferences,
     clockFormat,
+    language: getActiveLanguage(),
     revision: 0,
     isLogDamaged: false,
     pendingPhotoStatus: PendingPhotoStatus.NONE,

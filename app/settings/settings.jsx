@@ -9,7 +9,9 @@ import Screen from '../../components/layout/Screen';
 import ActionItem from '../../components/settings/ActionItem';
 import PreferencesCard from '../../components/settings/PreferencesCard';
 import { spacing } from '../../config/theme';
+import { runCommand } from '../../feedback/runCommand';
 import { useAppStore } from '../../hooks/useAppStore';
+import { useServices } from '../../hooks/useServices';
 import { useSettingsCommands } from '../../hooks/useSettingsCommands';
 import SetAsideActions from '../recovery/set-aside-actions';
 import BackupActions from './backup-actions';
@@ -20,14 +22,21 @@ import SpreadsheetActions from './spreadsheet-actions';
 /** The Settings screen. */
 const SettingsScreen = ({ navigation }) => {
   const { bottom } = useSafeAreaInsets();
+  const { languageService } = useServices();
   const { savePreference } = useSettingsCommands();
   const preferences = useAppStore((state) => state.preferences);
 
   return (
     <Screen>
-      <BackHeader title="Settings" onBack={navigation.goBack} />
+      <BackHeader title={t`Settings`} onBack={navigation.goBack} />
       <ScrollView contentContainerStyle={[styles.content, { paddingBottom: bottom + spacing.md }]}>
-        <PreferencesCard preferences={preferences} onChange={savePreference} />
+        <PreferencesCard
+          preferences={preferences}
+          onChange={savePreference}
+          onChangeLanguage={(language) =>
+            runCommand(() => languageService.chooseLanguage(language))
+          }
+        />
         <ReminderSettings />
         <PhotoSettings />
         <ListCard>
@@ -42,7 +51,8 @@ const SettingsScreen = ({ navigation }) => {
         <SetAsideActions />
         <SpreadsheetActions />
         <AppText variant="detail" color="textMuted" style={styles.version}>
-          {`Rodwatch ${appConfig.expo.version}\nNo account, no ads, no tracking.`}
+          {`${appConfig.expo.name} ${appConfig.expo.version}\n`}
+          {t`No account, no ads, no tracking.`}
         </AppText>
       </ScrollView>
     </Screen>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { StyleSheet, View } from 'react-native';
 import TabItem from '../../components/layout/TabItem';
 import { countRodsInState, TimerState } from '../../domain/timer';
@@ -5,7 +6,12 @@ import { useAppStore } from '../../hooks/useAppStore';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useTheme } from '../../hooks/useTheme';
 
-const TAB_ICONS = { Session: 'timer', History: 'albums', Stats: 'stats-chart' };
+const describeTab = (routeName) =>
+  ({
+    Session: { label: t`Session`, icon: 'timer' },
+    History: { label: t`History`, icon: 'albums' },
+    Stats: { label: t`Stats`, icon: 'stats-chart' },
+  })[routeName];
 
 /** Replaces React Navigation's tab bar, whose fixed height clips large text. */
 const TabBar = ({ state, navigation, insets }) => {
@@ -28,8 +34,7 @@ const TabBar = ({ state, navigation, insets }) => {
       {state.routes.map(({ key, name }, index) => (
         <TabItem
           key={key}
-          label={name}
-          icon={TAB_ICONS[name]}
+          {...describeTab(name)}
           isSelected={index === state.index}
           dueRodCount={name === 'Session' ? dueRodCount : 0}
           onPress={() => navigation.navigate(name)}

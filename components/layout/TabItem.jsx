@@ -1,6 +1,6 @@
+import { plural } from '@lingui/core/macro';
 import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../../config/theme';
-import { formatCount } from '../../domain/text';
 import AppIcon from '../common/AppIcon';
 import AppPressable from '../common/AppPressable';
 import AppText from '../common/AppText';
@@ -20,7 +20,11 @@ const TabItem = ({ label, icon, isSelected, dueRodCount, onPress }) => {
   return (
     <AppPressable
       role="tab"
-      aria-label={dueRodCount > 0 ? `${label}, ${formatCount(dueRodCount, 'rod')} due` : label}
+      aria-label={
+        dueRodCount > 0
+          ? `${label}, ${plural(dueRodCount, { one: '# rod due', other: '# rods due' })}`
+          : label
+      }
       aria-selected={isSelected}
       onPress={onPress}
       style={styles.tab}

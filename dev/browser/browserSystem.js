@@ -11,6 +11,8 @@ export const browserSystem = {
   getDecimalSeparator: () =>
     new Intl.NumberFormat().formatToParts(0.5).find((part) => part.type === 'decimal').value,
 
+  listLanguages: () => navigator.languages.map((tag) => new Intl.Locale(tag).language),
+
   /** Applies `appearance` to the browser's own controls, such as scroll bars. */
   setAppearance(appearance) {
     document.documentElement.style.colorScheme =

@@ -4,6 +4,14 @@ import { createAppDriver } from './createAppDriver';
 // Fixtures are dated relative to the clock, so a fixed start gives the same data on every run.
 const START_TIME = '2026-10-10T06:52:00+01:00';
 
+/** Runs in the page. Playwright's Date cannot be subclassed, which @date-fns/utc does. */
+const allowDateSubclasses = () => {
+  window.Date = new Proxy(Date, {
+    construct: (ClockDate, parameters, Subclass) =>
+      Object.setPrototypeOf(new ClockDate(...parameters), Subclass.prototype),
+  });
+};
+
 export { expect };
 
 /** Adds `app`, an app driver. A console error or a request to another origin fails the test. */
@@ -27,6 +35,7 @@ export const test = baseTest.extend({
       }
     });
     await page.clock.install({ time: START_TIME });
+    await page.addInitScript(allowDateSubclasses);
 
     await provideFixture(createAppDriver(page, textScale));
 

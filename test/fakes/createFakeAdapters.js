@@ -25,6 +25,7 @@ export const createFakeAdapters = async (overrides) => {
     system: {
       getClockFormat: () => ClockFormat.HOURS_24,
       getDecimalSeparator: () => '.',
+      listLanguages: () => ['en'],
       setAppearance: () => {},
       openSettings: async () => {},
     },

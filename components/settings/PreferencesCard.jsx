@@ -1,6 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { Appearance } from '../../domain/appearance';
 import { DistanceUnit } from '../../domain/distance';
+import { AUTOMATIC_LANGUAGE, LANGUAGES } from '../../domain/language';
 import { WeightUnit } from '../../domain/weight';
 import Card from '../common/Card';
 import Chip from '../common/Chip';

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -14,8 +15,8 @@ import RootNavigator from './root-navigator';
 
 const renderFailure = (onRetry) => (
   <FailureScreen
-    title="Something went wrong"
-    message="Your log is saved and your timers are still running."
+    title={t`Something went wrong`}
+    message={t`Your log is saved and your timers are still running.`}
     onRetry={onRetry}
   />
 );

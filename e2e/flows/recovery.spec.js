@@ -35,3 +35,9 @@ test('a backup replaces a log whose damage appears while the app runs', async ({
 
   await expect(getSessionCount(app)).toHaveText(expectedCount);
 });
+
+test('photos without a database lead to the damaged-log screen', async ({ app }) => {
+  await app.launchApp('damage=missing');
+
+  await expect(app.getText(/the damaged log and its \d+ photos stay/)).toBeVisible();
+});

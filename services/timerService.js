@@ -21,7 +21,10 @@ import {
 
 const isRunning = (rod) => getTimerState(rod, Date.now()) === TimerState.RUNNING;
 
-const dropUndo = () => undefined;
+const mapByRodId = (rods, getEntry) =>
+  Object.fromEntries(rods.map((rod) => [rod.id, getEntry(rod)]));
+
+const clearEntry = () => undefined;
 
 // Every timer command changes `endsAt`, so an equal value shows that the reminder is current.
 const matchReminder = (rodId, fireAt) => (rod) => rod.id === rodId && rod.endsAt === fireAt;
@@ -30,35 +33,16 @@ const matchReminder = (rodId, fireAt) => (rod) => rod.id === rodId && rod.endsAt
  * Timer commands for the rods of the active session. Each resolves to the rods that it applied to,
  * as they were before. An inapplicable command changes nothing.
  */
-export const createTimerService = ({
-  database,
-  store,
-  writer,
-  reminderService,
-  restartOfferService,
-  createId,
-}) => {
+export const createTimerService = ({ database, store, writer, reminderService, createId }) => {
   const getUndo = (rod) => store.getState().recastUndos[rod.id];
 
-  const setUndo = (rod, undo) =>
-    store.setState(({ recastUndos }) => ({ recastUndos: { ...recastUndos, [rod.id]: undo } }));
-
   /**
-   * The one function that changes timers. It stores `transition(rod, now)` for each of `rods`, ends
-   * the restart offers of those that change, and replaces the reminders of all.
+   * The one function that changes timers. It stores `transition(rod, now)` for each of `rods`, and
+   * replaces their reminders.
    * @param {function} [writeCasts] - Receives `{ rod, session, now }`, in the same transaction.
-   * @param {function} [getNextUndo] - Receives the unchanged rod. By default its Undo stays.
-   * @param {function} [commitInQueue] - Runs its argument in a transaction, with the caller's rows.
+   * @param {function} commitInQueue - Runs its argument in a transaction and publishes the change.
    */
-  const changeTimersInQueue = async (
-    rods,
-    {
-      transition,
-      writeCasts,
-      getNextUndo = getUndo,
-      commitInQueue = writer.commitWithoutRevisionInQueue,
-    },
-  ) => {
+  const changeTimersInQueue = async (rods, { transition, writeCasts, commitInQueue }) => {
     const now = Date.now();
     const session = store.getState().activeSession;
     const changedRods = rods
@@ -70,18 +54,26 @@ export const createTimerService = ({
         await writeCasts?.({ rod, session, now });
       }
     });
-    rods.forEach((rod) => setUndo(rod, getNextUndo(rod)));
-    changedRods.forEach((rod) => restartOfferService.dismissOffer(rod.id));
     if (rods.length > 0) {
       await reminderService.replaceRemindersInQueue(rods.map((rod) => rod.id));
     }
-    return rods;
   };
 
-  const selectRods = (predicate) => store.getState().rods.filter(predicate);
-
-  const changeTimers = (predicate, change) =>
-    writer.enqueue(() => changeTimersInQueue(selectRods(predicate), change));
+  /**
+   * Changes the timers of the rods that satisfy `predicate`, and ends their restart offers.
+   * @param {function} [getNextUndo] - Receives the unchanged rod. By default its Undo stays.
+   */
+  const changeTimers = (predicate, { transition, writeCasts, getNextUndo = getUndo }) =>
+    writer.enqueue(async () => {
+      const rods = store.getState().rods.filter(predicate);
+      const commitInQueue = (writeRows) =>
+        writer.commitWithoutRevisionInQueue(writeRows, (state) => ({
+          recastUndos: { ...state.recastUndos, ...mapByRodId(rods, getNextUndo) },
+          restartOffers: { ...state.restartOffers, ...mapByRodId(rods, clearEntry) },
+        }));
+      await changeTimersInQueue(rods, { transition, writeCasts, commitInQueue });
+      return rods;
+    });
 
   /** Returns the Undo after a recast of `rod`. Repeated recasts keep the timer before the first. */
   const buildUndo = (rod, castId) => {
@@ -95,7 +87,7 @@ export const createTimerService = ({
   const buildCastChange = (castId) => ({
     transition: startTimer,
     writeCasts: (context) => openCast(database, { ...context, id: castId, isSetupChange: false }),
-    getNextUndo: dropUndo,
+    getNextUndo: clearEntry,
   });
 
   const buildExtension = (minutes) => ({
@@ -124,7 +116,7 @@ export const createTimerService = ({
             await mergeCastIntoPrevious(database, castId);
           }
         },
-        getNextUndo: dropUndo,
+        getNextUndo: clearEntry,
       }),
 
     recastFromReminder: (rodId, fireAt) =>
@@ -145,7 +137,7 @@ export const createTimerService = ({
       changeTimers((rod) => rodIds.includes(rod.id) && isRodOut(rod), {
         transition: stopTimer,
         writeCasts: (context) => closeCast(database, context),
-        getNextUndo: dropUndo,
+        getNextUndo: clearEntry,
       }),
 
     pauseRod: (rodId) =>

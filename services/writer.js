@@ -21,14 +21,19 @@ export const createWriter = ({ database, store }) => {
     return result;
   };
 
-  const commitWithRevisionInQueue = async (writeRows, revision) => {
+  const commitWithRevisionInQueue = async (writeRows, revision, getStateChanges) => {
     const { result, activeSessionState } = await runTransaction(database, async () => ({
       result: await writeRows(),
       activeSessionState: await readActiveSessionState(database),
     }));
     // An unchanged session, rod or draft keeps its identity, so its components do not render again.
     store.setState((state) =>
-      replaceEqualDeep(state, { ...state, ...activeSessionState, revision }),
+      replaceEqualDeep(state, {
+        ...state,
+        ...activeSessionState,
+        ...getStateChanges?.(state),
+        revision,
+      }),
     );
     return result;
   };
@@ -37,9 +42,12 @@ export const createWriter = ({ database, store }) => {
   const commitInQueue = (writeRows) =>
     commitWithRevisionInQueue(writeRows, store.getState().revision + 1);
 
-  /** A `commitInQueue` for timers. Screens read those from the store, so no query runs again. */
-  const commitWithoutRevisionInQueue = (writeRows) =>
-    commitWithRevisionInQueue(writeRows, store.getState().revision);
+  /**
+   * A `commitInQueue` for timers. Screens read those from the store, so no query runs again.
+   * @param {function} [getStateChanges] - Receives the state. Its result joins the same update.
+   */
+  const commitWithoutRevisionInQueue = (writeRows, getStateChanges) =>
+    commitWithRevisionInQueue(writeRows, store.getState().revision, getStateChanges);
 
   return { enqueue, commitInQueue, commitWithoutRevisionInQueue };
 };

@@ -50,6 +50,7 @@ const RestartOffer = ({ offer: { bite, isPersonalBest }, onAccept, onDecline, on
         secondary={{
           title: t`Not now`,
           'aria-label': t`Not now for rod ${rodNumber}`,
+          style: styles.declineButton,
           onPress: onDecline,
         }}
         primary={{
@@ -66,6 +67,7 @@ const RestartOffer = ({ offer: { bite, isPersonalBest }, onAccept, onDecline, on
 const styles = StyleSheet.create({
   offer: { gap: spacing.md, paddingTop: spacing.xs, paddingBottom: 2 },
   texts: { flex: 1 },
+  declineButton: { flexGrow: 5 },
 });
 
 export default RestartOffer;

@@ -24,6 +24,7 @@ const RodStatus = ({ rod, timerState, badge }) => {
   const { distanceUnit } = useDisplayFormats();
   const isNarrow = useIsNarrowWindow();
   const { hook, spot } = rod;
+  const hookAndSpot = joinDetails([hook, spot]);
   const bait = formatBait(rod);
   const baitColor = rod.bait ? 'text' : 'textMuted';
   const distanceAndInterval = formatDistanceAndInterval(rod, distanceUnit);
@@ -49,7 +50,10 @@ const RodStatus = ({ rod, timerState, badge }) => {
             </AppText>
           </Row>
         </SplitRow>
-        <AppText {...DETAIL_PROPS}>{joinDetails([hook, spot, distanceAndInterval])}</AppText>
+        <Row variant="spread">
+          {hookAndSpot !== '' && <AppText {...DETAIL_PROPS}>{hookAndSpot}</AppText>}
+          <AppText {...DETAIL_PROPS}>{distanceAndInterval}</AppText>
+        </Row>
       </>
     );
   }
@@ -58,10 +62,10 @@ const RodStatus = ({ rod, timerState, badge }) => {
     <Row>
       {ring}
       <View style={styles.flexible}>
-        <Row>
+        <Row gap="md">
           <View
             accessible
-            aria-label={joinDetails([bait, hook, spot])}
+            aria-label={joinDetails([bait, hookAndSpot])}
             role="group"
             style={styles.flexible}
           >

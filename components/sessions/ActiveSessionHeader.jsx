@@ -2,7 +2,6 @@ import { t } from '@lingui/core/macro';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../config/theme';
-import { joinDetails } from '../../domain/text';
 import { getElapsedMinutes } from '../../domain/time';
 import { formatMinutes } from '../../domain/timeFormats';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
@@ -43,7 +42,7 @@ const ActiveSessionHeader = ({ session, onEdit, onRemindLater, onOpenSettings, c
             style={styles.nameButton}
           >
             <AppText
-              variant="title"
+              variant={isNarrow ? 'heading' : 'title'}
               color="onHeader"
               numberOfLines={isNarrow ? 2 : 1}
               style={styles.name}
@@ -55,7 +54,7 @@ const ActiveSessionHeader = ({ session, onEdit, onRemindLater, onOpenSettings, c
           <Row variant={isNarrow ? 'wrap' : 'line'} gap="md" style={styles.details}>
             <IconLabel
               icon="location-outline"
-              text={joinDetails([session.location, session.swim])}
+              text={session.location}
               variant="bodySmall"
               color="onHeaderMuted"
             />

@@ -7,6 +7,11 @@ import { seedActiveSession } from './seedSession';
 import { startAppProcess } from './startAppProcess';
 
 const INITIAL_RODS = [1, 2, 3].map((number) => ({ number, intervalMin: number }));
+const ROD_EDITS = [
+  { bait: 'Maize', intervalMin: 1 },
+  { bait: '', spot: 'Reeds', intervalMin: 2 },
+  { hook: 'Chod 5', distanceCm: 2000, spot: '' },
+];
 
 // A fifth rod, a second active session, and deleting a rod that has a draft are rightly refused.
 const EXPECTED_REJECTION = /it has 4 rods|UNIQUE constraint failed: sessions|FOREIGN KEY/;
@@ -21,8 +26,7 @@ const ROD_COMMANDS = {
   pauseRod: ({ timerService, rod }) => timerService.pauseRod(rod.id),
   resumeRod: ({ timerService, rod }) => timerService.resumeRod(rod.id),
   addRod: ({ rodService, rod }) => rodService.addRod(rod.sessionId, buildRod({ intervalMin: 1 })),
-  editRod: ({ rodService, rod, variant }) =>
-    rodService.editRod(rod.id, { bait: `Bait ${variant}`, intervalMin: variant + 1 }),
+  editRod: ({ rodService, rod, variant }) => rodService.editRod(rod.id, ROD_EDITS[variant]),
   changeSwim: ({ sessionService, rod, variant }) =>
     sessionService.editSession(rod.sessionId, { swim: `Swim ${variant}` }),
   removeRod: ({ rodService, rod }) => rodService.removeRod(rod.id),

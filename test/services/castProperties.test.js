@@ -1,4 +1,6 @@
 import * as fc from 'fast-check';
+import { ALL_TIME } from '../../domain/periods';
+import { TacticDimension } from '../../domain/tactics';
 import { captureReportedErrors } from '../helpers/captureReportedErrors';
 import {
   createSequenceAdapters,
@@ -19,7 +21,7 @@ const RODS_WITH_WRONG_OPEN_CAST_COUNT = `
   WHERE (SELECT count(*) FROM casts WHERE rod_id = rods.id AND end_at IS NULL)
     <> (timer_state <> 'idle')`;
 
-/** Calls `expectProperty(adapters)` after each of many command sequences. */
+/** Calls `expectProperty(adapters, appProcess)` after each of many command sequences. */
 const assertAfterSequences = async (expectProperty) => {
   // A Reminders call that is pending while the clock advances times out.
   captureReportedErrors();
@@ -29,7 +31,7 @@ const assertAfterSequences = async (expectProperty) => {
     await appProcess.completeCalls();
 
     expect(unexpectedErrors).toEqual([]);
-    await expectProperty(adapters);
+    await expectProperty(adapters, appProcess);
   });
   await fc.assert(property, { seed: SEED, numRuns: 150 });
 };
@@ -39,6 +41,11 @@ const expectNoRows = (sql) => async (adapters) => {
   expect(await database.getAllAsync(sql)).toEqual([]);
 };
 
+const sumRodMs = async (statsService, dimension) => {
+  const tactics = await statsService.listTactics({ year: ALL_TIME }, dimension, 'm');
+  return tactics.reduce((sum, tactic) => sum + tactic.rodMs, 0);
+};
+
 beforeEach(installFakeClock);
 
 describe('casts after any sequence of commands, setup changes, clock changes and kills', () => {
@@ -46,4 +53,17 @@ describe('casts after any sequence of commands, setup changes, clock changes and
 
   it('include one open cast when a rod is out, and none when it is idle', () =>
     assertAfterSequences(expectNoRows(RODS_WITH_WRONG_OPEN_CAST_COUNT)));
+
+  it('give the same sum of rod-hours in every dimension', () =>
+    assertAfterSequences(async (_adapters, { services, completeCalls }) => {
+      const pendingSums = Promise.all(
+        Object.values(TacticDimension).map((dimension) =>
+          sumRodMs(services.statsService, dimension),
+        ),
+      );
+      await completeCalls();
+
+      const sums = await pendingSums;
+      expect(Math.max(...sums) - Math.min(...sums)).toBe(0);
+    }));
 });

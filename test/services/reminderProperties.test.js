@@ -41,7 +41,11 @@ const expectRemindersToMatchRods = async (adapters, { services }) => {
   expect(new Set(pendingReminders)).toEqual(new Set(expectedReminders));
 };
 
-beforeEach(installFakeClock);
+beforeEach(() => {
+  installFakeClock();
+  // Besides the injected failures, a call that is pending while the clock advances times out.
+  captureReportedErrors();
+});
 
 describe('reminders after any sequence of overlapping commands', () => {
   it('match the running rods when no call fails and the app stays open', async () => {
@@ -59,7 +63,6 @@ describe('reminders after any sequence of overlapping commands', () => {
   });
 
   it('match the running rods after a relaunch when calls fail and the process is killed', async () => {
-    captureReportedErrors();
     const adapters = await createSequenceAdapters();
     const sequences = createSequenceArbitrary({ ...REMINDER_FAILURES, ...PROCESS_KILLS });
     const property = fc.asyncProperty(sequences, async (steps) => {
@@ -77,7 +80,6 @@ describe('reminders after any sequence of overlapping commands', () => {
   });
 
   it('match the running rods after the next foreground when calls fail', async () => {
-    captureReportedErrors();
     const adapters = await createSequenceAdapters();
     const property = fc.asyncProperty(createSequenceArbitrary(REMINDER_FAILURES), async (steps) => {
       const { appProcess, unexpectedErrors } = await runCommandSequence(adapters, steps);

@@ -1,4 +1,10 @@
-import { CatchFilter, CatchOrder, resolveCatchFilter, splitSearchWords } from '../domain/catches';
+import {
+  CatchFilter,
+  CatchOrder,
+  hasStatsScope,
+  resolveCatchFilter,
+  splitSearchWords,
+} from '../domain/catches';
 import { findBuiltInSpeciesKeys } from '../domain/species';
 import { BITE_COLUMNS, LOCATION_COLUMN, parseBiteRow } from './biteRows';
 import { COVERING_CAST } from './casts';
@@ -9,20 +15,27 @@ import { buildBiteCondition } from './statsScope';
 const CATCH_COLUMNS = `
   ${BITE_COLUMNS}, ${LOCATION_COLUMN}, (SELECT start_at FROM ${COVERING_CAST}) AS castAt`;
 
+// A search scans one index. Testing any other column would read the table for each entry, whereas a
+// subquery runs once and can use another index.
+const buildSubqueryCondition = (sql) => `rowid IN (SELECT rowid FROM bites WHERE ${sql})`;
+
 const FILTER_CONDITIONS = {
   [CatchFilter.LANDED]: 'lost = 0',
-  // The subquery reads bites_with_photo, where a test of the column would read every table row.
-  [CatchFilter.WITH_PHOTO]: 'rowid IN (SELECT rowid FROM bites WHERE photo_file_name IS NOT NULL)',
+  [CatchFilter.WITH_PHOTO]: buildSubqueryCondition('photo_file_name IS NOT NULL'),
   [CatchFilter.LOST]: 'lost = 1',
   [CatchFilter.ALL_BITES]: 'TRUE',
 };
 
+// The terms are the columns of the index, so that SQLite sorts nothing.
 const ORDERS = {
   [CatchOrder.HEAVIEST]: {
     index: 'bites_by_weight',
-    terms: 'lost, weight_grams DESC, caught_at, rowid',
+    terms: 'lost, weight_grams DESC, caught_at, session_id, search_key, rowid',
   },
-  [CatchOrder.NEWEST]: { index: 'bites_by_time', terms: 'caught_at DESC, rowid DESC' },
+  [CatchOrder.NEWEST]: {
+    index: 'bites_by_time',
+    terms: 'caught_at DESC, lost DESC, session_id DESC, search_key DESC, rowid DESC',
+  },
 };
 
 const buildWordCondition = (word) => {
@@ -42,8 +55,11 @@ const buildSearchCondition = (search) => {
   const conditions = [
     { sql: FILTER_CONDITIONS[resolveCatchFilter(search)], parameters: [] },
     ...splitSearchWords(search.text).map(buildWordCondition),
-    buildBiteCondition(search, search.distanceUnit),
   ];
+  if (hasStatsScope(search)) {
+    const { sql, parameters } = buildBiteCondition(search, search.distanceUnit);
+    conditions.push({ sql: buildSubqueryCondition(sql), parameters });
+  }
   return {
     sql: conditions.map(({ sql }) => `(${sql})`).join(' AND '),
     parameters: conditions.flatMap(({ parameters }) => parameters),
@@ -58,27 +74,26 @@ const selectCatches = async (database, clauses, parameters) => {
   return rows.map(parseBiteRow);
 };
 
-/** Returns one page of the catches that match `search`, which includes the `distanceUnit`. */
-export const listMatchingCatches = (database, search, { limit, offset }) => {
+/**
+ * Returns `{ items, matchCount }` for one page of the catches that match `search`, which includes
+ * the `distanceUnit`. One scan yields both, where a page and a count would each need their own.
+ */
+export const searchCatches = async (database, search, { limit, offset }) => {
   const { sql, parameters } = buildSearchCondition(search);
   const { index, terms } = ORDERS[search.order];
-  return selectCatches(
-    database,
-    `WHERE rowid IN (
-       SELECT rowid FROM bites INDEXED BY ${index} WHERE ${sql}
-       ORDER BY ${terms} LIMIT CAST(? AS INTEGER) OFFSET ?
-     ) ORDER BY ${terms}`,
-    [...parameters, limit, offset],
-  );
-};
-
-export const countMatchingCatches = async (database, search) => {
-  const { sql, parameters } = buildSearchCondition(search);
-  const row = await database.getFirstAsync(
-    `SELECT count(*) AS matchCount FROM bites WHERE ${sql}`,
+  const { rowIdsJson } = await database.getFirstAsync(
+    `SELECT json_group_array(row_id) AS rowIdsJson FROM (
+       SELECT rowid AS row_id FROM bites INDEXED BY ${index} WHERE ${sql} ORDER BY ${terms}
+     )`,
     parameters,
   );
-  return row.matchCount;
+  const rowIds = JSON.parse(rowIdsJson);
+  const items = await selectCatches(
+    database,
+    `WHERE rowid IN (SELECT value FROM json_each(?)) ORDER BY ${terms}`,
+    [JSON.stringify(rowIds.slice(offset, offset + limit))],
+  );
+  return { items, matchCount: rowIds.length };
 };
 
 /** Returns the catches that pass `filter` in the session of `biteId`, in chronological order. */

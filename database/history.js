@@ -78,13 +78,12 @@ const buildOrder = (sort) => {
 /** Returns one page of the completed sessions that match `criteria`, with their totals. */
 export const listCompletedSessions = (database, { criteria, sort, limit, offset }) => {
   const condition = buildCondition(criteria);
-  // SQLite compiles a statement again once a bare LIMIT parameter is bound, at times to a worse plan.
   return database.getAllAsync(
     `SELECT id, name, location, ${SESSION_TIME_COLUMNS},
             ${BITE_COUNT} AS biteCount, ${TOTAL_WEIGHT} AS totalWeightGrams,
             ${BIGGEST_WEIGHT} AS biggestWeightGrams, ${COVER_PHOTO} AS coverPhotoFileName
      FROM sessions WHERE ${condition.sql} ORDER BY ${buildOrder(sort)}
-     LIMIT CAST(? AS INTEGER) OFFSET ?`,
+     LIMIT ? OFFSET ?`,
     [...condition.parameters, limit, offset],
   );
 };

@@ -40,16 +40,19 @@ export const DEFAULT_CATCH_SEARCH = Object.freeze({
 
 /** Returns the CatchFilter that applies. A "What worked" group counts lost fish too. */
 export const resolveCatchFilter = ({ filter, group }) => {
-  const includesLostFish = group !== null && group.dimension !== 'species';
+  const includesLostFish = group && group.dimension !== 'species';
   return filter ?? (includesLostFish ? CatchFilter.ALL_BITES : CatchFilter.LANDED);
 };
 
 /** Returns the distinct words of `text` as text keys. */
 export const splitSearchWords = (text) => [...new Set(getTextKey(text).split(' ').filter(Boolean))];
 
+export const hasStatsScope = ({ year, location, group }) =>
+  year !== ALL_TIME || Boolean(location) || Boolean(group);
+
 /** Returns whether `search` can exclude a landed fish. */
-export const isSearchNarrowed = ({ year, location, group, text, filter }) =>
-  year !== ALL_TIME || location !== null || group !== null || filter !== null || text.trim() !== '';
+export const isSearchNarrowed = (search) =>
+  hasStatsScope(search) || search.filter !== null || search.text.trim() !== '';
 
 /** Formats as "57 fish", or as "68 bites" when `search` lists landed and lost fish together. */
 export const formatMatchCount = (matchCount, search) =>

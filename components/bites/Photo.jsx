@@ -12,10 +12,18 @@ import CarpSilhouette from '../artwork/CarpSilhouette';
  * `Image`.
  * @param {?string} fileName - A stored photo.
  * @param {?string} [pickedUri] - A photo that is not stored yet. It takes precedence.
+ * @param {string} [silhouetteInset] - The placeholder's side margin, as a percentage.
  * @param {function} [onMissing] - Called when the file cannot be loaded.
  * @param {object} style - Must give the photo a size.
  */
-const Photo = ({ fileName, pickedUri, onMissing, style, ...imageProps }) => {
+const Photo = ({
+  fileName,
+  pickedUri,
+  silhouetteInset = '14%',
+  onMissing,
+  style,
+  ...imageProps
+}) => {
   const { colors } = useTheme();
   const storedUri = usePhotoUri(fileName);
   const [missingUri, setMissingUri] = useState();
@@ -33,7 +41,7 @@ const Photo = ({ fileName, pickedUri, onMissing, style, ...imageProps }) => {
         aria-label={uri === null ? t`No photo` : t`Photo missing`}
         style={[styles.frame, { backgroundColor: colors.primaryMuted }, style]}
       >
-        <View style={styles.silhouette}>
+        <View style={[StyleSheet.absoluteFill, { left: silhouetteInset, right: silhouetteInset }]}>
           <CarpSilhouette color="primarySoft" />
         </View>
       </View>
@@ -54,7 +62,6 @@ const Photo = ({ fileName, pickedUri, onMissing, style, ...imageProps }) => {
 
 const styles = StyleSheet.create({
   frame: { borderRadius: radii.control },
-  silhouette: { ...StyleSheet.absoluteFill, left: '14%', right: '14%' },
 });
 
 export default Photo;

@@ -7,6 +7,7 @@ import { joinDetails } from '../../domain/text';
 import { formatCalendarDate } from '../../domain/timeFormats';
 import { getCatchTime } from '../../domain/zonedTime';
 import { useDisplayFormats } from '../../hooks/useDisplayFormats';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import LostBadge from '../bites/LostBadge';
 import PersonalBestBadge from '../bites/PersonalBestBadge';
 import Photo from '../bites/Photo';
@@ -25,6 +26,7 @@ import Weight from '../common/Weight';
  */
 const CatchCard = ({ bite, isPersonalBest, width, onOpen }) => {
   const { weightUnit } = useDisplayFormats();
+  const isNarrow = useIsNarrowWindow();
   const species = formatSpecies(bite.species);
   const date = formatCalendarDate(getCatchTime(bite));
 
@@ -36,7 +38,7 @@ const CatchCard = ({ bite, isPersonalBest, width, onOpen }) => {
       style={{ width }}
     >
       <Card style={styles.card}>
-        <Photo fileName={bite.photoFileName} style={styles.photo} />
+        <Photo fileName={bite.photoFileName} silhouetteInset="26%" style={styles.photo} />
         <View style={styles.texts}>
           {bite.lost ? (
             <Row style={styles.lostRow}>
@@ -48,7 +50,7 @@ const CatchCard = ({ bite, isPersonalBest, width, onOpen }) => {
           <AppText variant="label" numberOfLines={2}>
             {species}
           </AppText>
-          <AppText variant="caption" color="textMuted" numberOfLines={2}>
+          <AppText variant="caption" color="textMuted" numberOfLines={isNarrow ? 2 : 1}>
             {joinDetails([date, bite.location])}
           </AppText>
         </View>

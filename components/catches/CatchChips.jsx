@@ -1,6 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { CatchFilter, CatchOrder } from '../../domain/catches';
 import { ALL_TIME } from '../../domain/periods';
+import { TacticDimension } from '../../domain/tactics';
 import Chip from '../common/Chip';
 import HorizontalScroller from '../common/HorizontalScroller';
 
@@ -23,7 +24,7 @@ const RemovableChip = ({ name, onRemove }) => (
 const CatchChips = ({ search: { year, location, group, order, filter }, onChange }) => {
   const isHeaviestFirst = order === CatchOrder.HEAVIEST;
   // A location's row in Stats sets both `group` and `location`, and one chip stands for both.
-  const isLocationGroup = group?.dimension === 'location';
+  const isLocationGroup = group?.dimension === TacticDimension.LOCATION;
   const removeGroup = () => onChange({ group: null, location: isLocationGroup ? null : location });
 
   const renderFilterChip = (value, label) => (

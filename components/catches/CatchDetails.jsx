@@ -1,4 +1,5 @@
 import { t } from '@lingui/core/macro';
+import { useRef } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { spacing } from '../../config/theme';
 import { formatCatchLines } from '../../domain/catches';
@@ -34,10 +35,16 @@ const LostFishRow = ({ weightGrams }) => {
 const CatchDetails = ({ bite, isPersonalBest }) => {
   const { fontScale } = useWindowDimensions();
   const lines = formatCatchLines(bite, useDisplayFormats());
+  const scrollViewRef = useRef(null);
 
   return (
     <ScrollView
+      ref={scrollViewRef}
       tabIndex={0}
+      // After a long comment, only the scroll indicator shows that the setup follows.
+      indicatorStyle="white"
+      persistentScrollbar
+      onContentSizeChange={() => scrollViewRef.current?.flashScrollIndicators()}
       style={[styles.details, { height: HEIGHT * fontScale }]}
       contentContainerStyle={styles.content}
     >

@@ -13,7 +13,7 @@ const MIN_COLUMN_WIDTH = 160;
 // It has no illustration, so that it stays above the keyboard.
 const NoMatchesMessage = ({ onShowAll }) => (
   <View style={styles.noMatches}>
-    <MessageBlock title={t`No matches`} message={t`Try fewer words, or take a filter off.`} />
+    <MessageBlock title={t`No matches`} message={t`Try fewer words, or remove a filter.`} />
     <AppButton variant="tonal" size="regular" title={t`Show all catches`} onPress={onShowAll} />
   </View>
 );

@@ -29,6 +29,7 @@ const GalleryPhoto = ({ fileName, maxSize }) => {
   return (
     <Photo
       fileName={fileName}
+      silhouetteInset="26%"
       contentFit="contain"
       // A copy at the size of the view would be blurred when it is magnified.
       allowDownscaling={false}

@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { useDisplayFormats } from '../../hooks/useDisplayFormats';
-import DateBoundField from '../forms/DateBoundField';
+import DateRangeFields from '../forms/DateRangeFields';
 import FieldColumns from '../forms/FieldColumns';
 import FieldFrame from '../forms/FieldFrame';
 import TextField from '../forms/TextField';
@@ -17,21 +17,7 @@ const RangeFilters = ({ form }) => {
   return (
     <>
       <FieldFrame label={t`Date range`}>
-        <FieldColumns minColumnWidth={156}>
-          <DateBoundField
-            form={form}
-            name="fromDate"
-            label={t`First date`}
-            placeholder={t({ message: 'From', context: 'date range' })}
-            dependentName="toDate"
-          />
-          <DateBoundField
-            form={form}
-            name="toDate"
-            label={t`Last date`}
-            placeholder={t({ message: 'To', context: 'date range' })}
-          />
-        </FieldColumns>
+        <DateRangeFields form={form} />
       </FieldFrame>
       <FieldFrame label={t`Total weight`}>
         <FieldColumns minColumnWidth={MIN_WEIGHT_FIELD_WIDTHS[weightUnit]}>

@@ -1,15 +1,23 @@
 import { plural, t } from '@lingui/core/macro';
+import { View } from 'react-native';
 import { formatWeight } from '../../domain/weight';
 import { useDisplayFormats } from '../../hooks/useDisplayFormats';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import AppText from '../common/AppText';
+import IconLabel from '../common/IconLabel';
 import Weight from '../common/Weight';
 
 const BiggestWeightText = ({ grams }) => {
   const weight = formatWeight(grams, useDisplayFormats().weightUnit);
+  const label = t`Biggest ${weight}`;
 
-  return (
+  return useIsNarrowWindow() ? (
+    <View accessible role="img" aria-label={label}>
+      <IconLabel icon="fish" text={weight} variant="badge" color="primaryText" />
+    </View>
+  ) : (
     <AppText variant="badge" color="primaryText">
-      {t`Biggest ${weight}`}
+      {label}
     </AppText>
   );
 };

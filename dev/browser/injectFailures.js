@@ -53,13 +53,17 @@ const failQueries = ({ openDatabase }) => ({
   }),
 });
 
-const failSectionQueries = ({ historyService, sessionService, statsService }) => {
+const failSectionQueries = ({ catchService, historyService, sessionService, statsService }) => {
+  catchService.listCatches = rejectQuery;
   historyService.getLastSession = rejectQuery;
   sessionService.getSessionLog = rejectQuery;
   statsService.listTactics = rejectQuery;
 };
 
-const failNextPage = ({ historyService }) => {
+const failNextPage = ({ historyService, catchService }) => {
+  const { listCatches } = catchService;
+  catchService.listCatches = (list, offset) =>
+    offset > 0 ? rejectQuery() : listCatches(list, offset);
   const { listSessions } = historyService;
   historyService.listSessions = (request, page) =>
     page.offset > 0 ? rejectQuery() : listSessions(request, page);

@@ -141,10 +141,10 @@ describe('paging', () => {
   });
 
   it('appends a failed page when "Try again" is tapped', async () => {
-    const adapters = await openHistory(FORTY_TRIPS);
-    const database = await adapters.openDatabase();
-    jest.spyOn(database, 'getAllAsync').mockRejectedValueOnce(new Error('disk I/O error'));
+    await openHistory(FORTY_TRIPS);
+    const operationSpy = failOperation('historyService.listSessions');
     await scrollToEnd();
+    operationSpy.mockRestore();
 
     await tapControl('Try again');
 
@@ -212,6 +212,17 @@ describe('the location filter with 40 locations', () => {
     await typeText('Search locations', '');
 
     expect(listTexts(/^Lake \d+$/).slice(-2)).toEqual(['Lake 8', 'Lake 37']);
+  });
+});
+
+describe('the location filter with 60 locations', () => {
+  it('lists 48 and points to the search when it is expanded', async () => {
+    await openHistory(Array.from({ length: 60 }, (_, index) => ({ location: `Lake ${index}` })));
+
+    await tapControls(['Filters', /^Show more$/]);
+
+    expect(screen.getAllByRole('checkbox')).toHaveLength(48);
+    expect(screen.getByText('Search to find 12 more locations.')).toBeOnTheScreen();
   });
 });
 

@@ -38,6 +38,30 @@ describe('the tap budget', () => {
     expect(tapCount).toBe(2);
   });
 
+  it('is 2 taps from launch to the best fish of a species', async () => {
+    const bestTench = { species: 'Tench', weightGrams: 4000, comment: 'Old Doctor' };
+    await renderWithSessions([{ bites: [{}, { species: 'Tench', weightGrams: 2000 }, bestTench] }]);
+
+    const tapCount = await countTaps(() => tapControls(['Stats', 'View best: Tench']));
+
+    expect(screen.getByText('Old Doctor')).toBeOnTheScreen();
+    expect(tapCount).toBe(2);
+  });
+
+  it('is 3 taps and a word from launch to a named fish', async () => {
+    const namedFish = { weightGrams: 4000, comment: 'Old Doctor' };
+    await renderWithSessions([{ bites: [...Array(30).fill({}), namedFish] }]);
+
+    const tapCount = await countTaps(async () => {
+      await tapControls(['History', 'Find a catch']);
+      await typeText('Search catches', 'doctor');
+      await tapControl(/^Common carp/);
+    });
+
+    expect(screen.getByText('Old Doctor')).toBeOnTheScreen();
+    expect(tapCount).toBe(3);
+  });
+
   it('is 3 taps when a fish is lost', async () => {
     await renderWithActiveSession();
 

@@ -76,7 +76,7 @@ export const getFocusedLabel = () =>
 /** Replaces the text of the input with this label. Focusing it, when necessary, counts as a tap. */
 export const typeText = async (label, text) => {
   const input = screen.getByLabelText(label);
-  if (getFocusedLabel() !== label) {
+  if (getFocusedLabel() !== label && !input.props.autoFocus) {
     tapCount += 1;
     input.parent.instance.focus();
   }

@@ -2,6 +2,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { copyAsync } from 'expo-file-system/legacy';
 import { backupDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 import { Platform } from 'react-native';
+import { getErrorMessage } from '../domain/errors';
 import { getUnusedFileName } from '../domain/fileNames';
 import { deleteFile } from './deleteFile';
 import { runDiskWrite } from './diskSpace';
@@ -30,7 +31,7 @@ const copyUnlessNameIsUsed = async (file, directory) => {
     await file.copy(directory);
     return true;
   } catch (error) {
-    if (error.message.includes(NAME_IN_USE_MESSAGE)) {
+    if (getErrorMessage(error).includes(NAME_IN_USE_MESSAGE)) {
       return false;
     }
     throw error;
@@ -123,7 +124,7 @@ export const backupFiles = {
     try {
       return await Directory.pickDirectoryAsync();
     } catch (error) {
-      if (PICKER_CANCELLED_CODES.includes(error.code)) {
+      if (PICKER_CANCELLED_CODES.includes(error?.code)) {
         return null;
       }
       throw error;

@@ -35,13 +35,12 @@ export const createServices = async (adapters) => {
 
   // These services are also dependencies of the others.
   const reminderService = createReminderService(baseDependencies);
-  const restartOfferService = createRestartOfferService(baseDependencies);
   const sharedServices = {
     reminderService,
-    restartOfferService,
+    restartOfferService: createRestartOfferService(baseDependencies),
     photoService,
     workspaceService,
-    timerService: createTimerService({ ...baseDependencies, reminderService, restartOfferService }),
+    timerService: createTimerService({ ...baseDependencies, reminderService }),
     preferenceService: createPreferenceService({ ...baseDependencies, reminderService }),
   };
   const dependencies = { ...baseDependencies, ...sharedServices };

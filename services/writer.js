@@ -11,15 +11,23 @@ import { readActiveSessionState } from './store';
  */
 export const createWriter = ({ database, store }) => {
   let queueTail = Promise.resolve();
+  let waitingTaskCount = 0;
 
   /** Runs `task` after all earlier tasks. */
   const enqueue = (task) => {
-    const result = queueTail.then(task);
+    waitingTaskCount += 1;
+    const result = queueTail.then(() => {
+      waitingTaskCount -= 1;
+      return task();
+    });
     queueTail = result.catch(() => {
       // The caller receives the rejection through `result`; later tasks still run.
     });
     return result;
   };
+
+  /** Returns whether a task waits for the running one, which may then yield to it. */
+  const hasWaitingTask = () => waitingTaskCount > 0;
 
   const commitWithRevisionInQueue = async (writeRows, revision, getStateChanges) => {
     const { result, activeSessionState } = await runTransaction(database, async () => ({
@@ -49,5 +57,5 @@ export const createWriter = ({ database, store }) => {
   const commitWithoutRevisionInQueue = (writeRows, getStateChanges) =>
     commitWithRevisionInQueue(writeRows, store.getState().revision, getStateChanges);
 
-  return { enqueue, commitInQueue, commitWithoutRevisionInQueue };
+  return { enqueue, hasWaitingTask, commitInQueue, commitWithoutRevisionInQueue };
 };

@@ -10,8 +10,9 @@ import Countdown from './Countdown';
 import ShortenedName from './ShortenedName';
 import TimerRing from './TimerRing';
 
-// Below this width the countdown moves to its own line.
+// Below these widths the countdown moves to its own line.
 const MIN_SETUP_WIDTH = 136;
+const MIN_WIDTH_PER_BAIT_CHARACTER = 6;
 const DETAIL_PROPS = { variant: 'detail', color: 'textMuted' };
 
 /**
@@ -35,7 +36,7 @@ const RodStatus = ({ rod, timerState, badge }) => {
     return (
       <>
         <SplitRow
-          minContentWidth={MIN_SETUP_WIDTH}
+          minContentWidth={Math.max(MIN_SETUP_WIDTH, bait.length * MIN_WIDTH_PER_BAIT_CHARACTER)}
           trailing={
             <>
               {countdown}

@@ -2,8 +2,9 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../common/AppText';
 
 const MAX_UNSPLIT_LENGTH = 16;
-// The end is the last short words, such as " size 5" or " 18 mm", or else the last characters.
-const START_AND_END = /^(.+?)( .{1,7}|.{4})$/u;
+
+/** Returns the last short words, such as " size 5" or " 18 mm", or else the last characters. */
+const getNameEnd = (name) => (name.match(/ .{1,7}$/u) ?? name.match(/.{0,4}$/u))[0];
 
 /**
  * Displays a bait or a hook on one line. One that is too long keeps its end, which usually is the
@@ -18,7 +19,8 @@ const ShortenedName = ({ name, style, ...textProps }) => {
       </AppText>
     );
   }
-  const [, start, end] = name.match(START_AND_END) ?? [name, name, ''];
+  const end = getNameEnd(name);
+  const start = name.slice(0, name.length - end.length);
 
   return (
     <View style={[styles.row, style]}>

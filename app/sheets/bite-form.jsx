@@ -7,6 +7,7 @@ import PhotoField from '../../components/bites/PhotoField';
 import RodField from '../../components/bites/RodField';
 import AppButton from '../../components/common/AppButton';
 import ButtonPair from '../../components/common/ButtonPair';
+import GrowOnlyColumn from '../../components/forms/GrowOnlyColumn';
 import SuggestionField from '../../components/forms/SuggestionField';
 import AppSheet from '../../components/overlays/AppSheet';
 import DeleteDialog from '../../components/overlays/DeleteDialog';
@@ -150,13 +151,15 @@ const BiteFormSheet = ({ kind, bite, session, rods, onClose }) => {
       >
         {hasRods && <RodField form={form} rods={rods} />}
         <BiteSetup form={form} storedBite={isNew ? null : bite} session={session} rods={rods} />
-        <BiteFields form={form} />
-        <SpeciesField form={form} />
-        <PhotoField form={form} isPicking={isPicking} onPick={attachPhoto} />
-        {captureTime && (
-          <CaptureTimeOffer form={form} captureTime={captureTime} session={session} />
-        )}
-        <CommentField form={form} />
+        <GrowOnlyColumn>
+          <BiteFields form={form} />
+          <SpeciesField form={form} />
+          <PhotoField form={form} isPicking={isPicking} onPick={attachPhoto} />
+          {captureTime && (
+            <CaptureTimeOffer form={form} captureTime={captureTime} session={session} />
+          )}
+          <CommentField form={form} />
+        </GrowOnlyColumn>
       </AppSheet>
       {isConfirmingRemoval && (
         <DeleteDialog

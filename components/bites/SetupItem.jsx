@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { radii, spacing } from '../../config/theme';
 import { formatSetup } from '../../domain/setup';
 import { useDisplayFormats } from '../../hooks/useDisplayFormats';
@@ -7,6 +7,9 @@ import { useTheme } from '../../hooks/useTheme';
 import AppIcon from '../common/AppIcon';
 import AppPressable from '../common/AppPressable';
 import AppText from '../common/AppText';
+
+// At 100% text size.
+const MAX_LINE_COUNT = 2;
 
 /**
  * Displays the setup of a bite as one row.
@@ -16,6 +19,7 @@ import AppText from '../common/AppText';
 const SetupItem = ({ setup, onEdit }) => {
   const { colors } = useTheme();
   const { distanceUnit } = useDisplayFormats();
+  const { fontScale } = useWindowDimensions();
   const text = formatSetup(setup, distanceUnit);
 
   return (
@@ -28,7 +32,7 @@ const SetupItem = ({ setup, onEdit }) => {
       <AppText
         variant="bodySmall"
         color={text ? 'text' : 'textMuted'}
-        numberOfLines={2}
+        numberOfLines={Math.ceil(MAX_LINE_COUNT * fontScale)}
         style={styles.text}
       >
         {text || t`No setup noted`}

@@ -85,6 +85,7 @@ const RodItem = ({ rod, fishedSetups, onPress }) => {
 
 const styles = StyleSheet.create({
   item: { gap: spacing.sm, paddingVertical: spacing.md },
+  interval: { flex: 1 },
 });
 
 export default RodItem;

@@ -16,7 +16,7 @@ import Card from '../common/Card';
 import Row from '../common/Row';
 import SectionHeading from '../common/SectionHeading';
 
-const LABEL_WIDTH = 42;
+const LABEL_WIDTH = 46;
 const MAX_MIDNIGHT_COUNT = 7;
 
 const Caption = (textProps) => <AppText variant="caption" color="textMuted" {...textProps} />;

@@ -12,7 +12,6 @@ import {
   isInsideSession,
   isSameLogTime,
 } from '../logTime';
-import { isSessionActive } from '../sessions';
 import { getSetup } from '../setup';
 import { formatSpecies } from '../species';
 import { createWeightSchema, formatWeightInput, WeightUnit } from '../weight';
@@ -102,10 +101,9 @@ export const createBiteForm = ({ bite, session }, { weightUnit, distanceUnit, cl
     inheritedSetup: mixed(),
     bait: createLineSchema(),
     hook: createLineSchema(),
-    distance: number().when('inheritedSetup', ([{ distanceCm }]) => {
-      const distanceSchema = createDistanceSchema(distanceUnit, distanceCm);
-      return isSessionActive(session) ? distanceSchema : distanceSchema.nullable();
-    }),
+    distance: number().when('inheritedSetup', ([{ distanceCm }]) =>
+      createDistanceSchema(distanceUnit, distanceCm).nullable(),
+    ),
     spot: createLineSchema(),
     swim: createLineSchema(),
   }).transform(fillSetupTexts);

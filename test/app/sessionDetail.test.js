@@ -3,6 +3,7 @@ import { parseTime } from '../helpers/factories';
 import {
   getControl,
   getRodCard,
+  listTexts,
   queryControl,
   tapControl,
   tapControls,
@@ -65,11 +66,46 @@ describe('the detail of a completed session', () => {
     expect(screen.getByLabelText('Total weight: 4.25 kg')).toBeOnTheScreen();
   });
 
+  it('shows the notes when they are saved', async () => {
+    await tapControl('Add notes');
+    await typeText('Notes', 'Warm wind\nFish by the reeds');
+    await tapControl('Save');
+
+    expect(getControl('Notes')).toHaveAccessibilityValue({ text: 'Warm wind\nFish by the reeds' });
+  });
+
   it('lists a rod without a timer when one is added', async () => {
     await tapControls(['Add rod', 'Save']);
 
     expect(getControl('Edit rod 3')).toBeOnTheScreen();
     expect(queryControl('Start rod 3')).toBeNull();
+  });
+});
+
+describe('the detail of a blank with a change of bait', () => {
+  beforeEach(async () => {
+    const changedAt = parseTime('2026-05-01 11:00');
+    const casts = [
+      { bait: 'Krill', endAt: changedAt },
+      { bait: 'Maize', startAt: changedAt },
+    ];
+    await renderWithSessions([{ ...MAY_TRIP, casts, bites: [] }]);
+    await tapControl('May trip');
+  });
+
+  it('has a timeline of the casts when it opens', () => {
+    expect(
+      screen.getByRole('img', { name: 'Rod 1: 2 casts · 0 bites, Rod 2: 0 bites' }),
+    ).toBeOnTheScreen();
+  });
+
+  it('lists both setups with their hours when it opens', () => {
+    expect(listTexts(/^(Krill|Maize|\d+ h( \d+ min)?)$/)).toEqual([
+      'Krill',
+      '3 h',
+      'Maize',
+      '23 h 30 min',
+    ]);
   });
 });
 

@@ -3,6 +3,7 @@ import {
   countTaps,
   getControl,
   getRodCard,
+  pickTime,
   tapControl,
   tapControls,
   tapReminder,
@@ -60,6 +61,22 @@ describe('the tap budget', () => {
 
     expect(screen.getByText('Old Doctor')).toBeOnTheScreen();
     expect(tapCount).toBe(3);
+  it('is 9 taps and the typing when one old fish is added', async () => {
+    // Choosing the day and confirming it happen inside the system picker.
+    const pickerTapCount = 2;
+    await renderWithSessions([]);
+
+    const tapCount = await countTaps(async () => {
+      await tapControls(['History', 'Add past session']);
+      await typeText('Location', 'Oak Pit');
+      await pickTime('Start date', '2019-04-03 12:00');
+      await tapControls(['Save', 'Add bite']);
+      await typeText('Weight', '12.4');
+      await tapControl('Save');
+    });
+
+    expect(getControl(/^Common carp, 12.40 kg, rod 1/)).toBeOnTheScreen();
+    expect(tapCount + pickerTapCount).toBe(9);
   });
 
   it('is 3 taps when a fish is lost', async () => {

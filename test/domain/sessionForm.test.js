@@ -140,6 +140,15 @@ describe('the end of a past session', () => {
     });
   });
 
+  it('names the bite when it follows the start to an earlier day', () => {
+    const bite = buildBite({ caughtAt: parseTime('2026-10-09 12:00'), hasTime: false });
+    const formWithBite = createSessionForm(buildPastSessionDetails(NOW), [bite], FORMATS);
+
+    expect(getFormErrors(formWithBite, edits)).toEqual({
+      end: 'End can’t be before the bite on 9 Oct 2026',
+    });
+  });
+
   it('is valid when the date is today and noon is still to come', () => {
     expect(getFormErrors(form, { ...edits, start: parseZonedTime('2026-10-10 12:00') })).toEqual(
       {},

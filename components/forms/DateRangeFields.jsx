@@ -12,6 +12,7 @@ const DateRangeFields = ({ form }) => (
       form={form}
       name="fromDate"
       label={t`First date`}
+      clearLabel={t`Clear first date`}
       placeholder={t({ message: 'From', context: 'date range' })}
       dependentName="toDate"
     />
@@ -19,6 +20,7 @@ const DateRangeFields = ({ form }) => (
       form={form}
       name="toDate"
       label={t`Last date`}
+      clearLabel={t`Clear last date`}
       placeholder={t({ message: 'To', context: 'date range' })}
     />
   </FieldColumns>

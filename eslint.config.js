@@ -1,5 +1,6 @@
 const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
+const linguiPlugin = require('eslint-plugin-lingui');
 const globals = require('globals');
 const noCompilerBailout = require('./scripts/noCompilerBailout');
 
@@ -45,6 +46,20 @@ const UNSUPPORTED_PROPERTIES = [
   { object: 'StyleSheet', property: 'absoluteFillObject' },
 ].map((restriction) => ({ ...restriction, message: 'It is undefined on a phone.' }));
 
+/** The string literals that are not text for users. */
+const NON_TEXT_LITERALS = {
+  ignore: [
+    // An identifier, such as an icon name or a color token.
+    '^[a-z0-9-][\\w.:-]*$',
+    // Text without a word: figures, unit symbols, SVG paths and date patterns.
+    '^(?!.*([A-Z][a-z]|[a-z]{4}))',
+    '^(rotate\\(|url\\(|M )',
+    '^Rodwatch$',
+  ],
+  ignoreNames: ['name', 'preserveAspectRatio', 'SQLITE_FULL_MESSAGE'],
+  ignoreFunctions: ['Error', '*.navigate', '*.replace', '*.popTo', 'formatPattern'],
+};
+
 module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', 'android', 'ios', 'coverage', 'playwright-report']),
   expoConfig,
@@ -81,6 +96,22 @@ module.exports = defineConfig([
           message: 'The React Compiler memoizes.',
         },
       ],
+    },
+  },
+  {
+    files: ['App.jsx', '{app,components,domain,feedback,hooks}/**'],
+    // These hold the words of stored data and of files, and the technical messages of errors.
+    ignores: [
+      'domain/{errors,species}.js',
+      'domain/csv/{biteCsv,duplicates,headers}.js',
+      'domain/csv/cells/**',
+      'domain/**/*Problems.js',
+    ],
+    plugins: { lingui: linguiPlugin },
+    rules: {
+      'lingui/no-unlocalized-strings': ['error', NON_TEXT_LITERALS],
+      'lingui/no-expression-in-message': 'error',
+      'lingui/t-call-in-function': 'error',
     },
   },
   {

@@ -18,5 +18,6 @@ module.exports = {
       ],
     },
   ],
-  format: formatter({ lineNumbers: false }),
+  compileNamespace: 'json',
+  format: formatter({ lineNumbers: false, printPlaceholdersInComments: false }),
 };

@@ -1,6 +1,6 @@
+import { plural, t } from '@lingui/core/macro';
 import { number } from 'yup';
-import { parseDecimal, parseWholeNumber } from './numbers';
-import { formatCount } from './text';
+import { formatNumber, parseDecimal, parseWholeNumber } from './numbers';
 
 export const DistanceUnit = Object.freeze({ METERS: 'm', YARDS: 'yd', WRAPS: 'wraps' });
 
@@ -16,19 +16,16 @@ const UNIT_DEFINITIONS = {
     cmPerUnit: 100,
     step: 1,
     bandWidth: 20,
-    formatError: 'Use whole meters, like 85',
   },
   [DistanceUnit.YARDS]: {
     cmPerUnit: 91.44,
     step: 1,
     bandWidth: 20,
-    formatError: 'Use whole yards, like 90',
   },
   [DistanceUnit.WRAPS]: {
     cmPerUnit: 365.76,
     step: 0.25,
     bandWidth: 5,
-    formatError: 'Use quarter wraps, like 16 or 16.25',
   },
 };
 
@@ -40,13 +37,20 @@ export const convertDistance = (distanceCm, unit) => {
   return Math.round(distanceCm / cmPerUnit / step) * step;
 };
 
+const formatAmount = (amount, unit) =>
+  unit === DistanceUnit.WRAPS
+    ? plural(amount, { one: '# wrap', other: '# wraps' })
+    : `${amount} ${unit}`;
+
+/** Returns the text beside a distance input. */
+export const formatDistanceUnit = (unit) => (unit === DistanceUnit.WRAPS ? t`wraps` : unit);
+
 /** Formats as "85 m", "93 yd" or "23.25 wraps", and an unknown distance, null, as "". */
 export const formatDistance = (distanceCm, unit) => {
   if (distanceCm === null) {
     return '';
   }
-  const amount = convertDistance(distanceCm, unit);
-  return unit === DistanceUnit.WRAPS ? formatCount(amount, 'wrap') : `${amount} ${unit}`;
+  return formatAmount(convertDistance(distanceCm, unit), unit);
 };
 
 /**
@@ -62,14 +66,15 @@ export const getDistanceBandScale = (unit) => {
 export const formatDistanceBand = (bandIndex, unit) => {
   const { step, bandWidth } = UNIT_DEFINITIONS[unit];
   const minimum = bandIndex * bandWidth;
+  const distance = formatAmount(bandWidth, unit);
   return bandIndex === 0
-    ? `Under ${bandWidth} ${unit}`
-    : `${minimum}–${minimum + bandWidth - step} ${unit}`;
+    ? t`Under ${distance}`
+    : `${formatNumber(minimum)}–${formatAmount(minimum + bandWidth - step, unit)}`;
 };
 
 /** Returns the text of a distance field for `distanceCm`, which may be null. */
 export const formatDistanceInput = (distanceCm, unit) =>
-  distanceCm === null ? '' : String(convertDistance(distanceCm, unit));
+  distanceCm === null ? '' : formatNumber(convertDistance(distanceCm, unit));
 
 /** Returns centimeters, null when `text` is blank, or NaN when it is malformed. */
 const parseDistanceInput = (text, unit) => {
@@ -81,11 +86,18 @@ const parseDistanceInput = (text, unit) => {
   return amount % step === 0 ? Math.round(amount * cmPerUnit) : NaN;
 };
 
+const getFormatError = (unit) =>
+  ({
+    [DistanceUnit.METERS]: t`Use whole meters, like 85`,
+    [DistanceUnit.YARDS]: t`Use whole yards, like 90`,
+    [DistanceUnit.WRAPS]: t`Use quarter wraps, like 16 or 16.25`,
+  })[unit];
+
 const formatRangeError = (unit) => {
   const { cmPerUnit, step } = UNIT_DEFINITIONS[unit];
-  const minimum = Math.ceil(MIN_DISTANCE_CM / cmPerUnit / step) * step;
-  const maximum = Math.floor(MAX_DISTANCE_CM / cmPerUnit / step) * step;
-  return `Enter ${minimum} to ${maximum} ${unit}`;
+  const minimum = formatNumber(Math.ceil(MIN_DISTANCE_CM / cmPerUnit / step) * step);
+  const maximumDistance = formatAmount(Math.floor(MAX_DISTANCE_CM / cmPerUnit / step) * step, unit);
+  return t`Enter ${minimum} to ${maximumDistance}`;
 };
 
 /**
@@ -99,7 +111,7 @@ export const createDistanceSchema = (unit, storedDistanceCm) =>
         ? storedDistanceCm
         : parseDistanceInput(text, unit),
     )
-    .typeError(UNIT_DEFINITIONS[unit].formatError)
-    .required('Distance required')
+    .typeError(getFormatError(unit))
+    .required(t`Distance required`)
     .min(MIN_DISTANCE_CM, formatRangeError(unit))
     .max(MAX_DISTANCE_CM, formatRangeError(unit));

@@ -1,5 +1,3 @@
-import { formatInteger } from './numbers';
-
 // Unicode defines no decomposition for these characters.
 const ASCII_EQUIVALENTS = {
   ł: 'l',
@@ -44,17 +42,9 @@ export const isSameText = (firstText, secondText) =>
 /** Returns whether `text` contains `searchText`, ignoring case, accents and spacing. */
 export const containsText = (text, searchText) => getTextKey(text).includes(getTextKey(searchText));
 
-/** Returns a count and its noun as the one `{ value, unit }` part of a quantity. */
-export const getCountParts = (count, noun) => [
-  { value: formatInteger(count), unit: count === 1 ? noun : `${noun}s` },
-];
-
 /** Joins `{ value, unit }` parts, such as "27 lb 5 oz". `unit` is optional. */
 export const formatQuantity = (parts) =>
   parts.map(({ value, unit }) => (unit ? `${value} ${unit}` : value)).join(' ');
-
-/** Formats a count with its noun, such as "1 bite" or "1,200 bites". */
-export const formatCount = (count, noun) => formatQuantity(getCountParts(count, noun));
 
 /** Joins the non-empty `details` with a middle dot. */
 export const joinDetails = (details) => details.filter(Boolean).join(' · ');

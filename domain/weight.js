@@ -1,5 +1,12 @@
+import { t } from '@lingui/core/macro';
 import { number } from 'yup';
-import { formatDecimal, formatInteger, parseDecimal, parseWholeNumber } from './numbers';
+import {
+  formatDecimal,
+  formatInteger,
+  formatNumber,
+  parseDecimal,
+  parseWholeNumber,
+} from './numbers';
 import { formatQuantity } from './text';
 
 export const WeightUnit = Object.freeze({ KILOGRAMS: 'kg', POUNDS: 'lb' });
@@ -11,10 +18,10 @@ export const OUNCES_PER_POUND = 16;
 /** The smallest displayed difference between two weights. */
 export const GRAMS_PER_STEP = { [WeightUnit.KILOGRAMS]: 10, [WeightUnit.POUNDS]: GRAMS_PER_OUNCE };
 
-const FORMAT_ERRORS = {
-  [WeightUnit.KILOGRAMS]: 'Use a number with up to 2 decimals, like 12.40',
-  [WeightUnit.POUNDS]: 'Use whole pounds and 0 to 15 ounces',
-};
+const getFormatError = (unit) =>
+  unit === WeightUnit.KILOGRAMS
+    ? t`Use a number with up to 2 decimals, like 12.40`
+    : t`Use whole pounds and 0 to 15 ounces`;
 
 /** Converts `grams` to kilograms, rounded to two decimals. */
 export const convertToKilograms = (grams) => Math.round(grams / 10) / 100;
@@ -61,7 +68,8 @@ export const formatWeightInput = (grams, unit) => {
     return { amount: '', ounces: '' };
   }
   if (unit === WeightUnit.KILOGRAMS) {
-    return { amount: convertToKilograms(grams).toFixed(2), ounces: '' };
+    const options = { minimumFractionDigits: 2, useGrouping: false };
+    return { amount: formatNumber(convertToKilograms(grams), options), ounces: '' };
   }
   const { pounds, ounces } = convertToPoundsAndOunces(grams);
   return { amount: String(pounds), ounces: String(ounces) };
@@ -99,5 +107,5 @@ export const createWeightSchema = (unit, storedGrams) => {
       const isUnedited = input.amount === storedInput.amount && input.ounces === storedInput.ounces;
       return isUnedited ? storedGrams : parseInput(input);
     })
-    .typeError(FORMAT_ERRORS[unit]);
+    .typeError(getFormatError(unit));
 };

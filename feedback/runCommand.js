@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { Keyboard } from 'react-native';
 import {
   isStorageFullError,
@@ -12,22 +13,22 @@ import { showToast } from './showToast';
 const describeError = (error, defaultTitle) => {
   if (error instanceof PhotoPermissionError) {
     return {
-      title: error.source === PhotoSource.CAMERA ? 'Camera access is off' : 'Photo access is off',
-      message: 'Allow it in your phone’s settings, or save the bite without a photo.',
+      title: error.source === PhotoSource.CAMERA ? t`Camera access is off` : t`Photo access is off`,
+      message: t`Allow it in your phone’s settings, or save the bite without a photo.`,
     };
   }
   if (isStorageFullError(error)) {
     return describeStorageFull();
   }
   reportError(error);
-  return { title: defaultTitle, message: 'Please try again.' };
+  return { title: defaultTitle, message: t`Please try again.` };
 };
 
 /**
  * Runs `command`, which calls services, and displays its error as a toast. Resolves to whether it
  * succeeded. `defaultTitle` is the toast's title when the cause is unknown.
  */
-export const runCommand = async (command, defaultTitle = 'Could not save') => {
+export const runCommand = async (command, defaultTitle = t`Could not save`) => {
   try {
     await command();
     return true;

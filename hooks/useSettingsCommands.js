@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { runCommand } from '../feedback/runCommand';
 import { useServices } from './useServices';
 
@@ -7,6 +8,6 @@ export const useSettingsCommands = () => {
 
   return {
     savePreference: (name, value) => runCommand(() => preferenceService.setPreference(name, value)),
-    openSystemSettings: () => runCommand(() => system.openSettings(), 'Could not open settings'),
+    openSystemSettings: () => runCommand(() => system.openSettings(), t`Could not open settings`),
   };
 };

@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import { DistanceUnit } from '../../domain/distance';
+import { DistanceUnit, formatDistanceUnit } from '../../domain/distance';
 import { useDisplayFormats } from '../../hooks/useDisplayFormats';
 import TextField from './TextField';
 
@@ -11,7 +11,7 @@ const DistanceField = (textFieldProps) => {
     <TextField
       name="distance"
       label={t`Distance`}
-      unit={distanceUnit}
+      unit={formatDistanceUnit(distanceUnit)}
       inputMode={distanceUnit === DistanceUnit.WRAPS ? 'decimal' : 'numeric'}
       {...textFieldProps}
     />

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import DeleteDialog from './DeleteDialog';
 
 /**
@@ -8,10 +9,10 @@ const DiscardChangesDialog = ({ request }) => (
   <DeleteDialog
     // iOS refuses a dialog while another modal is presented, and only a remount tries again.
     key={request.requestCount}
-    title="Discard changes?"
-    message="What you entered hasn’t been saved."
-    confirmTitle="Discard changes"
-    cancelTitle="Keep editing"
+    title={t`Discard changes?`}
+    message={t`What you entered hasn’t been saved.`}
+    confirmTitle={t`Discard changes`}
+    cancelTitle={t`Keep editing`}
     onConfirm={request.discardChanges}
     onCancel={request.keepEditing}
   />

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import AppDialog from './AppDialog';
 
 /**
@@ -10,8 +11,8 @@ const PickerDialog = ({ title, onConfirm, onCancel, children }) => (
   <AppDialog
     title={title}
     actions={[
-      { title: 'Done', onPress: onConfirm },
-      { title: 'Cancel', variant: 'neutral', onPress: onCancel },
+      { title: t`Done`, onPress: onConfirm },
+      { title: t`Cancel`, variant: 'neutral', onPress: onCancel },
     ]}
     onDismiss={onCancel}
   >

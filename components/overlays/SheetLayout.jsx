@@ -1,4 +1,5 @@
 import { BottomSheetScrollView, BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { t } from '@lingui/core/macro';
 import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
@@ -40,7 +41,7 @@ const SheetLayout = ({ title, footer, onRequestClose, onMeasure, children }) => 
         <AppText variant="title" role="heading" style={styles.title}>
           {title}
         </AppText>
-        <IconButton icon="close" label="Close" onPress={onRequestClose} />
+        <IconButton icon="close" label={t`Close`} onPress={onRequestClose} />
       </Row>
       <FormContainer ScrollComponent={BottomSheetScrollView} InputComponent={BottomSheetTextInput}>
         <View style={styles.content} onLayout={(event) => recordHeight('content', event)}>

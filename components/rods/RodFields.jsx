@@ -55,7 +55,7 @@ const RodFields = ({ form, suggestions, isSessionActive, isTimerStarted }) => (
       <IntervalChips form={form} />
       {isTimerStarted && (
         <AppText variant="detail" color="textMuted">
-          A new interval starts with the next recast.
+          {t`A new interval starts with the next recast.`}
         </AppText>
       )}
     </View>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { StyleSheet } from 'react-native';
 import { formatBait } from '../../domain/rods';
 import AppText from '../common/AppText';
@@ -9,19 +10,23 @@ import Row from '../common/Row';
  * @param {{number: number, bait: string}} rod
  * @param {string} detail - Text at the end of the line.
  */
-const RodSummaryItem = ({ rod, detail }) => (
-  <Row accessible>
-    <Badge variant="primary" label={`Rod ${rod.number}`} />
-    <Row variant="spread" style={styles.texts}>
-      <AppText variant="bodySmall" numberOfLines={1} style={styles.bait}>
-        {formatBait(rod)}
-      </AppText>
-      <AppText variant="caption" color="textMuted">
-        {detail}
-      </AppText>
+const RodSummaryItem = ({ rod, detail }) => {
+  const rodNumber = rod.number;
+
+  return (
+    <Row accessible>
+      <Badge variant="primary" label={t`Rod ${rodNumber}`} />
+      <Row variant="spread" style={styles.texts}>
+        <AppText variant="bodySmall" numberOfLines={1} style={styles.bait}>
+          {formatBait(rod)}
+        </AppText>
+        <AppText variant="caption" color="textMuted">
+          {detail}
+        </AppText>
+      </Row>
     </Row>
-  </Row>
-);
+  );
+};
 
 const styles = StyleSheet.create({
   texts: { flex: 1 },

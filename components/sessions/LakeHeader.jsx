@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { lakeColors } from '../../config/colors';
@@ -24,7 +25,7 @@ const LakeHeader = ({ onOpenSettings }) => {
         </AppText>
         <IconButton
           icon="settings-outline"
-          label="Settings"
+          label={t`Settings`}
           color="onHeader"
           onPress={onOpenSettings}
         />

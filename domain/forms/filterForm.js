@@ -1,32 +1,36 @@
+import { t } from '@lingui/core/macro';
 import { array, boolean, number, object, string } from 'yup';
 import { parseWholeNumber } from '../numbers';
 import { createWeightSchema, formatWeightInput, getRoundingRange } from '../weight';
 import { createToDateSchema } from './dateRangeSchema';
 
 const MAX_BOUND = 1e12;
-const RANGE_ERROR = 'Min can’t be above max';
 
-const countSchema = number()
-  .nullable()
-  .transform((_, text) => parseWholeNumber(text))
-  .typeError('Use a whole number, like 3');
+const getRangeError = () => t`Min can’t be above max`;
 
-const createBoundSchema = (schema) => schema.max(MAX_BOUND, 'Enter a smaller number');
+const createCountSchema = () =>
+  number()
+    .nullable()
+    .transform((_, text) => parseWholeNumber(text))
+    .typeError(t`Use a whole number, like 3`);
 
-const maxCountSchema = createBoundSchema(countSchema).test(
-  'range',
-  RANGE_ERROR,
-  (maxCount, { parent: { minBiteCount } }) => {
-    const isBelowMinimum = maxCount !== null && maxCount < minBiteCount;
-    return !isBelowMinimum;
-  },
-);
+const createBoundSchema = (schema) => schema.max(MAX_BOUND, t`Enter a smaller number`);
+
+const createMaxCountSchema = () =>
+  createBoundSchema(createCountSchema()).test(
+    'range',
+    getRangeError(),
+    (maxCount, { parent: { minBiteCount } }) => {
+      const isBelowMinimum = maxCount !== null && maxCount < minBiteCount;
+      return !isBelowMinimum;
+    },
+  );
 
 // Two weights that are displayed as equal can differ in grams when one was entered in another unit.
 const createMaxWeightSchema = (weightUnit, storedGrams) =>
   createBoundSchema(createWeightSchema(weightUnit, storedGrams)).test(
     'range',
-    RANGE_ERROR,
+    getRangeError(),
     (maxWeight, { parent: { minWeight } }) => {
       const isBelowMinimum =
         maxWeight !== null && getRoundingRange(maxWeight, weightUnit).maxGrams < minWeight;
@@ -58,8 +62,8 @@ export const createFilterForm = (filters, { weightUnit }) => ({
     toDate: createToDateSchema(),
     minWeight: createBoundSchema(createWeightSchema(weightUnit, filters.minWeightGrams)),
     maxWeight: createMaxWeightSchema(weightUnit, filters.maxWeightGrams),
-    minBiteCount: createBoundSchema(countSchema),
-    maxBiteCount: maxCountSchema,
+    minBiteCount: createBoundSchema(createCountSchema()),
+    maxBiteCount: createMaxCountSchema(),
   }),
   buildResult: ({ minWeight, maxWeight, ...fields }) => ({
     ...fields,

@@ -39,14 +39,14 @@ export const assignField = (columns, index, field) =>
     return column.field === field ? { ...column, field: null } : column;
   });
 
-/** Returns a function from a row to its record: the cell of each Field, '' without a column. */
+/** Returns a function from a row to its record: `rowNumber`, and the cell of each Field or ''. */
 export const createRecordReader = (columns) => {
   const fieldColumns = Object.values(Field).map((field) => ({
     field,
     index: findColumn(columns, field)?.index,
   }));
-  return ({ cells }) => {
-    const record = {};
+  return ({ rowNumber, cells }) => {
+    const record = { rowNumber };
     for (const { field, index } of fieldColumns) {
       record[field] = cells[index] ?? '';
     }

@@ -118,6 +118,7 @@ export const parseBite = (record, format, now) => {
   const species = readLine(record.species) || getDefaultSpecies();
 
   return {
+    rowNumber: record.rowNumber,
     localMs,
     hasTime,
     utcOffsetMin,

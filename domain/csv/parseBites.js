@@ -32,7 +32,7 @@ export const parseBites = async ({ table, answers, now }, scheduler) => {
     const { rowNumber, cells } = row;
     try {
       checkCellCount(cells, table);
-      bites.push({ ...parseBite(readRecord(row), format, now), rowNumber });
+      bites.push(parseBite(readRecord(row), format, now));
     } catch (error) {
       if (!(error instanceof InvalidRowError)) {
         throw error;

@@ -14,7 +14,8 @@ const assignSession = (bite, storedSession) => {
     knownOffset === null
       ? convertPhoneLocalMs(bite.localMs)
       : convertLocalMs(bite.localMs, knownOffset);
-  return { ...bite, storedSession, caughtAt: time, utcOffsetMin };
+  // A copy of each bite would double the memory of a large import.
+  return Object.assign(bite, { storedSession, caughtAt: time, utcOffsetMin });
 };
 
 // A rod of the active session needs an interval and a distance, which an import cannot invent.
@@ -39,7 +40,8 @@ const summarizeBites = (bites) => {
 /**
  * Decides what an import adds to the log. Returns `{ groups, rejections, summary }`. A group is
  * `{ storedSession, bites }`, and its `storedSession` is null when the bites form a new session.
- * @param {{bites: object[], rejections: object[]}} parsedRows - From `parseBites`.
+ * @param {{bites: object[], rejections: object[]}} parsedRows - From `parseBites`. Its bites
+ *   are modified and become part of the plan.
  * @param {{sessions: object[], bites: object[]}} storedLog - The log on the days of those bites.
  */
 export const planImport = async (parsedRows, storedLog, scheduler) => {

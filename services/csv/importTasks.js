@@ -1,4 +1,4 @@
-import { deleteImportedRows, insertStagedBatch } from '../../database/csv/importedRows';
+import { deleteImportedRows } from '../../database/csv/importedRows';
 import { readStoredLog } from '../../database/csv/storedLog';
 import { checkFileSize } from '../../domain/csv/fileProblems';
 import { getDayRange } from '../../domain/csv/localDays';
@@ -6,7 +6,7 @@ import { parseBites } from '../../domain/csv/parseBites';
 import { parseTable } from '../../domain/csv/parseTable';
 import { planImport } from '../../domain/csv/planImport';
 import { profileRows } from '../../domain/csv/profileRows';
-import { startProgress } from '../progress';
+import { createBatchWriter } from './createBatchWriter';
 import { stagePlan } from './stagePlan';
 
 const EMPTY_LOG = { sessions: [], bites: [] };
@@ -20,6 +20,8 @@ export const createImportTasks = ({
   workspaceService,
   createId,
 }) => {
+  const writeBatches = createBatchWriter({ database, store, writer });
+
   const getRevision = () => store.getState().revision;
 
   const addProfile = async (table, scheduler) => ({
@@ -51,24 +53,6 @@ export const createImportTasks = ({
     return { ...(await planImport(parsedRows, storedLog, scheduler)), revision };
   };
 
-  const insertBatchesInQueue = async (batches, scheduler, onProgress) => {
-    const progress = startProgress(onProgress);
-    progress.setStepCount(batches.length);
-    try {
-      await writer.commitInQueue(async () => {
-        for (const batch of batches) {
-          await insertStagedBatch(database, batch);
-          progress.completeStep();
-          scheduler.throwIfAborted();
-        }
-      });
-    } catch (error) {
-      // Screens share the connection, so they may have read rows that are now rolled back.
-      store.setState({ revision: getRevision() + 1 });
-      throw error;
-    }
-  };
-
   /**
    * Adds the rows of `plan` in one transaction, after planning again if the log has changed.
    * Returns the `plan` that was written and its `importId`.
@@ -78,19 +62,12 @@ export const createImportTasks = ({
     // Staging and inserting each fill half of the progress.
     const reportStaging = (percent) => onProgress(Math.floor(percent / 2));
     const reportInserting = (percent) => onProgress(50 + Math.floor(percent / 2));
-    const isPlanCurrent = () => plan.revision === getRevision();
-    const batches = isPlanCurrent()
-      ? await stagePlan({ plan, importId }, scheduler, reportStaging)
-      : [];
-    const isWritten = await writer.enqueue(async () => {
-      if (!isPlanCurrent()) {
-        return false;
+    const { revision } = plan;
+    if (revision === getRevision()) {
+      const batches = await stagePlan({ plan, importId }, scheduler, reportStaging);
+      if (await writeBatches({ batches, revision }, scheduler, reportInserting)) {
+        return { plan, importId };
       }
-      await insertBatchesInQueue(batches, scheduler, reportInserting);
-      return true;
-    });
-    if (isWritten) {
-      return { plan, importId };
     }
     const currentPlan = await createPlan({ table, answers }, scheduler);
     return writePlan({ table, answers, plan: currentPlan }, scheduler, onProgress);

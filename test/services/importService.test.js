@@ -121,6 +121,29 @@ describe('importBites', () => {
     expect(await readLog(await launchServices(app.adapters))).toEqual(initialLog);
   });
 
+  it('runs a timer command before the import that it interrupts', async () => {
+    const app = await launchWithActiveSession();
+    const finishImport = await suspendImport(app);
+    const timerStates = [];
+    app.importService.importStore.subscribe(() =>
+      timerStates.push(app.store.getState().rods[0].timerState),
+    );
+
+    await Promise.all([app.timerService.startRod(app.rods[0].id), finishImport()]);
+
+    // The last update of the import is the one that shows its result.
+    expect(timerStates.at(-1)).toBe('running');
+  });
+
+  it('adds each row once when a timer command interrupts it', async () => {
+    const app = await launchWithActiveSession();
+    const finishImport = await suspendImport(app);
+
+    await Promise.all([app.timerService.startRod(app.rods[0].id), finishImport()]);
+
+    expect(await readBites(app)).toHaveLength(2);
+  });
+
   it('keeps a timer command that was given during a cancelled import', async () => {
     const app = await launchWithActiveSession();
     const finishImport = await suspendImport(app);

@@ -202,3 +202,13 @@ describe('deleteWorkspaces', () => {
     expect(Paths.cache.list()).toEqual([]);
   });
 });
+
+describe('getFileInfo', () => {
+  it.each([
+    ['catches.csv', 'catches.csv'],
+    ['catches.csv', 'primary:catches.csv'],
+    [null, 'msf:1042'],
+  ])('returns the file name %j when the picked name is %j', (fileName, name) => {
+    expect(backupFiles.getFileInfo({ name, size: 12 })).toEqual({ fileName, byteCount: 12 });
+  });
+});

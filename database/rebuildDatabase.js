@@ -2,17 +2,13 @@ import { DamagedLogError, getErrorMessage } from '../domain/errors';
 import { prepareTemporaryDatabase } from './backup/prepareTemporaryDatabase';
 import { forEachBatch, insertBatch, listColumns } from './batches';
 import { findRowUnlessCorrupt, isCorruptionError } from './integrity';
+import { listTables } from './log';
 import { MIGRATIONS } from './migrations';
 import { getSchemaVersion } from './prepareDatabase';
 import { runTransaction } from './runTransaction';
 
 // SQLite reads a zeroed row as NULLs without an error. Only the copy's constraints reject it.
 const INVALID_CONTENT_PATTERN = /constraint failed|cannot store|cannot hold|no such (table|column)/;
-
-const listTables = async (database) => {
-  const rows = await database.getAllAsync("SELECT name FROM sqlite_schema WHERE type = 'table'");
-  return rows.map((row) => row.name);
-};
 
 /** A damaged table can omit rows without an error. An index or a full scan still counts them. */
 const checkRowCount = async (source, target, table) => {

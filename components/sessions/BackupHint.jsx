@@ -9,6 +9,7 @@ import { useTransferDialog } from '../../hooks/useTransferDialog';
 import AppButton from '../common/AppButton';
 import AppText from '../common/AppText';
 import IconButton from '../common/IconButton';
+import SplitRow from '../common/SplitRow';
 import TransferDialog from '../settings/TransferDialog';
 
 /** Suggests a backup in one dismissible line while several sessions are in none. */
@@ -23,26 +24,37 @@ const BackupHint = () => {
   const startBackup = useBackupFlow(transfer);
   const sessionCount = hint?.sessionCount;
 
+  const buttons = (
+    <View style={styles.buttons}>
+      <AppButton
+        title={t`Back up`}
+        variant="text"
+        size="compact"
+        style={styles.action}
+        onPress={startBackup}
+      />
+      <IconButton
+        icon="close"
+        label={t`Dismiss backup hint`}
+        size={20}
+        onPress={backupService.dismissBackupHint}
+      />
+    </View>
+  );
+
   // The dialog outlasts the line, which disappears as soon as the backup is saved.
   return (
     <>
       {hint && (
         <View style={styles.line}>
-          <AppText variant="detail" color="textMuted" style={styles.text}>
-            {plural(sessionCount, {
-              one: '# session isn’t backed up',
-              other: '# sessions aren’t backed up',
-            })}
-          </AppText>
-          <View style={styles.buttons}>
-            <AppButton title={t`Back up`} variant="text" size="regular" onPress={startBackup} />
-            <IconButton
-              icon="close"
-              label={t`Dismiss backup hint`}
-              size={20}
-              onPress={backupService.dismissBackupHint}
-            />
-          </View>
+          <SplitRow trailing={buttons}>
+            <AppText variant="detail" color="textMuted" style={styles.text}>
+              {plural(sessionCount, {
+                one: '# session isn’t backed up',
+                other: '# sessions aren’t backed up',
+              })}
+            </AppText>
+          </SplitRow>
         </View>
       )}
       {transfer.dialog && <TransferDialog {...transfer.dialog} />}
@@ -51,15 +63,11 @@ const BackupHint = () => {
 };
 
 const styles = StyleSheet.create({
-  line: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    marginVertical: -spacing.md,
-  },
-  text: { flexGrow: 1, flexShrink: 1 },
-  buttons: { flexDirection: 'row', flexShrink: 1 },
+  // The touch targets are taller than the text, and take most of the gap around the line.
+  line: { marginVertical: -spacing.md },
+  text: { paddingVertical: spacing.sm },
+  buttons: { flexDirection: 'row', maxWidth: '100%' },
+  action: { flexShrink: 1 },
 });
 
 export default BackupHint;

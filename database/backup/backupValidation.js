@@ -38,16 +38,21 @@ export const validateBackupFormat = async (database, fileSize) => {
   }
 };
 
-/** Returns the size in bytes of the largest row. `octet_length` does not load the value. */
+/**
+ * Returns the size in bytes of the largest row as JSON, in which a control character takes six. A
+ * row that is already too large as stored is not loaded: `octet_length` reads only its header.
+ */
 const getMaxRowSize = async (database, table) => {
   const columns = await listColumns(database, table);
   // The names come from the file and become part of this statement and of later ones.
   if (!columns.every((column) => COLUMN_NAME_PATTERN.test(column))) {
     throw new InvalidBackupError(BackupProblem.DAMAGED, `${table} has an invalid column name`);
   }
-  const sizes = columns.map((column) => `coalesce(octet_length(${column}), 0)`);
+  const storedSize = columns.map((column) => `coalesce(octet_length(${column}), 0)`).join(' + ');
+  const jsonSize = `octet_length(json_array(${columns.join(', ')}))`;
+  const size = `iif(${storedSize} > ${MAX_BACKUP_ROW_BYTES}, ${storedSize}, ${jsonSize})`;
   const row = await database.getFirstAsync(
-    `SELECT coalesce(max(${sizes.join(' + ')}), 0) AS byteCount FROM ${table}`,
+    `SELECT coalesce(max(${size}), 0) AS byteCount FROM ${table}`,
   );
   return row.byteCount;
 };

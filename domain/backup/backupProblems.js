@@ -5,8 +5,8 @@ export const MAX_BACKUP_BITE_COUNT = 1_000_000;
 export const MAX_BACKUP_PHOTO_MEGABYTES = 20;
 export const MAX_BACKUP_PHOTO_BYTES = MAX_BACKUP_PHOTO_MEGABYTES * 1024 * 1024;
 
-// The largest valid row is a session with 2,000 emoji of notes, at about 9 KB.
-export const MAX_BACKUP_ROW_BYTES = 12 * 1024;
+// The largest valid row, a session whose texts are all control characters, has 14 KB of JSON.
+export const MAX_BACKUP_ROW_BYTES = 16 * 1024;
 
 // Wider, in every time zone, than the times that the forms accept.
 export const MIN_BACKUP_TIME = Date.UTC(1800, 0, 1);

@@ -4,9 +4,9 @@ const JPEG_START = Buffer.from([0xff, 0xd8, 0xff, 0xe0]);
 
 const buildFile = (buffer) => ({ name: 'backup.db', mimeType: 'application/octet-stream', buffer });
 
-const damageFirstPhoto = async (backupPath) => {
+const damageLastPhoto = async (backupPath) => {
   const buffer = await readFile(backupPath);
-  buffer[buffer.indexOf(JPEG_START)] = 0;
+  buffer[buffer.lastIndexOf(JPEG_START)] = 0;
   return buildFile(buffer);
 };
 
@@ -59,7 +59,8 @@ export const scenarios = [
       await inspectState('progress');
 
       await app.launchApp('fixture=empty');
-      await openQuestion(app, await damageFirstPhoto(backupPath));
+      await openQuestion(app, await damageLastPhoto(backupPath));
+      await app.getText(/1 photo in the backup is damaged/).waitFor();
       await inspectState('question');
       await app.tapControl('Restore');
       await app.getText('Backup restored').waitFor();

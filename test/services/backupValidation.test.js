@@ -95,6 +95,11 @@ describe('the limits', () => {
       BackupProblem.PHOTO_TOO_LARGE,
     ],
     [
+      'a row that is too large only as JSON',
+      'UPDATE bites SET comment = CAST(zeroblob(3000) AS TEXT)',
+      BackupProblem.INVALID_ROW,
+    ],
+    [
       'a 150 MB comment',
       'UPDATE bites SET comment = CAST(zeroblob(150e6) AS TEXT)',
       BackupProblem.INVALID_ROW,

@@ -35,6 +35,7 @@ const SwitchItem = ({ label, description, icon, value, onChange }) => {
       </Pressable>
       <Switch
         accessible
+        testID="switch"
         aria-label={label}
         accessibilityHint={description}
         value={value}

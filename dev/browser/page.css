@@ -19,17 +19,17 @@ textarea {
 }
 
 /* Gives a switch the shape that it has on an iPhone. Its children are the track and the thumb. */
-div:has(> input[role='switch']) {
+[data-testid='switch'] {
   width: 51px !important;
   height: 31px !important;
 }
 
-div:has(> input[role='switch']) > :nth-child(1) {
+[data-testid='switch'] > :nth-child(1) {
   height: 100% !important;
   border-radius: 16px !important;
 }
 
-div:has(> input[role='switch']) > :nth-child(2) {
+[data-testid='switch'] > :nth-child(2) {
   left: 2px !important;
   width: 27px !important;
   height: 27px !important;
@@ -37,6 +37,6 @@ div:has(> input[role='switch']) > :nth-child(2) {
   background: white !important;
 }
 
-div:has(> input[role='switch']:checked) > :nth-child(2) {
+[data-testid='switch']:has(> :checked) > :nth-child(2) {
   left: 22px !important;
 }

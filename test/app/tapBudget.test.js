@@ -61,6 +61,8 @@ describe('the tap budget', () => {
 
     expect(screen.getByText('Old Doctor')).toBeOnTheScreen();
     expect(tapCount).toBe(3);
+  });
+
   it('is 9 taps and the typing when one old fish is added', async () => {
     // Choosing the day and confirming it happen inside the system picker.
     const pickerTapCount = 2;

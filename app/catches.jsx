@@ -18,10 +18,13 @@ import {
 } from '../domain/catches';
 import { useCatchPages } from '../hooks/useCatchPages';
 import { useDisplayFormats } from '../hooks/useDisplayFormats';
+import { useLogQuery } from '../hooks/useLogQuery';
 
 const CatchResults = ({ query, onShowAll }) => {
   const navigation = useNavigation();
   const { list, items, matchCount } = query.data;
+  // It reads every bite, so it starts only here, after the first page is displayed.
+  useLogQuery(['searchVocabulary'], ({ catchService }) => catchService.cacheVocabulary());
 
   const openCatch = (biteId) => {
     Keyboard.dismiss();

@@ -74,26 +74,58 @@ const selectCatches = async (database, clauses, parameters) => {
   return rows.map(parseBiteRow);
 };
 
-/**
- * Returns `{ items, matchCount }` for one page of the catches that match `search`, which includes
- * the `distanceUnit`. One scan yields both, where a page and a count would each need their own.
- */
-export const searchCatches = async (database, search, { limit, offset }) => {
+const buildSearchSource = (search) => {
   const { sql, parameters } = buildSearchCondition(search);
-  const { index, terms } = ORDERS[search.order];
+  return { sql: `bites INDEXED BY ${ORDERS[search.order].index} WHERE ${sql}`, parameters };
+};
+
+/** Returns the ordered rowids of the bites that match `search`, which includes the `distanceUnit`. */
+export const listMatchingRowIds = async (database, search, { limit, offset }) => {
+  const source = buildSearchSource(search);
+  // One JSON value crosses to JavaScript much faster than thousands of rows.
   const { rowIdsJson } = await database.getFirstAsync(
     `SELECT json_group_array(row_id) AS rowIdsJson FROM (
-       SELECT rowid AS row_id FROM bites INDEXED BY ${index} WHERE ${sql} ORDER BY ${terms}
+       SELECT rowid AS row_id FROM ${source.sql}
+       ORDER BY ${ORDERS[search.order].terms} LIMIT ? OFFSET ?
      )`,
-    parameters,
+    [...source.parameters, limit, offset],
   );
-  const rowIds = JSON.parse(rowIdsJson);
-  const items = await selectCatches(
+  return JSON.parse(rowIdsJson);
+};
+
+export const countMatchingCatches = async (database, search) => {
+  const source = buildSearchSource(search);
+  const { matchCount } = await database.getFirstAsync(
+    `SELECT count(*) AS matchCount FROM ${source.sql}`,
+    source.parameters,
+  );
+  return matchCount;
+};
+
+export const listCatchesByRowId = (database, rowIds, order) =>
+  selectCatches(
     database,
-    `WHERE rowid IN (SELECT value FROM json_each(?)) ORDER BY ${terms}`,
-    [JSON.stringify(rowIds.slice(offset, offset + limit))],
+    `WHERE rowid IN (SELECT value FROM json_each(?)) ORDER BY ${ORDERS[order].terms}`,
+    [JSON.stringify(rowIds)],
   );
-  return { items, matchCount: rowIds.length };
+
+/** Returns every distinct searchable key of the log as one text. */
+export const readSearchVocabulary = async (database) => {
+  const joinDistinct = (columns) =>
+    `concat_ws(' ', ${columns.map((column) => `group_concat(DISTINCT ${column})`).join(', ')})`;
+  const biteColumns = [
+    'species_key',
+    'bait_key',
+    'hook_key',
+    'spot_key',
+    'swim_key',
+    'comment_key',
+  ];
+  const rows = await database.getAllAsync(
+    `SELECT ${joinDistinct(biteColumns)} AS text FROM bites
+     UNION ALL SELECT ${joinDistinct(['name_key', 'location_key'])} FROM sessions`,
+  );
+  return rows.map((row) => row.text).join(' ');
 };
 
 /** Returns the catches that pass `filter` in the session of `biteId`, in chronological order. */

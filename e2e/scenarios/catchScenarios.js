@@ -34,6 +34,33 @@ export const scenarios = [
     },
   },
   {
+    name: 'catches-from-stats',
+    search: 'fixture=seasons',
+    async visitStates(app, inspectState) {
+      await app.tapControl('Stats');
+      await app.tapControl(/^Mirror carp · .* landed/);
+      await inspectState('grid');
+      await app.tapControl('Remove filter 2026');
+      await openFirstCatch(app, /^Mirror carp/);
+      await app.tapControl('Open session');
+      await app.getText('PB').scrollIntoViewIfNeeded();
+      await inspectState('bite-log');
+    },
+  },
+  {
+    name: 'catches-empty',
+    search: 'fixture=empty',
+    async visitStates(app, inspectState) {
+      await app.tapControl('New session');
+      await app.typeText('Location', 'Willow Mere');
+      await app.tapControl('Save');
+      await app.tapControl('History');
+      await inspectState('history');
+      await app.tapControl('Find a catch');
+      await inspectState('grid');
+    },
+  },
+  {
     name: 'catches-extremes',
     search: 'fixture=extremes-imperial&failure=library-permission',
     async visitStates(app, inspectState) {

@@ -12,7 +12,8 @@ import TimerRing from './TimerRing';
 
 // Below these widths the countdown moves to its own line.
 const MIN_SETUP_WIDTH = 136;
-const MIN_WIDTH_PER_BAIT_CHARACTER = 6;
+const MIN_LONG_BAIT_WIDTH = 260;
+const LONG_BAIT_LENGTH = 30;
 const DETAIL_PROPS = { variant: 'detail', color: 'textMuted' };
 
 /**
@@ -36,7 +37,7 @@ const RodStatus = ({ rod, timerState, badge }) => {
     return (
       <>
         <SplitRow
-          minContentWidth={Math.max(MIN_SETUP_WIDTH, bait.length * MIN_WIDTH_PER_BAIT_CHARACTER)}
+          minContentWidth={bait.length < LONG_BAIT_LENGTH ? MIN_SETUP_WIDTH : MIN_LONG_BAIT_WIDTH}
           trailing={
             <>
               {countdown}

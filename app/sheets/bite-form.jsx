@@ -14,6 +14,7 @@ import DeleteDialog from '../../components/overlays/DeleteDialog';
 import { formatPersonalBest } from '../../domain/bites';
 import { createBiteForm } from '../../domain/forms/biteForm';
 import { isSessionActive } from '../../domain/sessions';
+import { listBuiltInSpecies } from '../../domain/species';
 import { runCommand } from '../../feedback/runCommand';
 import { showToast } from '../../feedback/showToast';
 import { useBitePhoto } from '../../hooks/useBitePhoto';
@@ -35,7 +36,9 @@ const querySpecies = ({ suggestionService }) => suggestionService.listSpecies();
 
 // The query is here so that its result renders one field and not the whole sheet.
 const SpeciesField = ({ form }) => {
-  const { data: suggestions } = useFormQuery(['speciesSuggestions'], querySpecies);
+  const { data: recentSpecies } = useFormQuery(['speciesSuggestions'], querySpecies);
+  // Chips that appeared later would change the sheet's height and restart its opening animation.
+  const suggestions = recentSpecies ?? listBuiltInSpecies();
 
   return (
     <SuggestionField form={form} name="species" label={t`Species`} suggestions={suggestions} />

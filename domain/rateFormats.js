@@ -43,6 +43,9 @@ export const getRateFigure = (group) => {
 export const formatBiteCount = (biteCount) =>
   plural(biteCount, { one: '# bite', other: '# bites' });
 
+export const formatLandedCount = (landedCount) =>
+  plural(landedCount, { one: '# landed', other: '# landed' });
+
 /** Formats as "19 bites in 152 rod-hours". */
 export const formatBitesInRodHours = ({ rodMs, timedBiteCount }) => {
   const rodHours = roundRodHours(rodMs);

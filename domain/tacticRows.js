@@ -2,6 +2,7 @@ import { plural, t } from '@lingui/core/macro';
 import {
   formatBiteCount,
   formatBitesInRodHours,
+  formatLandedCount,
   getBarFraction,
   getRateFigure,
 } from './rateFormats';
@@ -86,8 +87,8 @@ export const formatTacticDetail = (tactic, kind, weightUnit) => {
       return formatCounts(tactic);
     default:
       return joinDetails([
-        tactic.rodMs > 0 && formatBitesInRodHours(tactic),
-        formatBestFish(tactic, weightUnit),
+        tactic.rodMs > 0 ? formatBitesInRodHours(tactic) : formatLandedCount(tactic.landedCount),
+        tactic.landedCount > 0 && formatBestFish(tactic, weightUnit),
       ]);
   }
 };

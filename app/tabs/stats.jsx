@@ -7,6 +7,7 @@ import StatsCards from '../../components/stats/StatsCards';
 import StatsHeader from '../../components/stats/StatsHeader';
 import { ALL_TIME } from '../../domain/periods';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { usePersonalBestIds } from '../../hooks/usePersonalBestIds';
 import { useOverview, useScopeOptions } from '../../hooks/useStatsQueries';
 import StatsLocationSheet from '../sheets/stats-location';
 
@@ -29,6 +30,7 @@ const StatsScreen = () => {
     location: locations.find((location) => location.key === chosenLocationKey) ?? null,
   };
   const overviewQuery = useOverview(scope);
+  const personalBestIds = usePersonalBestIds();
   const error = overviewQuery.error ?? optionsQuery.error;
   const overview = error ? undefined : overviewQuery.data;
 
@@ -56,7 +58,9 @@ const StatsScreen = () => {
       {overview?.totals.biteCount === 0 && (
         <NoBitesState scope={overview.request.scope} effort={overview.effort} />
       )}
-      {overview?.totals.biteCount > 0 && <StatsCards overview={overview} />}
+      {overview?.totals.biteCount > 0 && (
+        <StatsCards overview={overview} personalBestIds={personalBestIds} />
+      )}
       {isSheetOpen && (
         <StatsLocationSheet
           locations={locations}

@@ -1,6 +1,7 @@
-import { plural, t } from '@lingui/core/macro';
+import { t } from '@lingui/core/macro';
 import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../../config/theme';
+import { formatLandedCount } from '../../domain/rateFormats';
 import { formatSpecies } from '../../domain/species';
 import { joinDetails } from '../../domain/text';
 import { formatWeight } from '../../domain/weight';
@@ -37,10 +38,7 @@ const SpeciesItem = ({ species, scope, isPersonalBest }) => {
   const { key, landedCount, totalWeightGrams, biggestFish } = species;
   const name = formatSpecies(species.name);
   const averageWeight = formatWeight(totalWeightGrams / landedCount, weightUnit);
-  const detail = joinDetails([
-    plural(landedCount, { one: '# landed', other: '# landed' }),
-    t`average ${averageWeight}`,
-  ]);
+  const detail = joinDetails([formatLandedCount(landedCount), t`average ${averageWeight}`]);
 
   return (
     <View style={styles.item}>

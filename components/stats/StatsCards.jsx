@@ -1,6 +1,5 @@
 import { ScrollView, StyleSheet } from 'react-native';
 import { spacing } from '../../config/theme';
-import { usePersonalBestIds } from '../../hooks/usePersonalBestIds';
 import Card from '../common/Card';
 import BiggestFishCard from './BiggestFishCard';
 import BiteTotals from './BiteTotals';
@@ -14,9 +13,10 @@ import TacticsCard from './TacticsCard';
  * Displays the cards of a scope that has bites. The lower cards take the scope from the loaded
  * `overview`, so their slower queries never delay it.
  * @param {object} overview - The data of `useOverview`.
+ * @param {string[]} personalBestIds
  */
-const StatsCards = ({ overview: { request, totals, effort, biggestFish, speciesList } }) => {
-  const personalBestIds = usePersonalBestIds();
+const StatsCards = ({ overview, personalBestIds }) => {
+  const { request, totals, effort, biggestFish, speciesList } = overview;
   const { scope } = request;
 
   return (

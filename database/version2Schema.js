@@ -130,7 +130,7 @@ export const VERSION_2_INDEXES = `
   CREATE INDEX sessions_completed ON sessions (id) WHERE status = 'completed';
 
   CREATE UNIQUE INDEX casts_single_open ON casts (rod_id) WHERE end_at IS NULL;
-  CREATE INDEX casts_by_rod ON casts (rod_id, start_at, end_at);
+  CREATE INDEX casts_by_rod ON casts (rod_id, start_at, end_at, utc_offset_min);
 
   CREATE INDEX bites_by_session ON bites (session_id, lost, weight_grams);
   CREATE INDEX bites_by_rod ON bites (rod_id, has_time, caught_at);

@@ -22,6 +22,14 @@ describe('getDecimalSeparator', () => {
   });
 });
 
+describe('listLanguages', () => {
+  it('returns the language of each locale in the order of preference', () => {
+    getLocales.mockReturnValue([{ languageCode: 'cs' }, { languageCode: 'de' }]);
+
+    expect(system.listLanguages()).toEqual(['cs', 'de']);
+  });
+});
+
 describe('setAppearance', () => {
   it.each([
     ['automatic', 'unspecified'],

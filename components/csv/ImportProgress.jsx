@@ -6,7 +6,7 @@ import { useTheme } from '../../hooks/useTheme';
 import AppButton from '../common/AppButton';
 import Card from '../common/Card';
 import MessageBlock from '../common/MessageBlock';
-import ProgressBar from '../common/ProgressBar';
+import TaskProgressBar from '../common/TaskProgressBar';
 import FormFooter from '../forms/FormFooter';
 
 /**
@@ -28,17 +28,7 @@ const ImportProgress = ({ title, hasProgressBar = false, onCancel }) => {
             title={title}
             message={t`You can go back to your rods. Keep Rodwatch open until this finishes.`}
           />
-          {hasProgressBar && (
-            <ProgressBar
-              fraction={percent / 100}
-              accessible
-              role="progressbar"
-              aria-label={t`Progress`}
-              aria-valuemin={0}
-              aria-valuemax={100}
-              aria-valuenow={percent}
-            />
-          )}
+          {hasProgressBar && <TaskProgressBar percent={percent} />}
         </Card>
       </ScrollView>
       <FormFooter>

@@ -4,8 +4,8 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { radii, spacing } from '../../config/theme';
 import { useTheme } from '../../hooks/useTheme';
 import AppText from '../common/AppText';
-import ProgressBar from '../common/ProgressBar';
 import Row from '../common/Row';
+import TaskProgressBar from '../common/TaskProgressBar';
 import AppDialog from '../overlays/AppDialog';
 
 /**
@@ -23,17 +23,7 @@ const TransferDialog = ({ title, percent, summaryRows, ...dialogProps }) => {
 
   return (
     <AppDialog title={title} {...dialogProps}>
-      {percent !== undefined && (
-        <ProgressBar
-          fraction={percent / 100}
-          accessible
-          role="progressbar"
-          aria-label={t`Progress`}
-          aria-valuemin={0}
-          aria-valuemax={100}
-          aria-valuenow={percent}
-        />
-      )}
+      {percent !== undefined && <TaskProgressBar percent={percent} />}
       {summaryRows && (
         <View style={[styles.summaryRows, { backgroundColor: colors.surfaceMuted }]}>
           {summaryRows.map(({ label, value }) => (

@@ -136,7 +136,7 @@ describe('importBites', () => {
   });
 
   it('adds each row once when a timer command interrupts it', async () => {
-    const app = await launchWithActiveSession();
+    const app = await launchWithActiveSession({ rods: [{}, {}] });
     const finishImport = await suspendImport(app);
 
     await Promise.all([app.timerService.startRod(app.rods[0].id), finishImport()]);

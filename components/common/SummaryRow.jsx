@@ -6,6 +6,8 @@ import AppText from './AppText';
 import Quantity from './Quantity';
 import Row from './Row';
 
+const MIN_THREE_COLUMN_WIDTH = 280;
+
 const VARIANT_COLORS = {
   card: { value: 'text', caption: 'textMuted' },
   header: { value: 'onHeader', caption: 'onHeaderMuted' },
@@ -20,6 +22,7 @@ const VARIANT_COLORS = {
 const SummaryRow = ({ items, variant = 'card', hasColumns = false }) => {
   const { value, caption } = VARIANT_COLORS[variant];
   const numberVariant = useIsNarrowWindow() ? 'numberSmall' : 'number';
+  const columnStyle = useIsNarrowWindow(MIN_THREE_COLUMN_WIDTH) ? styles.wideColumn : styles.column;
 
   return (
     <Row variant={hasColumns ? 'wrap' : 'spread'} gap="md" style={styles.row}>
@@ -29,7 +32,7 @@ const SummaryRow = ({ items, variant = 'card', hasColumns = false }) => {
           accessible
           role="group"
           aria-label={`${label}: ${formatQuantity(parts)}`}
-          style={hasColumns && styles.column}
+          style={hasColumns && columnStyle}
         >
           <Quantity parts={parts} variant={numberVariant} color={value} unitColor={caption} />
           <AppText variant="caption" color={caption}>
@@ -44,6 +47,7 @@ const SummaryRow = ({ items, variant = 'card', hasColumns = false }) => {
 const styles = StyleSheet.create({
   row: { alignItems: 'flex-end', rowGap: spacing.sm },
   column: { minWidth: '27%' },
+  wideColumn: { minWidth: '45%' },
 });
 
 export default SummaryRow;

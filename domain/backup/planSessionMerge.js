@@ -37,7 +37,9 @@ const getShiftMs = (backup, stored) => {
     return recordShifts.find((shiftMs) => [dayShiftMs, startShiftMs].includes(shiftMs)) ?? 0;
   }
   const isMoved =
-    !isSessionActive(stored.session) && !isOverlapping(stored.session, backup.session);
+    !isSessionActive(stored.session) &&
+    stored.session.endAt !== backup.session.endAt &&
+    !isOverlapping(stored.session, backup.session);
   return isMoved ? dayShiftMs : 0;
 };
 

@@ -65,6 +65,16 @@ describe('the time of a restored bite', () => {
     expect(planSessionMerge(BACKUP, buildRecords({ session })).bites).toEqual([DELETED_BITE]);
   });
 
+  it('stays when a one-day session of unknown length got an earlier first day', () => {
+    const period = buildPeriod('2026-10-03 12:00', '2026-10-03 12:00');
+    const session = buildSession({ ...period, hasKnownLength: false });
+    const stored = buildRecords({
+      session: { ...session, startAt: parseTime('2026-10-02 12:00') },
+    });
+
+    expect(planSessionMerge({ ...BACKUP, session }, stored).bites).toEqual([DELETED_BITE]);
+  });
+
   it('stays when the start and the time of another bite were corrected separately', () => {
     const backup = { ...BACKUP, bites: [DELETED_BITE, buildTimedBite('kept', '2026-10-03 09:00')] };
     const stored = buildRecords({

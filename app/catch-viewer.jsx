@@ -104,7 +104,7 @@ const CatchViewerScreen = ({ navigation, route }) => {
     <ThemeProvider appearance={Appearance.DARK}>
       <Screen background="photoBackground">
         <View style={[styles.content, { paddingTop: top, paddingBottom: bottom }]}>
-          {query.data?.matchCount > 0 ? (
+          {query.data?.items.length > 0 ? (
             <CatchViewer query={query} initialBiteId={biteId} onClose={navigation.goBack} />
           ) : (
             <ViewerPlaceholder query={query} onClose={navigation.goBack} />

@@ -109,21 +109,24 @@ export const listCatchesByRowId = (database, rowIds, order) =>
     [JSON.stringify(rowIds)],
   );
 
+// The columns that `search_key` joins.
+const BITE_KEY_COLUMNS = [
+  'species_key',
+  'bait_key',
+  'hook_key',
+  'spot_key',
+  'swim_key',
+  'comment_key',
+];
+
+const joinDistinctValues = (columns) =>
+  `concat_ws(' ', ${columns.map((column) => `group_concat(DISTINCT ${column})`).join(', ')})`;
+
 /** Returns every distinct searchable key of the log as one text. */
 export const readSearchVocabulary = async (database) => {
-  const joinDistinct = (columns) =>
-    `concat_ws(' ', ${columns.map((column) => `group_concat(DISTINCT ${column})`).join(', ')})`;
-  const biteColumns = [
-    'species_key',
-    'bait_key',
-    'hook_key',
-    'spot_key',
-    'swim_key',
-    'comment_key',
-  ];
   const rows = await database.getAllAsync(
-    `SELECT ${joinDistinct(biteColumns)} AS text FROM bites
-     UNION ALL SELECT ${joinDistinct(['name_key', 'location_key'])} FROM sessions`,
+    `SELECT ${joinDistinctValues(BITE_KEY_COLUMNS)} AS text FROM bites
+     UNION ALL SELECT ${joinDistinctValues(['name_key', 'location_key'])} FROM sessions`,
   );
   return rows.map((row) => row.text).join(' ');
 };

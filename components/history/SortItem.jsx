@@ -4,7 +4,7 @@ import Row from '../common/Row';
 import SegmentedControl from '../common/SegmentedControl';
 import { getSortOptions } from './sortOptions';
 
-const MIN_NAME_WIDTH = 110;
+const MIN_NAME_WIDTH = 132;
 
 /**
  * Displays one sort field with its two directions.

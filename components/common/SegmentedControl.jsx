@@ -55,7 +55,8 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    padding: spacing.xs,
+    paddingHorizontal: SEGMENT_INSET,
+    paddingVertical: spacing.xs,
     borderRadius: radii.control - SEGMENT_INSET,
   },
 });

@@ -9,13 +9,11 @@ import { getCatchTime } from '../../domain/zonedTime';
 import { useDisplayFormats } from '../../hooks/useDisplayFormats';
 import AppPressable from '../common/AppPressable';
 import AppText from '../common/AppText';
-import Row from '../common/Row';
-import SplitRow from '../common/SplitRow';
 import Weight from '../common/Weight';
 import LostBadge from './LostBadge';
-import PersonalBestBadge from './PersonalBestBadge';
 import Photo from './Photo';
 import PhotoButton from './PhotoButton';
+import SpeciesRow from './SpeciesRow';
 
 /**
  * Displays one bite of the bite log.
@@ -52,14 +50,11 @@ const BiteItem = ({ bite, isPersonalBest, onEdit, onViewPhoto }) => {
       >
         {!hasPhoto && <Photo fileName={null} style={styles.thumbnail} />}
         <View style={styles.texts}>
-          <SplitRow trailing={bite.lost ? <LostBadge /> : <Weight grams={bite.weightGrams} />}>
-            <Row variant="wrap">
-              <AppText variant="subheading" numberOfLines={2} style={styles.species}>
-                {species}
-              </AppText>
-              {isPersonalBest && <PersonalBestBadge variant="short" />}
-            </Row>
-          </SplitRow>
+          <SpeciesRow
+            name={species}
+            isPersonalBest={isPersonalBest}
+            trailing={bite.lost ? <LostBadge /> : <Weight grams={bite.weightGrams} />}
+          />
           <AppText variant="detail" color="textMuted" numberOfLines={2}>
             {joinDetails([time, t`Rod ${rodNumber}`, bait])}
           </AppText>
@@ -75,7 +70,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md, paddingVertical: spacing.md },
   content: { flex: 1, flexDirection: 'row', gap: spacing.md },
   texts: { flex: 1, alignSelf: 'center', gap: 2 },
-  species: { flexShrink: 1 },
 });
 
 export default BiteItem;

@@ -6,10 +6,10 @@ import { formatSpecies } from '../../domain/species';
 import { joinDetails } from '../../domain/text';
 import { useDisplayFormats } from '../../hooks/useDisplayFormats';
 import Photo from '../bites/Photo';
+import SpeciesRow from '../bites/SpeciesRow';
 import AppText from '../common/AppText';
 import Badge from '../common/Badge';
 import Row from '../common/Row';
-import SplitRow from '../common/SplitRow';
 import Weight from '../common/Weight';
 
 /**
@@ -22,7 +22,8 @@ const PreviewBiteItem = ({ bite }) => {
   return (
     <Row gap="md" accessible style={styles.item}>
       <Photo fileName={null} style={styles.thumbnail} />
-      <SplitRow
+      <SpeciesRow
+        name={formatSpecies(bite.species)}
         trailing={
           bite.lost ? (
             <Badge variant="danger" label={t`Lost`} />
@@ -31,13 +32,10 @@ const PreviewBiteItem = ({ bite }) => {
           )
         }
       >
-        <AppText variant="subheading" numberOfLines={2}>
-          {formatSpecies(bite.species)}
-        </AppText>
         <AppText variant="caption" color="textMuted">
           {joinDetails([formatCatchTimeAndLocation(bite, clockFormat), bite.swim])}
         </AppText>
-      </SplitRow>
+      </SpeciesRow>
     </Row>
   );
 };

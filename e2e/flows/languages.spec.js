@@ -48,6 +48,19 @@ test.describe('on a Polish phone', () => {
   });
 });
 
+test.describe('on a narrow German phone', () => {
+  test.use({ locale: 'de-DE', viewport: { width: 320, height: 568 } });
+
+  test('the bite log keeps "Schuppenkarpfen" on one line', async ({ app }) => {
+    await app.launchApp('fixture=active');
+
+    const longNameBox = await app.getText('Schuppenkarpfen').first().boundingBox();
+    const shortNameBox = await app.getText('Spiegelkarpfen').boundingBox();
+
+    expect(longNameBox.height).toBe(shortNameBox.height);
+  });
+});
+
 for (const { locale, language, clockPattern } of LOCALE_CASES) {
   test.describe(`in ${locale}`, () => {
     test.use({ locale, viewport: { width: 390, height: 844 } });

@@ -6,14 +6,13 @@ import { formatSpecies } from '../../domain/species';
 import { joinDetails } from '../../domain/text';
 import { formatWeight } from '../../domain/weight';
 import { useDisplayFormats } from '../../hooks/useDisplayFormats';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useNavigationActions } from '../../hooks/useNavigationActions';
-import PersonalBestBadge from '../bites/PersonalBestBadge';
 import Photo from '../bites/Photo';
+import SpeciesRow from '../bites/SpeciesRow';
 import AppIcon from '../common/AppIcon';
 import AppPressable from '../common/AppPressable';
 import AppText from '../common/AppText';
-import Row from '../common/Row';
-import SplitRow from '../common/SplitRow';
 import Weight from '../common/Weight';
 
 const Thumbnail = ({ fish, speciesName }) => {
@@ -35,6 +34,7 @@ const Thumbnail = ({ fish, speciesName }) => {
 const SpeciesItem = ({ species, scope, isPersonalBest }) => {
   const { weightUnit } = useDisplayFormats();
   const { openCatches } = useNavigationActions();
+  const isNarrow = useIsNarrowWindow();
   const { key, landedCount, totalWeightGrams, biggestFish } = species;
   const name = formatSpecies(species.name);
   const averageWeight = formatWeight(totalWeightGrams / landedCount, weightUnit);
@@ -53,18 +53,16 @@ const SpeciesItem = ({ species, scope, isPersonalBest }) => {
         onPress={() => openCatches({ ...scope, group: { dimension: 'species', key, name } })}
         style={styles.content}
       >
-        <SplitRow trailing={<Weight grams={biggestFish.weightGrams} />} minContentWidth={100}>
-          <Row variant="wrap">
-            <AppText variant="subheading" style={styles.name}>
-              {name}
-            </AppText>
-            {isPersonalBest && <PersonalBestBadge variant="short" />}
-          </Row>
+        <SpeciesRow
+          name={name}
+          isPersonalBest={isPersonalBest}
+          trailing={<Weight grams={biggestFish.weightGrams} />}
+        >
           <AppText variant="caption" color="textMuted">
             {detail}
           </AppText>
-        </SplitRow>
-        <AppIcon name="chevron-forward" size={16} color="textMuted" />
+        </SpeciesRow>
+        {!isNarrow && <AppIcon name="chevron-forward" size={16} color="textMuted" />}
       </AppPressable>
     </View>
   );
@@ -79,7 +77,6 @@ const styles = StyleSheet.create({
   },
   thumbnail: { width: sizes.touchTarget, height: sizes.touchTarget },
   content: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  name: { flexShrink: 1 },
 });
 
 export default SpeciesItem;

@@ -2,7 +2,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { copyAsync } from 'expo-file-system/legacy';
 import { backupDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 import { Platform } from 'react-native';
-import { getErrorMessage } from '../domain/errors';
+import { getErrorMessage, reportError } from '../domain/errors';
 import { getUnusedFileName } from '../domain/fileNames';
 import { deleteFile } from './deleteFile';
 import { runDiskWrite } from './diskSpace';
@@ -13,48 +13,47 @@ const PICKER_CANCELLED_CODES = ['ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCEL
 // Android derives the code of this error from a class name, which minification can change.
 const NAME_IN_USE_MESSAGE = 'Destination already exists';
 
+/** On a nearly full disk, `runDiskWrite` has wrapped the error. */
+const isNameInUseError = (error) =>
+  getErrorMessage(error?.cause ?? error).includes(NAME_IN_USE_MESSAGE);
+
 const getWorkspaceRoot = () => new Directory(Paths.cache, 'workspaces');
 
-/**
- * Deletes what a failed copy of `file` left in `directory`. On Android the copy has an opaque uri
- * that only `move` reveals, so the emptied `file` is moved over the copy and then deleted.
- */
-const deletePartialCopy = async (file, directory) => {
+// On Android a file in a picked directory has an opaque uri. `move` points `file` at it; `copy`
+// does not reveal it.
+
+/** Deletes what a failed move of `file` left in `directory`, by moving the emptied `file` over it. */
+const deletePartialFile = async (file, directory) => {
   file.write('');
   await file.move(directory, { overwrite: true });
   file.delete();
 };
 
-/** Copies `file` into `directory`. Returns false, and copies nothing, when its name is in use. */
-const copyUnlessNameIsUsed = async (file, directory) => {
+/** Moves `file` into `directory` under a name that is unused there, and returns that name. */
+const moveToDirectory = async (file, directory, preferredFileName, usedFileNames) => {
+  const fileName = getUnusedFileName(preferredFileName, usedFileNames);
+  // A move into a picked directory cannot also rename the file.
+  await file.move(new File(file.parentDirectory, fileName));
   try {
-    await file.copy(directory);
-    return true;
+    await runDiskWrite(() => file.move(directory));
+    return fileName;
   } catch (error) {
-    if (getErrorMessage(error).includes(NAME_IN_USE_MESSAGE)) {
-      return false;
+    // Android lists some directories by opaque id, so `usedFileNames` can be incomplete.
+    if (isNameInUseError(error)) {
+      return moveToDirectory(file, directory, preferredFileName, [...usedFileNames, fileName]);
     }
+    await deletePartialFile(file, directory).catch(reportError);
     throw error;
   }
 };
 
-/** Copies `file` into `directory` under a name that is unused there, and returns that name. */
-const copyToDirectory = async (file, directory, preferredFileName, usedFileNames) => {
-  const fileName = getUnusedFileName(preferredFileName, usedFileNames);
-  // A copy into a picked directory takes the name of its source.
-  await file.move(new File(file.parentDirectory, fileName));
-  try {
-    if (await runDiskWrite(() => copyUnlessNameIsUsed(file, directory))) {
-      return fileName;
-    }
-  } catch (error) {
-    await deletePartialCopy(file, directory).catch(() => {
-      // The directory is no longer writable. The first error is the one that states the cause.
-    });
-    throw error;
+/** Reads `file` back. Deletes it and throws when its content differs or cannot be read. */
+const verifySavedFile = (file, expectedMd5) => {
+  const { md5, uri } = file;
+  if (md5 !== expectedMd5) {
+    deleteFile(file);
+    throw new Error(`Cannot save ${uri}: md5 is ${md5}, expected ${expectedMd5}`);
   }
-  // Android lists some directories by opaque id, so `usedFileNames` can be incomplete.
-  return copyToDirectory(file, directory, preferredFileName, [...usedFileNames, fileName]);
 };
 
 /** Creates a temporary directory. Each `fileName` below names a file in it. */
@@ -98,13 +97,17 @@ const createWorkspace = async (workspaceId) => {
     },
 
     /**
-     * Copies a file into the result of `pickDirectory` and returns its name there. It replaces no
-     * file, and leaves no partial one.
+     * Moves a file into the result of `pickDirectory`, verifies it there and returns its name. It
+     * replaces no file, and leaves no partial one.
      */
     async saveFile(fileName, directory, preferredFileName) {
       await closeDatabases();
       const usedFileNames = directory.list().map((entry) => entry.name);
-      return copyToDirectory(getFile(fileName), directory, preferredFileName, usedFileNames);
+      const file = getFile(fileName);
+      const expectedMd5 = file.md5;
+      const savedName = await moveToDirectory(file, directory, preferredFileName, usedFileNames);
+      verifySavedFile(file, expectedMd5);
+      return savedName;
     },
 
     async deleteFiles() {

@@ -2,7 +2,7 @@ import {
   BackupProblem,
   InvalidBackupError,
   MAX_BACKUP_TIME,
-  MAX_FUTURE_MS,
+  MAX_SESSION_TIME,
   MIN_BACKUP_TIME,
 } from '../../domain/backup/backupProblems';
 
@@ -31,8 +31,8 @@ const checkTimeRange = async (database, columnsByTable, maxTime, reason) => {
  * app stores one there when the phone's clock is wrong.
  * @throws {InvalidBackupError}
  */
-export const validateLogTimes = async (database, now) => {
+export const validateLogTimes = async (database) => {
   const { INVALID_ROW, FUTURE_SESSION } = BackupProblem;
   await checkTimeRange(database, TIME_COLUMNS, MAX_BACKUP_TIME, INVALID_ROW);
-  await checkTimeRange(database, EDITABLE_TIME_COLUMNS, now + MAX_FUTURE_MS, FUTURE_SESSION);
+  await checkTimeRange(database, EDITABLE_TIME_COLUMNS, MAX_SESSION_TIME, FUTURE_SESSION);
 };

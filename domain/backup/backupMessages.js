@@ -21,7 +21,7 @@ const getProblemMessages = () => {
     [BackupProblem.NOT_A_BACKUP]: t`That file isn’t a Rodwatch backup.`,
     [BackupProblem.NEWER_VERSION]: t`That backup is from a newer version of Rodwatch. Update the app to restore it.`,
     [BackupProblem.INVALID_ROW]: t`That backup holds a session, rod or bite that isn’t valid.`,
-    [BackupProblem.FUTURE_SESSION]: t`That backup holds a session dated years from now. Check the date on this phone.`,
+    [BackupProblem.FUTURE_SESSION]: t`That backup holds a session dated years from now.`,
     [BackupProblem.TOO_MANY_SESSIONS]: t`That backup holds more than ${maxSessionCount} sessions.`,
     [BackupProblem.TOO_MANY_BITES]: t`That backup holds more than ${maxBiteCount} bites.`,
     [BackupProblem.PHOTO_TOO_LARGE]: t`That backup holds a photo larger than ${maxMegabytes} MB.`,
@@ -55,7 +55,7 @@ export const describeBackupProblem = (error) =>
 /** Returns what to correct in the log before a backup, or null when `error` has another cause. */
 export const describeLogProblem = (error) =>
   error?.reason === BackupProblem.FUTURE_SESSION
-    ? t`A session is dated years from now. Correct its date, or the date on this phone, and back up again.`
+    ? t`A session is dated years from now. Correct its date and back up again.`
     : null;
 
 export const describeBackupResult = (result) => {

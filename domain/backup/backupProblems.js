@@ -1,5 +1,3 @@
-import { MS_PER_DAY } from '../time';
-
 export const MAX_BACKUP_SESSION_COUNT = 100_000;
 export const MAX_BACKUP_BITE_COUNT = 1_000_000;
 export const MAX_BACKUP_PHOTO_MEGABYTES = 20;
@@ -12,8 +10,8 @@ export const MAX_BACKUP_ROW_BYTES = 16 * 1024;
 export const MIN_BACKUP_TIME = Date.UTC(1800, 0, 1);
 export const MAX_BACKUP_TIME = Date.UTC(2200, 0, 1);
 
-/** How far a session may lie ahead of the clock, which can be a year wrong on either phone. */
-export const MAX_FUTURE_MS = 2 * 366 * MS_PER_DAY;
+/** It is fixed, because a limit relative to a wrong clock would block a backup or its restore. */
+export const MAX_SESSION_TIME = Date.UTC(2101, 0, 1);
 
 /** The reasons for which a file cannot be restored. */
 export const BackupProblem = Object.freeze({

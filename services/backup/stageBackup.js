@@ -45,7 +45,7 @@ export const stageBackup = async (workspace, pickedFile, progress) => {
   await validateBackupSchema(backupDatabase, stagingDatabase);
   await stageRows(backupDatabase, stagingDatabase, progress.completeStep);
   await prepareDatabase(stagingDatabase);
-  await validateLogTimes(stagingDatabase, Date.now());
+  await validateLogTimes(stagingDatabase);
   const endedSessionId = await endStagedSession(stagingDatabase);
 
   const damagedPhotoCount = await filterPhotos(stagingDatabase, async ({ biteId }) => {

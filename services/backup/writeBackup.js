@@ -44,7 +44,7 @@ const verifyBackup = async (backupDatabase, progress) => {
  * @throws {InvalidBackupError} When a restore would refuse the result.
  */
 export const writeBackup = async ({ snapshot, backupDatabase, photoStorage }, progress) => {
-  await validateLogTimes(snapshot, Date.now());
+  await validateLogTimes(snapshot);
   const { photoCount } = await countLogRows(snapshot);
   progress.setStepCount(PASS_COUNT * (photoCount + (await countLogBatches(snapshot))));
 

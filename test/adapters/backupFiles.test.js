@@ -1,4 +1,5 @@
 import './native/sqliteBackup';
+import { createHash } from 'node:crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import { copyAsync } from 'expo-file-system/legacy';
 import { Platform } from 'react-native';
@@ -18,14 +19,36 @@ const saveText = async (text) => {
   return exportWorkspace.saveFile('temporary.csv', directory, 'bites.csv');
 };
 
-const simulateInterruptedCopy = (partialFileName) =>
-  jest.spyOn(File.prototype, 'copy').mockImplementation(async (destination) => {
-    new File(destination, partialFileName).write('partial');
-    throw new Error('Unable to copy');
+/** Runs `simulateMove(file)` in place of the next move of a file into `directory`. */
+const replaceNextMove = (simulateMove) => {
+  const { move } = File.prototype;
+  const moveSpy = jest.spyOn(File.prototype, 'move').mockImplementation(function (destination) {
+    if (destination !== directory) {
+      return move.call(this, destination);
+    }
+    moveSpy.mockRestore();
+    return simulateMove(this);
+  });
+};
+
+const simulateInterruptedMove = () =>
+  replaceNextMove(async (file) => {
+    new File(directory, file.name).write('partial');
+    throw new Error('Unable to move');
+  });
+
+const simulateChangedContent = (text) =>
+  replaceNextMove(async (file) => {
+    await file.move(directory);
+    file.write(text);
   });
 
 beforeEach(async () => {
   jest.clearAllMocks();
+  // The shipped mock hashes the uri instead of the content.
+  jest.spyOn(File.prototype, 'md5', 'get').mockImplementation(function () {
+    return createHash('md5').update(this.bytesSync()).digest('hex');
+  });
   directory = new Directory('file:///mock/picked/directory');
   directory.create({ intermediates: true });
   workspace = await backupFiles.createWorkspace('workspace-1');
@@ -130,24 +153,46 @@ describe('saveFile', () => {
     expect(await saveText('second')).toBe('bites-2.csv');
   });
 
-  it('deletes only the partial file when the copy fails', async () => {
+  it('numbers a name that is not listed when the disk is nearly full', async () => {
     await saveText('first');
-    simulateInterruptedCopy('bites-2.csv');
+    jest.spyOn(directory, 'list').mockReturnValue([{ name: 'msf:1042' }]);
+    jest.spyOn(Paths, 'availableDiskSpace', 'get').mockReturnValue(1000);
 
-    await expect(saveText('second')).rejects.toThrow('Unable to copy');
+    expect(await saveText('second')).toBe('bites-2.csv');
+  });
+
+  it('rejects when the saved file reads back changed', async () => {
+    simulateChangedContent('fir5t');
+
+    await expect(saveText('first')).rejects.toThrow('md5 is');
+  });
+
+  it('deletes a saved file that reads back changed', async () => {
+    simulateChangedContent('fir5t');
+
+    await Promise.allSettled([saveText('first')]);
+
+    expect(listFileNames()).toEqual([]);
+  });
+
+  it('deletes only the partial file when the move fails', async () => {
+    await saveText('first');
+    simulateInterruptedMove();
+
+    await expect(saveText('second')).rejects.toThrow('Unable to move');
 
     expect(listFileNames()).toEqual(['bites.csv']);
   });
 
-  it('throws StorageFullError when the copy fails on a full disk', async () => {
-    simulateInterruptedCopy('bites.csv');
+  it('throws StorageFullError when the move fails on a full disk', async () => {
+    simulateInterruptedMove();
     jest.spyOn(Paths, 'availableDiskSpace', 'get').mockReturnValue(0);
 
     await expect(saveText('first')).rejects.toThrow(StorageFullError);
   });
 
   it('throws StorageFullError when deleting the partial file frees space', async () => {
-    simulateInterruptedCopy('bites.csv');
+    simulateInterruptedMove();
     jest
       .spyOn(Paths, 'availableDiskSpace', 'get')
       .mockImplementation(() => (new File(directory, 'bites.csv').exists ? 0 : 1e9));

@@ -63,19 +63,38 @@ export const createImportStage = () => {
 export const insertStagedBatch = (database, { table, columns, json }) =>
   insertBatch(database, { table, columns }, json);
 
-/** Deletes what an import added, except the rods and sessions that have gained other bites. */
-export const deleteImportedRows = async (database, importId) => {
-  // "." follows "-" in ASCII.
-  const idRange = [`${importId}-`, `${importId}.`];
-  await database.runAsync('DELETE FROM bites WHERE id BETWEEN ? AND ?', idRange);
-  await database.runAsync(
-    `DELETE FROM rods WHERE id BETWEEN ? AND ?
-       AND NOT EXISTS (SELECT 1 FROM bites WHERE rod_id = rods.id)`,
-    idRange,
+// In the order that foreign keys need. An import adds no photos or notes, so those are the user's.
+const DELETIONS = [
+  { table: 'bites', condition: 'photo_file_name IS NULL' },
+  { table: 'rods', condition: 'NOT EXISTS (SELECT 1 FROM bites WHERE rod_id = rods.id)' },
+  {
+    table: 'sessions',
+    condition: "notes = '' AND NOT EXISTS (SELECT 1 FROM bites WHERE session_id = sessions.id)",
+  },
+];
+
+/** Returns the number of deleted rows. */
+const deleteBatch = async (database, { table, condition }, importId) => {
+  const { changes } = await database.runAsync(
+    `DELETE FROM ${table} WHERE rowid IN (
+       SELECT rowid FROM ${table} WHERE id BETWEEN ? AND ? AND ${condition} LIMIT ${BATCH_ROW_COUNT}
+     )`,
+    // "." follows "-" in ASCII.
+    [`${importId}-`, `${importId}.`],
   );
-  await database.runAsync(
-    `DELETE FROM sessions WHERE id BETWEEN ? AND ?
-       AND NOT EXISTS (SELECT 1 FROM bites WHERE session_id = sessions.id)`,
-    idRange,
-  );
+  return changes;
+};
+
+/**
+ * Deletes what an import added, except the rows that hold a bite, a photo or notes added since.
+ * Calls `onBeforeBatch` before each statement.
+ */
+export const deleteImportedRows = async (database, importId, onBeforeBatch) => {
+  for (const deletion of DELETIONS) {
+    let deletedRowCount;
+    do {
+      onBeforeBatch();
+      deletedRowCount = await deleteBatch(database, deletion, importId);
+    } while (deletedRowCount > 0);
+  }
 };

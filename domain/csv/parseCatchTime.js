@@ -3,6 +3,7 @@ import { getLocalMs, getPhoneOffset } from '../zonedTime';
 import { parseDate } from './cells/dates';
 import { parseTimeOfDay, parseUtcOffset } from './cells/times';
 import { isPlaceholder } from './cells/words';
+import { getLocalDay } from './localDays';
 import { InvalidRowError, RowProblem } from './rowProblems';
 
 const NOON_MINUTE = 12 * 60;
@@ -46,23 +47,39 @@ const readUtcOffset = (cell) => {
   return utcOffsetMin;
 };
 
+const readCatchTime = (record, { dateOrder, hasTimeInDate }) => {
+  const date = readDate(record.date, dateOrder);
+  const timeCellMinute = readMinuteOfDay(record.time);
+  const offsetCellMin = readUtcOffset(record.utcOffset);
+  const minuteOfDay = timeCellMinute ?? (hasTimeInDate ? date.minuteOfDay : null);
+  const hasTime = minuteOfDay !== null;
+  const writtenMs = date[dateOrder] + (minuteOfDay ?? NOON_MINUTE) * MS_PER_MINUTE;
+
+  if (!date.isUtcTimestamp) {
+    return { localMs: writtenMs, hasTime, utcOffsetMin: offsetCellMin ?? date.utcOffsetMin };
+  }
+  if (!hasTime || timeCellMinute !== null) {
+    return { localMs: writtenMs, hasTime, utcOffsetMin: offsetCellMin };
+  }
+  // "2019-07-03T22:30Z" states an instant, and not what the clock at the lake read.
+  const utcOffsetMin = offsetCellMin ?? getPhoneOffset(writtenMs);
+  return { localMs: getLocalMs({ time: writtenMs, utcOffsetMin }), hasTime, utcOffsetMin };
+};
+
 /**
  * Returns `{ localMs, hasTime, utcOffsetMin }` for a record. `localMs` is the clock reading at the
- * lake, noon without a time. `utcOffsetMin` is null when the record does not state it.
+ * lake, noon without a time. `utcOffsetMin` is null when the record does not determine it.
  * @throws {InvalidRowError}
  */
-export const parseCatchTime = (record, { dateOrder, hasTimeInDate }, now) => {
-  const date = readDate(record.date, dateOrder);
-  const minuteOfDay = readMinuteOfDay(record.time) ?? (hasTimeInDate ? date.minuteOfDay : null);
-  const utcOffsetMin = readUtcOffset(record.utcOffset) ?? date.utcOffsetMin;
-
+export const parseCatchTime = (record, format, now) => {
+  const catchTime = readCatchTime(record, format);
+  const { localMs, hasTime, utcOffsetMin } = catchTime;
   const localNow = getLocalMs({ time: now, utcOffsetMin: utcOffsetMin ?? getPhoneOffset(now) });
-  if (getEpochMinute(date[dateOrder]) + (minuteOfDay ?? 0) > getEpochMinute(localNow)) {
+  const isInFuture = hasTime
+    ? getEpochMinute(localMs) > getEpochMinute(localNow)
+    : getLocalDay(localMs) > getLocalDay(localNow);
+  if (isInFuture) {
     throw new InvalidRowError(RowProblem.FUTURE_DATE, `${record.date} ${record.time}`.trim());
   }
-  return {
-    localMs: date[dateOrder] + (minuteOfDay ?? NOON_MINUTE) * MS_PER_MINUTE,
-    hasTime: minuteOfDay !== null,
-    utcOffsetMin,
-  };
+  return catchTime;
 };

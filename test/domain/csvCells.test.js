@@ -37,6 +37,26 @@ describe('a date cell', () => {
   });
 });
 
+describe('a timestamp in UTC', () => {
+  it('is read on the clock of the phone', async () => {
+    const { bites } = await parseRow({ Date: '2019-07-03T22:30:00.000Z' });
+
+    expect(bites).toMatchObject([{ localMs: Date.parse('2019-07-04T00:30Z'), utcOffsetMin: 120 }]);
+  });
+
+  it('is read at the offset of the UTC offset column', async () => {
+    const { bites } = await parseRow({ Date: '2019-07-03T22:30Z', 'UTC offset': '-04:00' });
+
+    expect(bites).toMatchObject([{ localMs: Date.parse('2019-07-03T18:30Z'), utcOffsetMin: -240 }]);
+  });
+
+  it('gives only the date when the row has a Time cell', async () => {
+    const { bites } = await parseRow({ Date: '2019-07-03T00:00:00Z', Time: '05:56' });
+
+    expect(bites).toMatchObject([{ localMs: Date.parse('2019-07-03T05:56Z'), utcOffsetMin: null }]);
+  });
+});
+
 describe('a time cell', () => {
   it.each([
     ['05:56', '05:56'],

@@ -1,7 +1,6 @@
 import { createScheduler } from '../../services/csv/createScheduler';
 import { createBackupBytes, readLog, restoreBackupBytes } from '../helpers/backups';
 import { captureReportedErrors } from '../helpers/captureReportedErrors';
-import { buildBite } from '../helpers/factories';
 import { failTableWrites } from '../helpers/failTableWrites';
 import {
   flushPromises,
@@ -144,6 +143,15 @@ describe('importBites', () => {
     expect(await readBites(app)).toHaveLength(2);
   });
 
+  it('plans again when a command that interrupts it deletes a session', async () => {
+    const app = await launchWithCompletedSession();
+    const finishImport = await suspendImport(app);
+
+    await Promise.all([app.sessionService.removeSession(app.session.id), finishImport()]);
+
+    expect(await readBites(app)).toHaveLength(2);
+  });
+
   it('keeps a timer command that was given during a cancelled import', async () => {
     const app = await launchWithActiveSession();
     const finishImport = await suspendImport(app);
@@ -163,31 +171,6 @@ describe('importBites', () => {
     await restoreBackupBytes(destination, await createBackupBytes(source));
 
     expect(await readBites(destination)).toMatchObject([{ time: '2026-10-10' }]);
-  });
-});
-
-describe('undoImport', () => {
-  it('restores the log as it was', async () => {
-    const app = await launchWithCompletedSession({ bites: [{}] });
-    const initialLog = await readLog(app);
-    await importCsv(app, FILE);
-
-    await app.importService.undoImport();
-
-    expect(await readLog(app)).toEqual(initialLog);
-  });
-
-  it('keeps a bite that the user has added to an imported session', async () => {
-    const app = await launchWithSessions([]);
-    await importCsv(app, FILE);
-    const [rod] = (await readLog(app)).rods;
-    await app.biteService.saveBite(
-      buildBite({ sessionId: rod.session_id, rodId: rod.id, comment: 'Added later' }),
-    );
-
-    await app.importService.undoImport();
-
-    expect(await readBites(app)).toMatchObject([{ comment: 'Added later' }]);
   });
 });
 

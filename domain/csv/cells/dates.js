@@ -51,12 +51,13 @@ const getDayStart = (match, parts) => {
 
 const parseTimeSuffix = (text) => {
   if (text === undefined) {
-    return { minuteOfDay: null, utcOffsetMin: null };
+    return { minuteOfDay: null, utcOffsetMin: null, isUtcTimestamp: false };
   }
   const [timeText, offsetText] = text.split(OFFSET_SUFFIX_PATTERN);
   return {
     minuteOfDay: parseTimeOfDay(timeText),
     utcOffsetMin: offsetText === undefined ? null : parseUtcOffset(offsetText),
+    isUtcTimestamp: offsetText === 'z' || offsetText === 'utc',
   };
 };
 
@@ -68,16 +69,17 @@ const parseDateText = (text) => {
   const match = layout.pattern.exec(text);
   const dayFirst = getDayStart(match, layout.parts);
   const monthFirst = getDayStart(match, layout.monthFirstParts);
-  const { minuteOfDay, utcOffsetMin } = parseTimeSuffix(match[4]);
+  const { minuteOfDay, utcOffsetMin, isUtcTimestamp } = parseTimeSuffix(match[4]);
   const isValid =
     (dayFirst ?? monthFirst) !== null && !Number.isNaN(minuteOfDay) && !Number.isNaN(utcOffsetMin);
-  return isValid ? { dayFirst, monthFirst, minuteOfDay, utcOffsetMin } : null;
+  return isValid ? { dayFirst, monthFirst, minuteOfDay, utcOffsetMin, isUtcTimestamp } : null;
 };
 
 /**
  * Parses a date, with an optional weekday before it and time after it. Returns null for any other
- * text, else `{ dayFirst, monthFirst, minuteOfDay, utcOffsetMin }`. The first two are the start of
- * the day in each DateOrder, as a clock reading. Each value is null when `cell` does not give it.
+ * text, else `{ dayFirst, monthFirst, minuteOfDay, utcOffsetMin, isUtcTimestamp }`. The first two
+ * are the start of the day in each DateOrder, as a clock reading. Each number is null when `cell`
+ * does not give it.
  */
 export const parseDate = (cell) => {
   const text = getTextKey(cell);

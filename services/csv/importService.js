@@ -98,8 +98,11 @@ export const createImportService = (dependencies) => {
     /** Stops the running step. An import that has begun to commit still completes. */
     cancelStep: () => abortController.abort(),
 
-    /** Unlike a step, it rejects when it fails. */
+    /** Unlike a step, it rejects when it fails. A call while it runs does nothing. */
     async undoImport() {
+      if (getState().isBusy) {
+        return;
+      }
       setState({ isBusy: true });
       try {
         await tasks.deleteImport(getState().importId);

@@ -1,4 +1,4 @@
-import { deleteImportedRows } from '../../database/csv/importedRows';
+import { deleteImportedRows, insertStagedBatch } from '../../database/csv/importedRows';
 import { readStoredLog } from '../../database/csv/storedLog';
 import { checkFileSize } from '../../domain/csv/fileProblems';
 import { getDayRange } from '../../domain/csv/localDays';
@@ -6,7 +6,8 @@ import { parseBites } from '../../domain/csv/parseBites';
 import { parseTable } from '../../domain/csv/parseTable';
 import { planImport } from '../../domain/csv/planImport';
 import { profileRows } from '../../domain/csv/profileRows';
-import { createBatchWriter } from './createBatchWriter';
+import { startProgress } from '../progress';
+import { createPreemptibleWriter } from './createPreemptibleWriter';
 import { stagePlan } from './stagePlan';
 
 const EMPTY_LOG = { sessions: [], bites: [] };
@@ -18,11 +19,10 @@ export const createImportTasks = ({
   writer,
   backupFiles,
   workspaceService,
+  preferenceService,
   createId,
 }) => {
-  const writeBatches = createBatchWriter({ database, store, writer });
-
-  const getRevision = () => store.getState().revision;
+  const { commitRows, getLogVersion } = createPreemptibleWriter({ store, writer });
 
   const addProfile = async (table, scheduler) => ({
     ...table,
@@ -41,17 +41,34 @@ export const createImportTasks = ({
     return addProfile({ ...(await parseTable(bytes, scheduler)), fileName }, scheduler);
   };
 
-  /** Returns the result of `planImport`, with the `revision` of the log that it is valid for. */
+  /** Returns the result of `planImport`, with the `logVersion` that it is valid for. */
   const createPlan = async ({ table, answers }, scheduler) => {
     const now = Date.now();
     const parsedRows = await parseBites({ table, answers, now }, scheduler);
-    const revision = getRevision();
+    const logVersion = getLogVersion();
     const storedLog =
       parsedRows.bites.length === 0
         ? EMPTY_LOG
         : await readStoredLog(database, getDayRange(parsedRows.bites), now);
-    return { ...(await planImport(parsedRows, storedLog, scheduler)), revision };
+    return { ...(await planImport(parsedRows, storedLog, scheduler)), logVersion };
   };
+
+  /** Resolves to false, and inserts nothing, when the log is no longer at `logVersion`. */
+  const commitBatches = ({ batches, logVersion }, scheduler, onProgress) =>
+    commitRows(async (throwIfPreempted) => {
+      if (logVersion !== getLogVersion()) {
+        return false;
+      }
+      const progress = startProgress(onProgress);
+      progress.setStepCount(batches.length);
+      for (const batch of batches) {
+        throwIfPreempted();
+        await insertStagedBatch(database, batch);
+        progress.completeStep();
+        scheduler.throwIfAborted();
+      }
+      return true;
+    });
 
   /**
    * Adds the rows of `plan` in one transaction, after planning again if the log has changed.
@@ -62,10 +79,10 @@ export const createImportTasks = ({
     // Staging and inserting each fill half of the progress.
     const reportStaging = (percent) => onProgress(Math.floor(percent / 2));
     const reportInserting = (percent) => onProgress(50 + Math.floor(percent / 2));
-    const { revision } = plan;
-    if (revision === getRevision()) {
+    const { logVersion } = plan;
+    if (logVersion === getLogVersion()) {
       const batches = await stagePlan({ plan, importId }, scheduler, reportStaging);
-      if (await writeBatches({ batches, revision }, scheduler, reportInserting)) {
+      if (await commitBatches({ batches, logVersion }, scheduler, reportInserting)) {
         return { plan, importId };
       }
     }
@@ -73,8 +90,12 @@ export const createImportTasks = ({
     return writePlan({ table, answers, plan: currentPlan }, scheduler, onProgress);
   };
 
-  const deleteImport = (importId) =>
-    writer.enqueue(() => writer.commitInQueue(() => deleteImportedRows(database, importId)));
+  const deleteImport = async (importId) => {
+    await commitRows((throwIfPreempted) =>
+      deleteImportedRows(database, importId, throwIfPreempted),
+    );
+    await preferenceService.pruneLocationFilter();
+  };
 
   return { readTable, addProfile, createPlan, writePlan, deleteImport };
 };

@@ -27,16 +27,16 @@ export const createBiteService = ({
         await writeTimers?.();
       });
     return pickedPhotoUri
-      ? photoService.storePickedPhoto(pickedPhotoUri, commitRow)
+      ? photoService.storePickedPhotoInQueue(pickedPhotoUri, commitRow)
       : commitRow(bite.photoFileName);
   };
 
-  const writeNewBiteRow = async (bite) => {
+  const writeNewBiteRowInQueue = async (bite) => {
     await deleteDraft(database, bite.id);
     await insertBite(database, bite);
   };
 
-  const writeDraftRow = async (draft) => {
+  const writeDraftRowInQueue = async (draft) => {
     await deleteDraft(database, draft.id);
     await insertDraft(database, draft);
   };
@@ -63,7 +63,7 @@ export const createBiteService = ({
     const draft = findDraft(bite.id);
     const hasPausedRod = draft?.rodId === bite.rodId && draft.hasPausedRod;
     return replaceDraftInQueue(bite.id, [{ ...bite, hasPausedRod }], (writeTimers) =>
-      commitWithPhotoInQueue(bite, writeNewBiteRow, writeTimers),
+      commitWithPhotoInQueue(bite, writeNewBiteRowInQueue, writeTimers),
     );
   };
 
@@ -72,7 +72,7 @@ export const createBiteService = ({
     const isInActiveSession = store.getState().activeSession?.id === draft.sessionId;
     if (isInActiveSession && (await findBite(database, draft.id)) === null) {
       await replaceDraftInQueue(draft.id, [draft], (writeTimers) =>
-        commitWithPhotoInQueue(draft, writeDraftRow, writeTimers),
+        commitWithPhotoInQueue(draft, writeDraftRowInQueue, writeTimers),
       );
     }
   };

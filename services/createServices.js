@@ -3,8 +3,8 @@ import { createRestoreService } from './backup/restoreService';
 import { createBiteService } from './biteService';
 import { createCameraService } from './cameraService';
 import { createCatchService } from './catchService';
-import { createCoreServices } from './createCoreServices';
 import { createQueryClient } from './createQueryClient';
+import { createStorageServices } from './createStorageServices';
 import { createExportService } from './csv/exportService';
 import { createImportService } from './csv/importService';
 import { createHistoryService } from './historyService';
@@ -30,7 +30,7 @@ import { createTimerService } from './timerService';
 export const createServices = async (adapters) => {
   const { system, DateTimePicker } = adapters;
   await activateStoredLanguage(adapters);
-  const baseDependencies = await createCoreServices(adapters, await openLog(adapters));
+  const baseDependencies = await createStorageServices(adapters, await openLog(adapters));
   const { store, integrityService, photoService, workspaceService } = baseDependencies;
 
   // These services are also dependencies of the others.

@@ -11,7 +11,7 @@ export const createNameService = ({ database, writer, preferenceService, reminde
     writer.enqueue(async () => {
       await writer.commitInQueue(() => updateName(database, entry, newName));
       if (entry.kind === NameKind.LOCATION) {
-        await preferenceService.renameFilteredLocation(entry.name, newName);
+        await preferenceService.renameFilteredLocationInQueue(entry.name, newName);
       }
       if (entry.kind === NameKind.BAIT) {
         // The body of a pending reminder contains the bait.

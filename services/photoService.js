@@ -42,7 +42,7 @@ export const createPhotoService = ({
    * Copies `pickedUri` to storage, then calls `commitReference(fileName)`. The copy is deleted when
    * either step fails; the picked file stays, so the caller can try again.
    */
-  const storePickedPhoto = async (pickedUri, commitReference) => {
+  const storePickedPhotoInQueue = async (pickedUri, commitReference) => {
     const fileName = createFileName();
     try {
       await photoStorage.copyPhoto(pickedUri, fileName);
@@ -114,7 +114,7 @@ export const createPhotoService = ({
     createFileName,
     deletePhotos,
     commitAndPrunePhotosInQueue,
-    storePickedPhoto,
+    storePickedPhotoInQueue,
     deleteOrphanedPhotos,
     discardPickedPhotos,
     importOriginal,

@@ -28,29 +28,33 @@ export const createPreferenceService = ({
   database,
   preferenceStorage,
   store,
+  writer,
   reminderService,
 }) => {
   /**
    * Applies a preference at once, then stores it. After a failed write it lasts until the app
    * closes, so History can be sorted and filtered on a full phone.
    */
-  const setPreference = async (name, value) => {
+  const storePreference = async (name, value) => {
     store.setState(({ preferences }) => ({ preferences: { ...preferences, [name]: value } }));
-    if (name === 'distanceUnit') {
-      // The body of a pending reminder contains a distance.
-      await reminderService.refreshReminders();
-    }
-    if (name === 'repeatsReminders') {
-      await reminderService.rebuildReminders();
-    }
     await preferenceStorage.setItem(name, JSON.stringify(value));
+  };
+
+  /** Stores a preference, and enqueues an update of the reminders that depend on it. */
+  const setPreference = async (name, value) => {
+    const updateReminders = {
+      // The body of a pending reminder contains a distance.
+      distanceUnit: reminderService.refreshReminders,
+      repeatsReminders: reminderService.rebuildReminders,
+    }[name];
+    await Promise.all([storePreference(name, value), updateReminders?.()]);
   };
 
   /**
    * Passes each location key of the saved History filters that no completed session has through
    * `replaceMissingKey`, and drops the keys that are still missing.
    */
-  const updateLocationFilter = async (replaceMissingKey) => {
+  const updateLocationFilterInQueue = async (replaceMissingKey) => {
     const { lastFilters } = store.getState().preferences;
     if (lastFilters.locationKeys.length === 0) {
       return;
@@ -65,17 +69,22 @@ export const createPreferenceService = ({
     );
     const locationKeys = [...new Set(keys.filter(hasSessions))];
     // After a failed write the store has the new filters, and the next launch prunes the saved ones.
-    await setPreference('lastFilters', { ...lastFilters, locationKeys }).catch(reportError);
+    await storePreference('lastFilters', { ...lastFilters, locationKeys }).catch(reportError);
   };
 
   /** Drops from the saved History filters each location that no completed session has. */
-  const pruneLocationFilter = () => updateLocationFilter((key) => key);
+  const pruneLocationFilterInQueue = () => updateLocationFilterInQueue((key) => key);
 
   /** Makes the saved History filters follow `previousLocation` once it has no completed session. */
-  const renameFilteredLocation = (previousLocation, location) =>
-    updateLocationFilter((key) =>
+  const renameFilteredLocationInQueue = (previousLocation, location) =>
+    updateLocationFilterInQueue((key) =>
       key === getTextKey(previousLocation) ? getTextKey(location) : key,
     );
 
-  return { setPreference, pruneLocationFilter, renameFilteredLocation };
+  return {
+    setPreference,
+    pruneLocationFilter: () => writer.enqueue(pruneLocationFilterInQueue),
+    pruneLocationFilterInQueue,
+    renameFilteredLocationInQueue,
+  };
 };

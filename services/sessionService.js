@@ -49,7 +49,7 @@ export const createSessionService = ({
   };
 
   /** Another swim applies from now on while `session` is active, and to all of it afterwards. */
-  const writeSwimChange = async (session, previousSwim) => {
+  const writeSwimChangeInQueue = async (session, previousSwim) => {
     const change = { field: 'swim', previousValue: previousSwim, value: session.swim };
     const now = Date.now();
     for (const rod of await listRods(database, session.id)) {
@@ -74,10 +74,13 @@ export const createSessionService = ({
           await updateRecordTimes(database, moveRecords(await listRecords(sessionId), shiftMs));
         }
         if (session.swim !== previousSession.swim) {
-          await writeSwimChange(session, previousSession.swim);
+          await writeSwimChangeInQueue(session, previousSession.swim);
         }
       });
-      await preferenceService.renameFilteredLocation(previousSession.location, session.location);
+      await preferenceService.renameFilteredLocationInQueue(
+        previousSession.location,
+        session.location,
+      );
     });
 
   return {
@@ -122,7 +125,7 @@ export const createSessionService = ({
         await photoService.commitAndPrunePhotosInQueue(sessionId, () =>
           deleteSession(database, sessionId),
         );
-        await preferenceService.pruneLocationFilter();
+        await preferenceService.pruneLocationFilterInQueue();
       }),
 
     /** Returns `{ session, rods, bites, totals }`, or null when the session does not exist. */

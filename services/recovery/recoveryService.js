@@ -1,7 +1,7 @@
 import { prepareDatabase } from '../../database/prepareDatabase';
 import { reportError } from '../../domain/errors';
 import { createRestoreService } from '../backup/restoreService';
-import { createCoreServices } from '../createCoreServices';
+import { createStorageServices } from '../createStorageServices';
 import { readPreferences } from '../preferenceService';
 import { createSetAsideService } from './setAsideService';
 
@@ -16,7 +16,7 @@ export const createRecoveryService = (adapters) => {
     const workspace = await backupFiles.createWorkspace(createId());
     const database = await workspace.openDatabase('new-log.db');
     await prepareDatabase(database);
-    const restoreService = createRestoreService(await createCoreServices(adapters, database));
+    const restoreService = createRestoreService(await createStorageServices(adapters, database));
     newLog = { workspace, database, restoreService };
   };
 

@@ -81,7 +81,8 @@ describe('postinstall', () => {
     copyFromProject('node_modules/expo-image-picker/package.json');
     copyFromProject(`node_modules/${MEDIA_HANDLER_PATH}`);
     fs.writeFileSync(path.join(projectDirectory, 'node_modules', MEDIA_HANDLER_PATH), '// Changed');
-    const [command, ...flags] = packageJson.scripts.postinstall.split(' ');
+    const [patchScript] = packageJson.scripts.postinstall.match(/patch-package( --\S+)*/);
+    const [command, ...flags] = patchScript.split(' ');
 
     const { status, stdout } = spawnSync(process.execPath, [require.resolve(command), ...flags], {
       cwd: projectDirectory,

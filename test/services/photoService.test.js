@@ -26,7 +26,7 @@ const launchWithPhotoDraft = async () => {
 
 beforeEach(installFakeClock);
 
-describe('storePickedPhoto', () => {
+describe('storePickedPhotoInQueue', () => {
   it('keeps only a file with a new name when a photo is replaced', async () => {
     const { biteService, adapters, bite, pickedPhotoUri } = await launchWithPhotoBite();
 

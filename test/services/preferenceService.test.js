@@ -8,6 +8,7 @@ import {
   launchWithRunningRod,
   launchWithSessions,
 } from '../helpers/launchServices';
+import { suspendCalls } from '../helpers/suspendCalls';
 
 const getPreferences = (store) => store.getState().preferences;
 
@@ -51,6 +52,16 @@ describe('setPreference for distanceUnit', () => {
     await preferenceService.setPreference('distanceUnit', 'yd');
 
     expect(adapters.reminders.listPending()[0].body).toBe('Maize · 93 yd · interval 45 min');
+  });
+
+  it('stores the unit at once when the reminders do not answer', async () => {
+    const { preferenceService, adapters } = await launchWithRunningRod(SESSION);
+    suspendCalls(adapters.reminders, 'schedule');
+
+    preferenceService.setPreference('distanceUnit', 'yd');
+    await flushPromises();
+
+    expect(await adapters.preferenceStorage.getItem('distanceUnit')).toBe('"yd"');
   });
 
   it.each([new StorageFullError('No space left'), new Error('I/O error')])(

@@ -7,7 +7,7 @@ import { createWorkspaceService } from './workspaceService';
 import { createWriter } from './writer';
 
 /** Returns `adapters` together with the services that store the log in `connection`. */
-export const createCoreServices = async (adapters, connection) => {
+export const createStorageServices = async (adapters, connection) => {
   const store = createAppStore({
     preferences: await readPreferences(adapters.preferenceStorage),
     clockFormat: adapters.system.getClockFormat(),

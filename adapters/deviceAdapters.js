@@ -1,8 +1,8 @@
-import { randomUUID } from 'expo-crypto';
 import { Platform } from 'react-native';
 import AndroidDateTimePicker from './AndroidDateTimePicker';
 import { backupFiles } from './backupFiles';
 import { createDatabaseOpener } from './createDatabaseOpener';
+import { createId } from './createId';
 import { createLogFiles } from './createLogFiles';
 import IosDateTimePicker from './IosDateTimePicker';
 import { photoLibrary } from './photoLibrary';
@@ -18,7 +18,7 @@ const databaseOpener = createDatabaseOpener('rodwatch.db');
 export const deviceAdapters = {
   openDatabase: databaseOpener.openDatabase,
   logFiles: createLogFiles(databaseOpener),
-  createId: randomUUID,
+  createId,
   reminders,
   photoLibrary,
   photoPicker,

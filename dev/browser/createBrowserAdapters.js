@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { randomUUID } from 'expo-crypto';
 import { createDatabaseOpener } from '../../adapters/createDatabaseOpener';
+import { createId } from '../../adapters/createId';
 import BrowserDateTimePicker from './BrowserDateTimePicker';
 import { browserPhotoLibrary } from './browserPhotoLibrary';
 import { browserPhotoPicker } from './browserPhotoPicker';
@@ -22,7 +22,7 @@ export const createBrowserAdapters = async (namespace = 'default') => {
   return {
     openDatabase: async () => preserveStatementErrors(await databaseOpener.openDatabase()),
     logFiles: createBrowserLogFiles({ databaseOpener, photoStorage, setAsideStorage }),
-    createId: randomUUID,
+    createId,
     reminders: createBrowserReminders(),
     photoLibrary: browserPhotoLibrary,
     photoPicker: browserPhotoPicker,

@@ -38,6 +38,12 @@ describe('generateSessions', () => {
     expect(records.flatMap((record) => record.bites)).toHaveLength(501);
   });
 
+  it('gives a session a greater id when it is later, as the app does', () => {
+    const sessionIds = generateRecords().map(({ session }) => session.id);
+
+    expect([...sessionIds].sort()).toEqual(sessionIds);
+  });
+
   it('uses exactly locationCount locations', () => {
     const records = generateRecords({ locationCount: 40 });
 

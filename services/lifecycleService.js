@@ -14,6 +14,7 @@ export const createLifecycleService = ({
   /** Resolves when the store is ready. The repairs continue in the write queue. */
   async launchApp() {
     store.setState(await readActiveSessionState(database));
+    await preferenceService.upgradeStoredFilters().catch(reportError);
     await preferenceService.pruneLocationFilter();
     reminderService.rebuildReminders();
     photoService.deleteOrphanedPhotos().catch(reportError);

@@ -81,8 +81,18 @@ export const createPreferenceService = ({
       key === getTextKey(previousLocation) ? getTextKey(location) : key,
     );
 
+  /** Stores the filter dates of version 1 as calendar dates, so that travel cannot move them. */
+  const upgradeStoredFilters = async () => {
+    const json = await preferenceStorage.getItem('lastFilters');
+    const upgradedJson = JSON.stringify(parsePreference('lastFilters', json));
+    if (json !== null && json !== upgradedJson) {
+      await preferenceStorage.setItem('lastFilters', upgradedJson);
+    }
+  };
+
   return {
     setPreference,
+    upgradeStoredFilters,
     pruneLocationFilter: () => writer.enqueue(pruneLocationFilterInQueue),
     pruneLocationFilterInQueue,
     renameFilteredLocationInQueue,

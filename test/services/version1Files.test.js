@@ -109,6 +109,12 @@ describe('an update from release 1.0.0 during a session', () => {
       lastBackupAt: parseTime('2026-10-10 05:55'),
     });
   });
+
+  it('stores the dates of the History filter as calendar dates', async () => {
+    const json = await app.adapters.preferenceStorage.getItem('lastFilters');
+
+    expect(JSON.parse(json)).toMatchObject({ fromDate: '2025-10-01', toDate: '2026-03-28' });
+  });
 });
 
 describe('a restore from release 1.0.0', () => {

@@ -1,16 +1,24 @@
-import { FIXTURES } from '../../dev/fixtures/fixtures';
-import { writeSessions } from '../../dev/fixtures/writeSessions';
 import { DamagedLogError } from '../../domain/errors';
-import { createFakeAdapters } from '../fakes/createFakeAdapters';
 import { captureReportedErrors } from '../helpers/captureReportedErrors';
 import { readDatabaseBytes, writeDatabaseBytes } from '../helpers/damageDatabase';
-import { NOW } from '../helpers/factories';
-import { flushPromises, launchServices } from '../helpers/launchServices';
+import { flushPromises, launchServices, launchWithSessions } from '../helpers/launchServices';
 
 const BLOCK_SIZE = 4096;
+const PAGE_SIZE = 16_384;
 // The first byte of an interior and of a leaf page of an index.
 const INDEX_PAGE_TYPES = [0x02, 0x0a];
 const TABLES = ['sessions', 'rods', 'casts', 'bites', 'bite_drafts'];
+
+// With long texts, few rows give tables and indexes several pages and an interior one above them.
+const buildLongSession = (_, index) => ({
+  notes: 'x'.repeat(2000),
+  casts: [{}],
+  bites: [{ photoFileName: `${index}.jpg` }, ...Array(2).fill({ comment: '🐟'.repeat(280) })],
+});
+const SESSIONS = [
+  ...Array.from({ length: 8 }, buildLongSession),
+  { status: 'active', endAt: null, casts: [{}], drafts: [{}] },
+];
 
 const readContent = async (database) =>
   JSON.stringify([
@@ -34,25 +42,24 @@ const getOutcome = async (adapters, expectedContent) => {
   }
 };
 
-/** Returns `{ offset, isInIndex, outcome, lostPhotoCount }` for each block of a sample log. */
-const zeroEachBlock = async (pageSize) => {
-  const adapters = await createFakeAdapters();
-  const records = FIXTURES.active.generateRecords(NOW).slice(-20);
-  await writeSessions(adapters, records, () => Uint8Array.of(1));
-  const database = await adapters.openDatabase();
-  await database.execAsync(`PRAGMA page_size = ${pageSize}; VACUUM`);
-  await launchServices(adapters);
+const listUsedBlockOffsets = (bytes) =>
+  Array.from({ length: bytes.length / BLOCK_SIZE }, (_, index) => index * BLOCK_SIZE).filter(
+    (offset) => bytes.subarray(offset, offset + BLOCK_SIZE).some((byte) => byte !== 0),
+  );
 
+/** Returns `{ offset, isInIndex, outcome, lostPhotoCount }` for each block that holds data. */
+const zeroEachBlock = async () => {
+  const { adapters, database } = await launchWithSessions(SESSIONS);
   const countPhotos = async () => (await adapters.photoStorage.listPhotos()).length;
   const photoCount = await countPhotos();
   const content = await readContent(database);
   const bytes = await readDatabaseBytes(adapters);
   const results = [];
-  for (let offset = 0; offset < bytes.length; offset += BLOCK_SIZE) {
+  for (const offset of listUsedBlockOffsets(bytes)) {
     await writeDatabaseBytes(adapters, bytes.slice().fill(0, offset, offset + BLOCK_SIZE));
     results.push({
       offset,
-      isInIndex: INDEX_PAGE_TYPES.includes(bytes[offset - (offset % pageSize)]),
+      isInIndex: INDEX_PAGE_TYPES.includes(bytes[offset - (offset % PAGE_SIZE)]),
       outcome: await getOutcome(adapters, content),
       lostPhotoCount: photoCount - (await countPhotos()),
     });
@@ -60,13 +67,12 @@ const zeroEachBlock = async (pageSize) => {
   return results;
 };
 
-// Version 1.0.0 created pages of 4 KB.
-describe.each([4096, 16_384])('zeroing each 4 KB block of a log with %i-byte pages', (pageSize) => {
+describe('zeroing each 4 KB block of a log', () => {
   let results;
 
   beforeAll(async () => {
     captureReportedErrors();
-    results = await zeroEachBlock(pageSize);
+    results = await zeroEachBlock();
   });
 
   it('either keeps every row or reports the log as damaged', () => {

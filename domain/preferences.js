@@ -15,6 +15,7 @@ export const DEFAULT_PREFERENCES = Object.freeze({
   lastFilters: EMPTY_FILTERS,
   lastSort: DEFAULT_SORT,
   lastBackupAt: null,
+  backedUpUntil: null,
   backupHintDismissedAt: null,
   leaveOutTime: '07:00',
   repeatsReminders: false,
@@ -57,6 +58,7 @@ const PREFERENCE_SCHEMAS = {
     direction: createEnumSchema(SortDirection),
   }),
   lastBackupAt: timeSchema,
+  backedUpUntil: timeSchema,
   backupHintDismissedAt: timeSchema,
   leaveOutTime: string()
     .required()

@@ -49,6 +49,7 @@ export const createServices = async (adapters) => {
   const lifecycleService = createLifecycleService({ ...dependencies, languageService });
   const biteService = createBiteService(dependencies);
   const cameraService = createCameraService({ ...dependencies, biteService });
+  const backupService = createBackupService(dependencies);
 
   // A repair at launch creates a workspace of its own, so the stale ones go first.
   await workspaceService.deleteStaleWorkspaces();
@@ -75,8 +76,11 @@ export const createServices = async (adapters) => {
     catchService: createCatchService(dependencies),
     nameService: createNameService(dependencies),
     statsService: createStatsService(dependencies),
-    backupService: createBackupService(dependencies),
-    restoreService: createRestoreService(dependencies),
+    backupService,
+    restoreService: createRestoreService({
+      ...dependencies,
+      onBeforeRestore: backupService.updateBackedUpUntil,
+    }),
     exportService: createExportService(dependencies),
     importService: createImportService(dependencies),
   };

@@ -16,9 +16,11 @@ import TransferDialog from '../settings/TransferDialog';
 const BackupHint = () => {
   const { backupService } = useServices();
   const lastBackupAt = useAppStore((state) => state.preferences.lastBackupAt);
+  const backedUpUntil = useAppStore((state) => state.preferences.backedUpUntil);
   const backupHintDismissedAt = useAppStore((state) => state.preferences.backupHintDismissedAt);
-  const { data: hint } = useLogQuery(['backupHint', lastBackupAt, backupHintDismissedAt], () =>
-    backupService.getBackupHint({ lastBackupAt, backupHintDismissedAt }),
+  const preferences = { lastBackupAt, backedUpUntil, backupHintDismissedAt };
+  const { data: hint } = useLogQuery(['backupHint', preferences], () =>
+    backupService.getBackupHint(preferences),
   );
   const transfer = useTransferDialog();
   const startBackup = useBackupFlow(transfer);

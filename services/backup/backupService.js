@@ -1,4 +1,4 @@
-import { countSessionsEndedSince } from '../../database/backup/countSessionsEndedSince';
+import { summarizeSessionsEndedSince } from '../../database/backup/endedSessions';
 import { forEachPhoto } from '../../database/backup/photoFileNames';
 import { getDatabaseSize } from '../../database/log';
 import { reportError } from '../../domain/errors';
@@ -12,6 +12,7 @@ const HINT_SESSION_COUNT = 5;
 /** Writes the log and its photos to one SQLite file in a directory that the user picks. */
 export const createBackupService = ({
   database,
+  store,
   backupFiles,
   photoStorage,
   preferenceService,
@@ -38,8 +39,15 @@ export const createBackupService = ({
   };
 
   /** Never rejects: after a failed write, the preference still holds until the app closes. */
-  const storeCurrentTime = (preferenceName) =>
-    preferenceService.setPreference(preferenceName, Date.now()).catch(reportError);
+  const storeTime = (preferenceName, time) =>
+    preferenceService.setPreference(preferenceName, time).catch(reportError);
+
+  const summarizeSessionsWithoutBackup = ({ lastBackupAt, backedUpUntil }) =>
+    summarizeSessionsEndedSince(
+      database,
+      Math.max(lastBackupAt ?? 0, backedUpUntil ?? 0),
+      Date.now(),
+    );
 
   return {
     /**
@@ -56,7 +64,7 @@ export const createBackupService = ({
       const result = await workspaceService.runInWorkspace((workspace) =>
         saveBackup(workspace, directory, progress),
       );
-      await storeCurrentTime('lastBackupAt');
+      await storeTime('lastBackupAt', Date.now());
       return result;
     },
 
@@ -64,14 +72,25 @@ export const createBackupService = ({
      * Returns `{ sessionCount }`, the sessions that no backup holds, once enough have ended since
      * both the last backup and the last dismissal. Returns null until then.
      */
-    async getBackupHint({ lastBackupAt, backupHintDismissedAt }) {
-      const sessionCount = await countSessionsEndedSince(database, lastBackupAt);
-      const isDue =
-        sessionCount >= HINT_SESSION_COUNT &&
-        (await countSessionsEndedSince(database, backupHintDismissedAt)) >= HINT_SESSION_COUNT;
-      return isDue ? { sessionCount } : null;
+    async getBackupHint(preferences) {
+      const { sessionCount } = await summarizeSessionsWithoutBackup(preferences);
+      if (sessionCount < HINT_SESSION_COUNT) {
+        return null;
+      }
+      const dismissedAt = preferences.backupHintDismissedAt ?? 0;
+      const sinceDismissal = await summarizeSessionsEndedSince(database, dismissedAt, Date.now());
+      return sinceDismissal.sessionCount < HINT_SESSION_COUNT ? null : { sessionCount };
     },
 
-    dismissBackupHint: () => storeCurrentTime('backupHintDismissedAt'),
+    dismissBackupHint: () => storeTime('backupHintDismissedAt', Date.now()),
+
+    /**
+     * Stores the latest time up to which every ended session is in a backup. It runs before a
+     * restore, so that the hint does not count the restored sessions.
+     */
+    async updateBackedUpUntil() {
+      const { firstEndedAt } = await summarizeSessionsWithoutBackup(store.getState().preferences);
+      await storeTime('backedUpUntil', firstEndedAt === null ? Date.now() : firstEndedAt - 1);
+    },
   };
 };

@@ -8,7 +8,10 @@ import { startProgress } from '../progress';
 import { planRestore } from './planRestore';
 import { stageBackup } from './stageBackup';
 
-/** Adds the sessions, bites and photos of a backup that the phone lacks. */
+/**
+ * Adds the sessions, bites and photos of a backup that the phone lacks.
+ * @param {function} [onBeforeRestore] - Awaited before a confirmed restore changes the log.
+ */
 export const createRestoreService = ({
   database,
   store,
@@ -17,6 +20,7 @@ export const createRestoreService = ({
   photoStorage,
   photoService,
   workspaceService,
+  onBeforeRestore,
 }) => {
   // The workspace and the result of `stageBackup` for each backup that awaits confirmation.
   const resourcesByBackup = new Map();
@@ -85,6 +89,7 @@ export const createRestoreService = ({
     progress.setStepCount(plan.photoBiteIds.length + (await countLogBatches(stagingDatabase)));
     const photoBytes = await sumBackupPhotoSizes(backupDatabase, plan.photoBiteIds);
     await workspaceService.checkFreeSpace(photoBytes + (await getDatabaseSize(stagingDatabase)));
+    await onBeforeRestore?.();
     await applyPlan(resources, plan, progress);
     return { additions: plan.additions, damagedPhotoCount };
   };

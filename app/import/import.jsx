@@ -1,4 +1,5 @@
 import { t } from '@lingui/core/macro';
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { AccessibilityInfo, BackHandler } from 'react-native';
 import ImportProgress from '../../components/csv/ImportProgress';
@@ -41,7 +42,15 @@ const ImportScreen = ({ navigation }) => {
   const step = useImportStore((state) => state.step);
   const error = useImportStore((state) => state.error);
   const pickFile = useImportFilePicker();
+  const isFocused = useIsFocused();
   const isPreview = step === ImportStep.PREVIEW;
+  const isClosed = step === ImportStep.IDLE && error === null;
+
+  useEffect(() => {
+    if (isClosed && isFocused) {
+      navigation.goBack();
+    }
+  }, [isClosed, isFocused, navigation]);
 
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
@@ -54,19 +63,11 @@ const ImportScreen = ({ navigation }) => {
     return () => subscription.remove();
   }, [importService, isPreview, navigation]);
 
-  const leaveScreen = () => {
+  // Copying the file cannot be interrupted, so the screen does not wait for the step to end.
+  const cancelReading = () => {
     if (navigation.isFocused()) {
       navigation.goBack();
     }
-  };
-
-  const closeImport = () => {
-    leaveScreen();
-    importService.closeImport();
-  };
-
-  const cancelReading = () => {
-    leaveScreen();
     importService.cancelStep();
   };
 
@@ -79,7 +80,6 @@ const ImportScreen = ({ navigation }) => {
 
   const undoImport = async () => {
     await importService.undoImport();
-    leaveScreen();
     showToast({ variant: 'success', title: t`Import undone` });
   };
 
@@ -99,7 +99,7 @@ const ImportScreen = ({ navigation }) => {
       case ImportStep.READING:
         return <ImportProgress title={t`Reading the file…`} onCancel={cancelReading} />;
       case ImportStep.COLUMNS:
-        return <ColumnsStep onCancel={closeImport} />;
+        return <ColumnsStep onCancel={importService.closeImport} />;
       case ImportStep.PLANNING:
         return <ImportProgress title={t`Checking the rows…`} onCancel={importService.cancelStep} />;
       case ImportStep.PREVIEW:
@@ -107,7 +107,7 @@ const ImportScreen = ({ navigation }) => {
           <PreviewStep
             onImport={handleImportBites}
             onShowRejections={showRejections}
-            onClose={closeImport}
+            onClose={importService.closeImport}
           />
         );
       case ImportStep.WRITING:
@@ -123,7 +123,7 @@ const ImportScreen = ({ navigation }) => {
           <ResultStep
             onUndo={() => runCommand(undoImport, t`Could not undo the import`)}
             onShowRejections={showRejections}
-            onClose={closeImport}
+            onClose={importService.closeImport}
           />
         );
       default:

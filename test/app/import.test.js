@@ -63,6 +63,24 @@ describe('the columns step', () => {
 
     expect(screen.getByText(/pick “CSV UTF-8”/)).toBeOnTheScreen();
   });
+
+  it('shows a refusal as a toast when the user has left the screen', async () => {
+    const { backupFiles } = await renderWithSessions([]);
+    backupFiles.setPickedFile(buildCsv(['Date,Weight']));
+    const resumeReading = suspendCalls(backupFiles, 'createWorkspace');
+    await tapControls(['Settings', 'Import bites', 'Back', 'Back']);
+
+    resumeReading();
+    await flushUpdates();
+
+    expect(screen.getByText('That file has no rows to import.')).toBeOnTheScreen();
+  });
+
+  it('shows a refusal once when the size of the file causes it', async () => {
+    await openFile(Buffer.alloc(21 * 1024 * 1024));
+
+    expect(screen.getAllByText('Could not open that file')).toHaveLength(1);
+  });
 });
 
 describe('the preview', () => {
@@ -99,6 +117,18 @@ describe('importing', () => {
     await tapControls(['Continue', 'Import 5 bites', 'Undo import', 'Back', 'History']);
 
     expect(screen.getByText('No completed sessions yet.')).toBeOnTheScreen();
+  });
+
+  it('closes the screen after Undo import when the user has left and returned', async () => {
+    const database = await openFile(readSample('notebook.csv'));
+    await tapControls(['Continue', 'Import 5 bites']);
+    const resumeWrites = suspendCalls(database, 'runAsync');
+    await tapControls(['Undo import', 'Back', 'Import bites']);
+
+    resumeWrites();
+    await flushUpdates();
+
+    expect(getControl('Export bites')).toBeOnTheScreen();
   });
 
   it('shows the result as a toast when the user has left the screen', async () => {

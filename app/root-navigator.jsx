@@ -1,7 +1,6 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { Fragment } from 'react';
-import { useAppStore } from '../hooks/useAppStore';
+import LanguageBoundary from '../components/common/LanguageBoundary';
 import { useTheme } from '../hooks/useTheme';
 import CatchViewerScreen from './catch-viewer';
 import CatchesScreen from './catches';
@@ -18,11 +17,6 @@ import AllTacticsScreen from './stats/all-tactics';
 import TabNavigator from './tabs/tab-navigator';
 
 const Stack = createNativeStackNavigator();
-
-// Components memoize their translated texts, so a new language mounts each screen's content again.
-const LanguageBoundary = ({ children }) => (
-  <Fragment key={useAppStore((state) => state.language)}>{children}</Fragment>
-);
 
 const renderScreenLayout = ({ children }) => <LanguageBoundary>{children}</LanguageBoundary>;
 

@@ -14,7 +14,11 @@ export const createAppDriver = (page, textScale = 1) => {
   /** Taps a control, then waits until the app no longer takes a further tap for a double tap. */
   const tapControl = async (name) => {
     await getControl(name).click();
-    await page.waitForTimeout(DOUBLE_TAP_INTERVAL_MS);
+    // The page's simulated clock, which the app reads, can lag behind that of the test.
+    await page.evaluate(
+      (delayMs) => new Promise((resolve) => setTimeout(resolve, delayMs)),
+      DOUBLE_TAP_INTERVAL_MS,
+    );
   };
 
   const waitForLaunch = () => page.getByRole('button').first().waitFor({ timeout: 150_000 });

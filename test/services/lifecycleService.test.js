@@ -1,3 +1,4 @@
+import { captureReportedErrors } from '../helpers/captureReportedErrors';
 import {
   advanceMinutes,
   installFakeClock,
@@ -63,6 +64,7 @@ describe('enterForeground', () => {
     const { reminders } = app.adapters;
     jest.spyOn(reminders, 'cancel').mockRejectedValue(new Error('Service busy'));
     jest.spyOn(reminders, 'cancelAll').mockRejectedValue(new Error('Service busy'));
+    captureReportedErrors();
     await runCommand(app);
     jest.restoreAllMocks();
 

@@ -1,16 +1,26 @@
 import { plural, t } from '@lingui/core/macro';
+import { getCastEnd, getCastStart } from './casts';
 import { MS_PER_DAY, MS_PER_HOUR } from './time';
 import { formatCalendarDate, formatClockTime, formatPattern } from './timeFormats';
 import { hasDeadline } from './timer';
-import { getCalendarDate, getCatchTime, getStartTime } from './zonedTime';
+import { getCalendarDate, getCatchTime, getLatestTime, getStartTime } from './zonedTime';
 
 const MAX_IDLE_MS = 12 * MS_PER_HOUR;
 // After this time, a weekday alone is ambiguous.
 const MAX_WEEKDAY_AGE_MS = 6 * MS_PER_DAY;
 
+/** Returns the zoned time of the last cast, Reel in or bite since the start of `session`, or null. */
+export const findLastActivity = ({ session, casts, bites }) => {
+  const zonedTimes = [
+    ...casts.map((cast) => (cast.endAt === null ? getCastStart(cast) : getCastEnd(cast))),
+    ...bites.map(getCatchTime),
+  ].filter(({ time }) => time >= session.startAt);
+  return zonedTimes.length === 0 ? null : getLatestTime(zonedTimes);
+};
+
 /**
  * Returns whether the angler has probably packed up without ending `session`.
- * @param {?object} lastActivity - The zoned time of the last cast or bite.
+ * @param {?object} lastActivity - The result of `findLastActivity`.
  */
 export const isSessionForgotten = ({ session, rods, lastActivity }, now) => {
   const deadlines = rods.filter(hasDeadline).map((rod) => rod.endsAt);

@@ -1,3 +1,4 @@
+import { getCastEnd, getCastStart } from './casts';
 import {
   getBiteLogTime,
   getLocalNoon,
@@ -13,9 +14,7 @@ import {
   getEndTime,
   getLatestTime,
   getLocalMs,
-  getPhoneTime,
   getStartTime,
-  isInPhoneZone,
 } from './zonedTime';
 
 // A move adds `shiftMs` to clock readings, not to instants, so a fish caught at 05:40 is still
@@ -23,14 +22,6 @@ import {
 
 const shiftClockReading = (zonedTime, shiftMs) =>
   setClockReading(zonedTime, getLocalMs(zonedTime) + shiftMs);
-
-const getCastStart = (cast) => ({ time: cast.startAt, utcOffsetMin: cast.utcOffsetMin });
-
-// A cast stores only the offset of its start.
-const getCastEnd = (cast) =>
-  isInPhoneZone(getCastStart(cast))
-    ? getPhoneTime(cast.endAt)
-    : { time: cast.endAt, utcOffsetMin: cast.utcOffsetMin };
 
 /**
  * Returns a map from the instant of each of `zonedTimes` to its shifted zoned time. Readings in a

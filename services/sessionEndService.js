@@ -1,7 +1,7 @@
 import { listBites } from '../database/bites';
+import { listCasts } from '../database/casts';
 import { completeSession } from '../database/completeSession';
-import { findLastActivity } from '../database/sessionActivity';
-import { isSessionForgotten } from '../domain/sessionEnd';
+import { findLastActivity, isSessionForgotten } from '../domain/sessionEnd';
 import { getPhoneTime } from '../domain/zonedTime';
 
 /** Ends the active session. */
@@ -15,10 +15,11 @@ export const createSessionEndService = ({
   /** Returns `{ session, bites, drafts, lastActivity, isForgotten }`, the input of the End dialog. */
   async getEndSummary() {
     const { activeSession: session, rods, drafts } = store.getState();
-    const [bites, lastActivity] = await Promise.all([
+    const [bites, casts] = await Promise.all([
       listBites(database, session.id),
-      findLastActivity(database, session),
+      listCasts(database, session.id),
     ]);
+    const lastActivity = findLastActivity({ session, casts, bites: [...bites, ...drafts] });
     const isForgotten = isSessionForgotten({ session, rods, lastActivity }, Date.now());
     return { session, bites, drafts, lastActivity, isForgotten };
   },

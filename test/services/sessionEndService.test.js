@@ -89,9 +89,21 @@ describe('getEndSummary', () => {
     });
   });
 
+  it('reports Reel in as the last activity when it follows the last bite', async () => {
+    const { sessionEndService } = await launchWithActiveSession({
+      casts: [{ endAt: parseTime('2026-10-09 17:45') }],
+      bites: [{ caughtAt: parseTime('2026-10-09 17:30') }],
+    });
+
+    const { lastActivity } = await sessionEndService.getEndSummary();
+
+    expect(lastActivity).toEqual(parseZonedTime('2026-10-09 17:45'));
+  });
+
   it.each([
     ['start', { startAt: TWELVE_HOURS_AGO }],
     ['last cast', { casts: [{ startAt: TWELVE_HOURS_AGO }] }],
+    ['last Reel in', { casts: [{ endAt: TWELVE_HOURS_AGO }] }],
     ['last bite', { bites: [{ caughtAt: TWELVE_HOURS_AGO }] }],
     ['unfinished bite', { drafts: [{ caughtAt: TWELVE_HOURS_AGO }] }],
     ['last deadline', { rods: [buildDueRod(TWELVE_HOURS_AGO)] }],

@@ -20,6 +20,10 @@ export const insertDraft = (database, draft) =>
     has_paused_rod: draft.hasPausedRod ? 1 : 0,
   });
 
+/** Clears `hasPausedRod` on the drafts of a rod. */
+export const clearDraftPauses = (database, rodId) =>
+  database.runAsync('UPDATE bite_drafts SET has_paused_rod = 0 WHERE rod_id = ?', [rodId]);
+
 export const deleteDraft = (database, draftId) =>
   database.runAsync('DELETE FROM bite_drafts WHERE id = ?', [draftId]);
 

@@ -20,6 +20,14 @@ export const createBiteService = ({
 }) => {
   const findDraft = (draftId) => store.getState().drafts.find(({ id }) => id === draftId);
 
+  /** Returns whether the stored draft `draftId` keeps its rod paused. */
+  const isDraftPausingRod = (draftId) => {
+    const draft = findDraft(draftId);
+    return (
+      draft !== undefined && store.getState().rods.some((rod) => isPausedByDraft(rod, [draft]))
+    );
+  };
+
   const commitWithPhotoInQueue = ({ pickedPhotoUri, ...bite }, writeRow, writeTimers) => {
     const commitRow = (photoFileName) =>
       photoService.commitAndPrunePhotosInQueue(bite.sessionId, async () => {
@@ -60,8 +68,7 @@ export const createBiteService = ({
 
   /** Commits a new bite. A rod that its draft paused stays paused, unless the bite has left it. */
   const commitNewBiteInQueue = (bite) => {
-    const draft = findDraft(bite.id);
-    const hasPausedRod = draft?.rodId === bite.rodId && draft.hasPausedRod;
+    const hasPausedRod = isDraftPausingRod(bite.id) && findDraft(bite.id).rodId === bite.rodId;
     return replaceDraftInQueue(bite.id, [{ ...bite, hasPausedRod }], (writeTimers) =>
       commitWithPhotoInQueue(bite, writeNewBiteRowInQueue, writeTimers),
     );
@@ -127,7 +134,7 @@ export const createBiteService = ({
     /** Stores a draft. One that has paused its rod takes that pause along to another rod. */
     saveDraft: (draft) =>
       writer.enqueue(() => {
-        const hasPausedRod = Boolean(findDraft(draft.id)?.hasPausedRod) && canPauseRod(draft.rodId);
+        const hasPausedRod = isDraftPausingRod(draft.id) && canPauseRod(draft.rodId);
         return commitDraftInQueue({ ...draft, hasPausedRod });
       }),
 

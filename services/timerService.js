@@ -1,4 +1,5 @@
 import { closeCast, mergeCastIntoPrevious, openCast } from '../database/castRecording';
+import { clearDraftPauses } from '../database/drafts';
 import { updateRod } from '../database/rods';
 import { getLeaveOutDeadline } from '../domain/leaveOut';
 import { LATER_ACTION_MINUTES } from '../domain/reminders';
@@ -39,10 +40,11 @@ export const createTimerService = ({ database, store, writer, reminderService, c
   /**
    * The one function that changes timers. It stores `transition(rod, now)` for each of `rods`, and
    * replaces their reminders.
-   * @param {function} [writeCasts] - Receives `{ rod, session, now }`, in the same transaction.
+   * @param {function} [writeRecords] - Writes casts or drafts in the same transaction. It receives
+   *   `{ rod, session, now }`.
    * @param {function} commitInQueue - Runs its argument in a transaction and publishes the change.
    */
-  const changeTimersInQueue = async (rods, { transition, writeCasts, commitInQueue }) => {
+  const changeTimersInQueue = async (rods, { transition, writeRecords, commitInQueue }) => {
     const now = Date.now();
     const session = store.getState().activeSession;
     const changedRods = rods
@@ -51,7 +53,7 @@ export const createTimerService = ({ database, store, writer, reminderService, c
     await commitInQueue(async () => {
       for (const rod of changedRods) {
         await updateRod(database, rod);
-        await writeCasts?.({ rod, session, now });
+        await writeRecords?.({ rod, session, now });
       }
     });
     if (rods.length > 0) {
@@ -63,7 +65,7 @@ export const createTimerService = ({ database, store, writer, reminderService, c
    * Changes the timers of the rods that satisfy `predicate`, and ends their restart offers.
    * @param {function} [getNextUndo] - Receives the unchanged rod. By default its Undo stays.
    */
-  const changeTimers = (predicate, { transition, writeCasts, getNextUndo = getUndo }) =>
+  const changeTimers = (predicate, { transition, writeRecords, getNextUndo = getUndo }) =>
     writer.enqueue(async () => {
       const rods = store.getState().rods.filter(predicate);
       const commitInQueue = (writeRows) =>
@@ -71,7 +73,7 @@ export const createTimerService = ({ database, store, writer, reminderService, c
           recastUndos: { ...state.recastUndos, ...mapByRodId(rods, getNextUndo) },
           restartOffers: { ...state.restartOffers, ...mapByRodId(rods, clearEntry) },
         }));
-      await changeTimersInQueue(rods, { transition, writeCasts, commitInQueue });
+      await changeTimersInQueue(rods, { transition, writeRecords, commitInQueue });
       return rods;
     });
 
@@ -86,8 +88,8 @@ export const createTimerService = ({ database, store, writer, reminderService, c
 
   const buildCastChange = (castId) => ({
     transition: startTimer,
-    writeCasts: (context) => openCast(database, { ...context, id: castId, isSetupChange: false }),
-    getNextUndo: clearEntry,
+    writeRecords: (context) => openCast(database, { ...context, id: castId, isSetupChange: false }),
+    getNextUndo: (rod) => (isRodOut(rod) ? buildUndo(rod, castId) : undefined),
   });
 
   const buildExtension = (minutes) => ({
@@ -99,11 +101,10 @@ export const createTimerService = ({ database, store, writer, reminderService, c
 
     /** Start, Recast and Restart timer. On a rod that was already out, it can be undone. */
     async startRod(rodId) {
-      const castId = createId();
-      const startedRods = await changeTimers((rod) => rod.id === rodId, {
-        ...buildCastChange(castId),
-        getNextUndo: (rod) => (isRodOut(rod) ? buildUndo(rod, castId) : undefined),
-      });
+      const startedRods = await changeTimers(
+        (rod) => rod.id === rodId,
+        buildCastChange(createId()),
+      );
       await reminderService.requestPermissionOnce();
       return startedRods;
     },
@@ -111,7 +112,7 @@ export const createTimerService = ({ database, store, writer, reminderService, c
     undoRecast: (rodId) =>
       changeTimers((rod) => rod.id === rodId && isUndoAvailable(getUndo(rod), Date.now()), {
         transition: (rod) => revertTimer(rod, getUndo(rod).previousRod),
-        async writeCasts({ rod }) {
+        async writeRecords({ rod }) {
           for (const castId of getUndo(rod).castIds) {
             await mergeCastIntoPrevious(database, castId);
           }
@@ -131,12 +132,13 @@ export const createTimerService = ({ database, store, writer, reminderService, c
     leaveRodsOut: (rodIds, timeOfDay) =>
       changeTimers((rod) => rodIds.includes(rod.id) && isRodOut(rod), {
         transition: (rod, now) => runTimerUntil(rod, getLeaveOutDeadline(timeOfDay, now), now),
+        writeRecords: ({ rod }) => clearDraftPauses(database, rod.id),
       }),
 
     reelInRods: (rodIds) =>
       changeTimers((rod) => rodIds.includes(rod.id) && isRodOut(rod), {
         transition: stopTimer,
-        writeCasts: (context) => closeCast(database, context),
+        writeRecords: (context) => closeCast(database, context),
         getNextUndo: clearEntry,
       }),
 
@@ -146,6 +148,7 @@ export const createTimerService = ({ database, store, writer, reminderService, c
     resumeRod: (rodId) =>
       changeTimers((rod) => rod.id === rodId && rod.timerState === TimerState.PAUSED, {
         transition: resumeTimer,
+        writeRecords: ({ rod }) => clearDraftPauses(database, rod.id),
       }),
 
     pauseAllRods: () => changeTimers(isRunning, { transition: pauseTimer }),

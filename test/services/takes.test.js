@@ -95,6 +95,46 @@ describe('a rod that "Finish later" has paused', () => {
   });
 });
 
+describe.each([
+  ['Recast', () => app.timerService.startRod('rod-1')],
+  ['Resume', () => app.timerService.resumeRod('rod-1')],
+  ['Leave out until', () => app.timerService.leaveRodsOut(['rod-1'], '09:00')],
+])('an unfinished bite whose pause %s has ended', (_, runCommand) => {
+  let draft;
+
+  beforeEach(async () => {
+    draft = await postponeBiteOnFirstRod();
+    await runCommand();
+    advanceMinutes(1);
+  });
+
+  it('lets the next "Finish later" pause the rod', async () => {
+    await postponeBiteOnFirstRod();
+
+    expect(listTimerStates()).toEqual(['paused', 'running']);
+  });
+
+  it('keeps a later pause by the angler when it is discarded', async () => {
+    await app.timerService.pauseRod('rod-1');
+
+    await app.biteService.discardDraft(draft);
+
+    expect(listTimerStates()).toEqual(['paused', 'running']);
+  });
+
+  it('pauses no rod when it moves to another', async () => {
+    await app.biteService.saveDraft({ ...draft, rodId: 'rod-2' });
+
+    expect(listTimerStates()).toEqual(['running', 'running']);
+  });
+
+  it('pauses no rod when it is saved with a later time', async () => {
+    await app.biteService.saveBite({ ...draft, caughtAt: Date.now() });
+
+    expect(listTimerStates()).toEqual(['running', 'running']);
+  });
+});
+
 describe('a rod that the angler paused before the take', () => {
   it('stays paused when its unfinished bite is discarded', async () => {
     await app.timerService.pauseRod('rod-1');

@@ -48,6 +48,15 @@ describe('the timer after undoRecast', () => {
     expect(app.adapters.reminders.listPending()).toEqual([]);
   });
 
+  it('has its earlier deadline when the recast came from the reminder', async () => {
+    advanceMinutes(30);
+    await app.timerService.recastFromReminder('rod-1', FIRST_DEADLINE);
+
+    await undoRecast();
+
+    expect(getFirstRod().endsAt).toBe(FIRST_DEADLINE);
+  });
+
   it.each([
     ['another Recast', recastRod],
     ['Pause', () => app.timerService.pauseRod('rod-1')],

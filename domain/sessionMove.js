@@ -73,8 +73,14 @@ const containsRecords = (details, { bites, casts }, now) => {
   );
 };
 
+// Without a known length, the form gives an end on the start's date the start's time of day.
+const hasEditedEnd = (session, details) =>
+  session.hasKnownLength || details.hasKnownLength
+    ? details.endAt !== session.endAt
+    : getCalendarDate(getEndTime(details)) !== getCalendarDate(getEndTime(session));
+
 const moveUneditedEnd = (session, details, shiftMs) => {
-  if (isSessionActive(session) || details.endAt !== session.endAt) {
+  if (isSessionActive(session) || hasEditedEnd(session, details)) {
     return details;
   }
   const end = shiftClockReading(getEndTime(session), shiftMs);

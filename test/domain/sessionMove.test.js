@@ -1,3 +1,4 @@
+import { createSessionForm } from '../../domain/forms/sessionForm';
 import { findSessionMove, moveRecords } from '../../domain/sessionMove';
 import { MS_PER_DAY, MS_PER_HOUR } from '../../domain/time';
 import { buildBite, buildCast, buildSession, NOW, parseTime } from '../helpers/factories';
@@ -27,6 +28,24 @@ describe('findSessionMove', () => {
     const move = findSessionMove(log, buildTimes('2026-05-08 08:00', '2026-05-01 20:00'), NOW);
 
     expect(move.details.endAt).toBe(parseTime('2026-05-08 20:00'));
+  });
+
+  it('moves the end too when the length is unknown and the start was set to the last day', () => {
+    const session = {
+      ...buildTimes('2026-05-01 22:00', '2026-05-02 05:00'),
+      hasKnownLength: false,
+    };
+    const bites = [
+      buildBite({ caughtAt: session.startAt }),
+      buildBite({ caughtAt: session.endAt }),
+    ];
+    const { defaultValues, buildResult } = createSessionForm(session, bites, {});
+    const start = { time: parseTime('2026-05-02 22:00'), utcOffsetMin: 120 };
+    const details = buildResult({ ...defaultValues, start });
+
+    const move = findSessionMove({ session, bites, casts: [] }, details, NOW);
+
+    expect(move.details.endAt).toBe(parseTime('2026-05-03 05:00'));
   });
 
   it.each([

@@ -2,7 +2,7 @@ import { Pressable, StyleSheet, Switch, View } from 'react-native';
 import { sizes, spacing } from '../../config/theme';
 import { useTheme } from '../../hooks/useTheme';
 import AppText from './AppText';
-import { isWithinDoubleTapInterval } from './doubleTapGuard';
+import { acceptTap, isWithinDoubleTapInterval } from './doubleTapGuard';
 import IconTile from './IconTile';
 import Row from './Row';
 
@@ -22,7 +22,12 @@ const SwitchItem = ({ label, description, icon, value, onChange }) => {
 
   return (
     <Row gap="xs">
-      <Pressable aria-hidden tabIndex={-1} onPress={toggleValue} style={styles.label}>
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={(event) => acceptTap(event, label) && onChange(!value)}
+        style={styles.label}
+      >
         {icon && <IconTile icon={icon} size="small" />}
         <View style={styles.texts}>
           <AppText variant="subheading">{label}</AppText>

@@ -8,10 +8,11 @@ let previousTap = null;
 
 /** Returns whether a tap now would be the second of a double tap, wherever it lands. */
 export const isWithinDoubleTapInterval = () =>
-  previousTap !== null && Math.abs(Date.now() - previousTap.time) < DOUBLE_TAP_INTERVAL_MS;
+  previousTap !== null && Math.abs(Date.now() - previousTap.handledAt) < DOUBLE_TAP_INTERVAL_MS;
 
-const isStrayTap = ({ x, y, control, name }) =>
-  isWithinDoubleTapInterval() &&
+const isStrayTap = ({ x, y, control, name, timestamp }) =>
+  previousTap !== null &&
+  Math.abs(timestamp - previousTap.timestamp) < DOUBLE_TAP_INTERVAL_MS &&
   Math.hypot(x - previousTap.x, y - previousTap.y) < DOUBLE_TAP_RADIUS &&
   (control !== previousTap.control || name !== previousTap.name);
 
@@ -24,8 +25,16 @@ export const acceptTap = (event, name) => {
   if (event?.nativeEvent.pageX === undefined) {
     return true;
   }
-  const { pageX, pageY } = event.nativeEvent;
-  const tap = { x: pageX, y: pageY, control: event.currentTarget, name, time: Date.now() };
+  // Unlike the clock, the timestamp of a touch excludes the time that it waited for a render.
+  const { pageX, pageY, timestamp = Date.now() } = event.nativeEvent;
+  const tap = {
+    x: pageX,
+    y: pageY,
+    control: event.currentTarget,
+    name,
+    timestamp,
+    handledAt: Date.now(),
+  };
   if (isStrayTap(tap)) {
     return false;
   }

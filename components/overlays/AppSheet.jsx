@@ -130,6 +130,8 @@ const AppSheet = ({
         snapPoints={[SHEET_HANDLE_HEIGHT + contentHeight]}
         enableDynamicSizing={false}
         enablePanDownToClose={isInteractive}
+        // The padding for an over-drag follows the position, which lays out the content on each frame.
+        overDragResistanceFactor={0}
         topInset={top + spacing.sm}
         animationConfigs={ANIMATION}
         keyboardBlurBehavior="restore"

@@ -5,7 +5,6 @@ import { reportError } from '../../domain/errors';
 /**
  * Replaces its children when one of them throws while rendering.
  * @param {function} renderFallback - Receives a function that renders the children again.
- * @param {function} onError - Called after a child has thrown.
  */
 class RenderErrorBoundary extends Component {
   static contextType = ServicesContext;

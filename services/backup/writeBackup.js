@@ -1,6 +1,7 @@
 import { insertBackupPhoto, isBackupPhotoIntact } from '../../database/backup/backupPhotos';
 import { verifyBackupRows, writeBackupRows } from '../../database/backup/backupRows';
 import { createBackupSchema } from '../../database/backup/backupSchema';
+import { validateBackupLimits } from '../../database/backup/backupValidation';
 import { convertBackupError } from '../../database/backup/convertBackupError';
 import { filterPhotos, forEachPhoto } from '../../database/backup/photoFileNames';
 import { prepareTemporaryDatabase } from '../../database/backup/prepareTemporaryDatabase';
@@ -24,10 +25,11 @@ const embedPhotos = ({ snapshot, backupDatabase, photoStorage }, progress) =>
     return hasContent;
   });
 
-/** Reads every row and photo back, and throws DAMAGED unless each matches its checksum. */
+/** Reads every row and photo back, and checks it against its checksum and a restore's limits. */
 const verifyBackup = async (backupDatabase, progress) => {
   // Empties SQLite's page cache, so that the pages come from the file.
   await backupDatabase.execAsync('PRAGMA shrink_memory');
+  await validateBackupLimits(backupDatabase);
   await verifyBackupRows(backupDatabase, progress.completeStep);
   const version = await getSchemaVersion(backupDatabase);
   await forEachPhoto(backupDatabase, async ({ biteId }) => {

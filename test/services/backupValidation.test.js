@@ -108,6 +108,15 @@ describe('the limits', () => {
     await expect(openEditedBackup(sql)).rejects.toMatchObject({ reason });
   });
 
+  it('refuses to write a backup with a row that a restore refuses', async () => {
+    const sourceApp = await launchWithSessions([{}]);
+    await sourceApp.database.execAsync('UPDATE sessions SET notes = CAST(zeroblob(4096) AS TEXT)');
+
+    await expect(createBackupBytes(sourceApp)).rejects.toMatchObject({
+      reason: BackupProblem.INVALID_ROW,
+    });
+  });
+
   it('accepts a photo of exactly 20 MB', async () => {
     const sourceApp = await launchWithSessions([{ bites: [{ photoFileName: 'a.jpg' }] }]);
     await sourceApp.adapters.photoStorage.writePhoto('a.jpg', new Uint8Array(20_971_520));

@@ -40,11 +40,10 @@ export const listPhotosOfSessions = (database, sessionIds) =>
 
 /** Returns the heaviest landed fish of each session that has one. A tie goes to the earliest. */
 export const listBiggestFishOfSessions = (database, sessionIds) =>
-  // Without INDEXED BY, SQLite scans bites_by_weight for each session to avoid a sort.
   database.getAllAsync(
     `SELECT session_id AS sessionId, bites.id AS biteId, species, weight_grams AS weightGrams
      FROM sessions JOIN bites ON bites.rowid = (
-       SELECT rowid FROM bites INDEXED BY bites_by_session WHERE session_id = sessions.id AND lost = 0
+       SELECT rowid FROM bites WHERE session_id = sessions.id AND lost = 0
        ORDER BY ${HEAVIEST_FIRST} LIMIT 1
      )
      WHERE sessions.id IN (${createPlaceholders(sessionIds)})`,

@@ -11,7 +11,7 @@ const buildPersonalBestQuery = (condition) => `
   ) AS biteId
   FROM (
     SELECT species_key, max(weight_grams) AS grams, count(*) AS landedCount
-    FROM bites INDEXED BY bites_by_species WHERE lost = 0 AND ${condition} GROUP BY species_key
+    FROM bites WHERE lost = 0 AND ${condition} GROUP BY species_key
   ) AS heaviest`;
 
 /** Returns the id of the personal best of each species. */

@@ -132,10 +132,12 @@ export const VERSION_2_INDEXES = `
   CREATE UNIQUE INDEX casts_single_open ON casts (rod_id) WHERE end_at IS NULL;
   CREATE INDEX casts_by_rod ON casts (rod_id, start_at, end_at, utc_offset_min);
 
-  CREATE INDEX bites_by_session ON bites (session_id, lost, weight_grams);
+  -- These two also have the leading columns of bites_by_weight. Without them, SQLite answers
+  -- "lost = 0" from that index, which reads every landed fish.
+  CREATE INDEX bites_by_session ON bites (session_id, lost, weight_grams DESC, caught_at);
+  CREATE INDEX bites_by_species ON bites (lost, species_key, weight_grams);
   CREATE INDEX bites_by_rod ON bites (rod_id, has_time, caught_at);
   CREATE INDEX bites_by_local_time ON bites (local_caught_at, has_time, lost, weight_grams);
-  CREATE INDEX bites_by_species ON bites (species_key, lost, weight_grams);
   CREATE INDEX bites_by_bait ON bites (bait_key, caught_at);
   CREATE INDEX bites_by_hook ON bites (hook_key, caught_at);
   CREATE INDEX bites_with_photo ON bites (session_id, weight_grams DESC, caught_at)

@@ -1,3 +1,6 @@
+/** The dimension of a row of "Best by species". Any other row of Stats has a TacticDimension. */
+export const SPECIES_DIMENSION = 'species';
+
 const EMPTY_GROUP = {
   locationKey: null,
   rodMs: 0,

@@ -46,5 +46,8 @@ export const containsText = (text, searchText) => getTextKey(text).includes(getT
 export const formatQuantity = (parts) =>
   parts.map(({ value, unit }) => (unit ? `${value} ${unit}` : value)).join(' ');
 
+/** Replaces each space in `text` with a no-break space. */
+export const preventLineBreaks = (text) => text.replace(/ /g, '\u00a0');
+
 /** Joins the non-empty `details` with a middle dot. */
 export const joinDetails = (details) => details.filter(Boolean).join(' · ');

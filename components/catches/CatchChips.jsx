@@ -1,6 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { CatchFilter, CatchOrder } from '../../domain/catches';
 import { ALL_TIME } from '../../domain/periods';
+import { SPECIES_DIMENSION } from '../../domain/statsGroups';
 import { TacticDimension } from '../../domain/tactics';
 import Chip from '../common/Chip';
 import HorizontalScroller from '../common/HorizontalScroller';
@@ -54,7 +55,7 @@ const CatchChips = ({ search: { year, location, group, order, filter }, onChange
         }
       />
       {renderFilterChip(CatchFilter.WITH_PHOTO, t`With photo`)}
-      {group?.dimension !== 'species' &&
+      {group?.dimension !== SPECIES_DIMENSION &&
         renderFilterChip(CatchFilter.LOST, t({ message: 'Lost', context: 'filter for lost fish' }))}
     </HorizontalScroller>
   );

@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../../config/theme';
 import { formatLandedCount } from '../../domain/rateFormats';
 import { formatSpecies } from '../../domain/species';
-import { joinDetails } from '../../domain/text';
+import { SPECIES_DIMENSION } from '../../domain/statsGroups';
+import { joinDetails, preventLineBreaks } from '../../domain/text';
 import { formatWeight } from '../../domain/weight';
 import { useDisplayFormats } from '../../hooks/useDisplayFormats';
 import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
@@ -37,7 +38,7 @@ const SpeciesItem = ({ species, scope, isPersonalBest }) => {
   const isNarrow = useIsNarrowWindow();
   const { key, landedCount, totalWeightGrams, biggestFish } = species;
   const name = formatSpecies(species.name);
-  const averageWeight = formatWeight(totalWeightGrams / landedCount, weightUnit);
+  const averageWeight = preventLineBreaks(formatWeight(totalWeightGrams / landedCount, weightUnit));
   const detail = joinDetails([formatLandedCount(landedCount), t`average ${averageWeight}`]);
 
   return (
@@ -50,7 +51,9 @@ const SpeciesItem = ({ species, scope, isPersonalBest }) => {
           isPersonalBest && t`Personal best`,
           detail,
         ])}
-        onPress={() => openCatches({ ...scope, group: { dimension: 'species', key, name } })}
+        onPress={() =>
+          openCatches({ ...scope, group: { dimension: SPECIES_DIMENSION, key, name } })
+        }
         style={styles.content}
       >
         <SpeciesRow

@@ -54,7 +54,9 @@ export const scenarios = [
     name: 'stats-rare',
     search: 'fixture=extremes',
     async visitStates(app, inspectState) {
-      await tapAndLoad(app, ['Stats', 'Spot', /^Show all/]);
+      await tapAndLoad(app, ['Stats', 'Show all 13 species']);
+      await inspectState('all-species');
+      await tapAndLoad(app, ['Back', 'Spot', /^Show all \d+$/]);
       await inspectState('all-spots');
       await tapAndLoad(app, ['Back', '2024']);
       await scrollToHeading(app, 'Biggest fish of 2024');

@@ -18,13 +18,10 @@ import {
 } from '../domain/catches';
 import { useCatchPages } from '../hooks/useCatchPages';
 import { useDisplayFormats } from '../hooks/useDisplayFormats';
-import { useLogQuery } from '../hooks/useLogQuery';
 
 const CatchResults = ({ query, onShowAll }) => {
   const navigation = useNavigation();
   const { list, items, matchCount } = query.data;
-  // It reads every bite, so it starts only here, after the first page is displayed.
-  useLogQuery(['searchVocabulary'], ({ catchService }) => catchService.cacheVocabulary());
 
   const openCatch = (biteId) => {
     Keyboard.dismiss();
@@ -56,7 +53,7 @@ const CatchesScreen = ({ navigation, route }) => {
   const showAllCatches = () => setSearch(({ order }) => ({ ...DEFAULT_CATCH_SEARCH, order }));
 
   const matchCountText = query.data && (
-    <AppText variant="bodySmall" color="textMuted" aria-live="polite">
+    <AppText variant="bodySmall" color="textMuted" aria-live="polite" testID="match-count">
       {formatMatchCount(query.data.matchCount, query.data.list.search)}
     </AppText>
   );

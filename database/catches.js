@@ -51,7 +51,8 @@ const buildWordCondition = (word) => {
   return { sql: alternatives.join(' OR '), parameters: [word, word, word, ...speciesPatterns] };
 };
 
-const buildSearchCondition = (search) => {
+/** Returns `{ sql, parameters }`, the clauses that follow "FROM bites". */
+const buildSearchClauses = (search) => {
   const conditions = [
     { sql: FILTER_CONDITIONS[resolveCatchFilter(search)], parameters: [] },
     ...splitSearchWords(search.text).map(buildWordCondition),
@@ -60,8 +61,9 @@ const buildSearchCondition = (search) => {
     const { sql, parameters } = buildBiteCondition(search, search.distanceUnit);
     conditions.push({ sql: buildSubqueryCondition(sql), parameters });
   }
+  const condition = conditions.map(({ sql }) => `(${sql})`).join(' AND ');
   return {
-    sql: conditions.map(({ sql }) => `(${sql})`).join(' AND '),
+    sql: `INDEXED BY ${ORDERS[search.order].index} WHERE ${condition}`,
     parameters: conditions.flatMap(({ parameters }) => parameters),
   };
 };
@@ -74,61 +76,20 @@ const selectCatches = async (database, clauses, parameters) => {
   return rows.map(parseBiteRow);
 };
 
-const buildSearchSource = (search) => {
-  const { sql, parameters } = buildSearchCondition(search);
-  return { sql: `bites INDEXED BY ${ORDERS[search.order].index} WHERE ${sql}`, parameters };
-};
-
-/** Returns the ordered rowids of the bites that match `search`, which includes the `distanceUnit`. */
-export const listMatchingRowIds = async (database, search, { limit, offset }) => {
-  const source = buildSearchSource(search);
-  // One JSON value crosses to JavaScript much faster than thousands of rows.
-  const { rowIdsJson } = await database.getFirstAsync(
-    `SELECT json_group_array(row_id) AS rowIdsJson FROM (
-       SELECT rowid AS row_id FROM ${source.sql}
-       ORDER BY ${ORDERS[search.order].terms} LIMIT ? OFFSET ?
-     )`,
-    [...source.parameters, limit, offset],
-  );
-  return JSON.parse(rowIdsJson);
+/** Returns one page of the catches that match `search`, which includes the `distanceUnit`. */
+export const listMatchingCatches = (database, search, { limit, offset }) => {
+  const { sql, parameters } = buildSearchClauses(search);
+  const clauses = `${sql} ORDER BY ${ORDERS[search.order].terms} LIMIT ? OFFSET ?`;
+  return selectCatches(database, clauses, [...parameters, limit, offset]);
 };
 
 export const countMatchingCatches = async (database, search) => {
-  const source = buildSearchSource(search);
-  const { matchCount } = await database.getFirstAsync(
-    `SELECT count(*) AS matchCount FROM ${source.sql}`,
-    source.parameters,
+  const { sql, parameters } = buildSearchClauses(search);
+  const row = await database.getFirstAsync(
+    `SELECT count(*) AS matchCount FROM bites ${sql}`,
+    parameters,
   );
-  return matchCount;
-};
-
-export const listCatchesByRowId = (database, rowIds, order) =>
-  selectCatches(
-    database,
-    `WHERE rowid IN (SELECT value FROM json_each(?)) ORDER BY ${ORDERS[order].terms}`,
-    [JSON.stringify(rowIds)],
-  );
-
-// The columns that `search_key` joins.
-const BITE_KEY_COLUMNS = [
-  'species_key',
-  'bait_key',
-  'hook_key',
-  'spot_key',
-  'swim_key',
-  'comment_key',
-];
-
-const joinDistinctValues = (columns) =>
-  `concat_ws(' ', ${columns.map((column) => `group_concat(DISTINCT ${column})`).join(', ')})`;
-
-/** Returns every distinct searchable key of the log as one text. */
-export const readSearchVocabulary = async (database) => {
-  const rows = await database.getAllAsync(
-    `SELECT ${joinDistinctValues(BITE_KEY_COLUMNS)} AS text FROM bites
-     UNION ALL SELECT ${joinDistinctValues(['name_key', 'location_key'])} FROM sessions`,
-  );
-  return rows.map((row) => row.text).join(' ');
+  return row.matchCount;
 };
 
 /** Returns the catches that pass `filter` in the session of `biteId`, in chronological order. */

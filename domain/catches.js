@@ -1,7 +1,7 @@
 import { plural, t } from '@lingui/core/macro';
 import { formatDistance } from './distance';
 import { ALL_TIME } from './periods';
-import { findBuiltInSpeciesKeys } from './species';
+import { SPECIES_DIMENSION } from './statsGroups';
 import { getTextKey, joinDetails } from './text';
 import { getElapsedMinutes } from './time';
 import { formatCalendarDate, formatClockTime, formatMinutes } from './timeFormats';
@@ -41,18 +41,12 @@ export const DEFAULT_CATCH_SEARCH = Object.freeze({
 
 /** Returns the CatchFilter that applies. A "What worked" group counts lost fish too. */
 export const resolveCatchFilter = ({ filter, group }) => {
-  const includesLostFish = group && group.dimension !== 'species';
+  const includesLostFish = group && group.dimension !== SPECIES_DIMENSION;
   return filter ?? (includesLostFish ? CatchFilter.ALL_BITES : CatchFilter.LANDED);
 };
 
 /** Returns the distinct words of `text` as text keys. */
 export const splitSearchWords = (text) => [...new Set(getTextKey(text).split(' ').filter(Boolean))];
-
-/** Returns whether a word of `text` is neither in `vocabulary` nor in a built-in species' name. */
-export const hasUnknownWord = (text, vocabulary) =>
-  splitSearchWords(text).some(
-    (word) => !vocabulary.includes(word) && findBuiltInSpeciesKeys(word).length === 0,
-  );
 
 export const hasStatsScope = ({ year, location, group }) =>
   year !== ALL_TIME || Boolean(location) || Boolean(group);

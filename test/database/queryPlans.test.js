@@ -1,0 +1,30 @@
+import { listBiggestFishOfSessions } from '../../database/historyDetails';
+import { listPersonalBestIds } from '../../database/personalBests';
+import { prepareDatabase } from '../../database/prepareDatabase';
+import { openSqlJsDatabase } from '../fakes/openSqlJsDatabase';
+
+/** Returns SQLite's plan for the one statement that `runQuery(database)` runs. */
+const explainQuery = async (runQuery) => {
+  const getAllAsync = jest.fn(async () => []);
+  await runQuery({ getAllAsync });
+  const [sql, parameters] = getAllAsync.mock.lastCall;
+
+  const database = await openSqlJsDatabase();
+  await prepareDatabase(database);
+  const steps = await database.getAllAsync(`EXPLAIN QUERY PLAN ${sql}`, parameters);
+  return steps.map((step) => step.detail).join('\n');
+};
+
+describe('the plan of a query for landed fish', () => {
+  it('reads bites_by_session when it finds the biggest fish of a session', async () => {
+    const plan = await explainQuery((database) => listBiggestFishOfSessions(database, ['1', '2']));
+
+    expect(plan).toContain('COVERING INDEX bites_by_session');
+  });
+
+  it('reads bites_by_species when it finds the personal bests', async () => {
+    const plan = await explainQuery((database) => listPersonalBestIds(database, 'kg'));
+
+    expect(plan).toContain('COVERING INDEX bites_by_species');
+  });
+});

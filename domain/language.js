@@ -1,6 +1,5 @@
 import 'intl-pluralrules';
 import { i18n } from '@lingui/core';
-import { compileMessage } from '@lingui/message-utils/compileMessage';
 import { de } from 'date-fns/locale/de';
 import { enUS } from 'date-fns/locale/en-US';
 import { fr } from 'date-fns/locale/fr';
@@ -61,5 +60,4 @@ export const activateLanguage = (language) =>
 
 export const getActiveLanguage = () => i18n.locale;
 
-i18n.setMessagesCompiler(compileMessage);
 activateLanguage(DEFAULT_LANGUAGE);

@@ -1,7 +1,7 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import Toast from 'react-native-toast-message';
+import { validateValues } from '../domain/forms/validateValues';
 import { playErrorHaptic, playSuccessHaptic } from '../feedback/playHaptics';
 import { runCommand } from '../feedback/runCommand';
 import { useDisplayFormats } from './useDisplayFormats';
@@ -30,8 +30,7 @@ export const useValidatedForm = (createDefinition) => {
     handleSubmit,
   } = useForm({
     defaultValues: definition.defaultValues,
-    resolver: (values, context, options) =>
-      yupResolver(submittedSchemaRef.current ?? definition.schema)(values, context, options),
+    resolver: (values) => validateValues(submittedSchemaRef.current ?? definition.schema, values),
   });
   const { isDirty } = formState;
 

@@ -44,6 +44,7 @@ const ActiveSessionHeader = ({ session, onEdit, onRemindLater, onOpenSettings, c
             <AppText
               variant={isNarrow ? 'heading' : 'title'}
               color="onHeader"
+              role="heading"
               numberOfLines={isNarrow ? 2 : 1}
               style={styles.name}
             >

@@ -51,8 +51,7 @@ const buildWordCondition = (word) => {
   return { sql: alternatives.join(' OR '), parameters: [word, word, word, ...speciesPatterns] };
 };
 
-/** Returns `{ sql, parameters }`, the clauses that follow "FROM bites". */
-const buildSearchClauses = (search) => {
+const buildSearchCondition = (search) => {
   const conditions = [
     { sql: FILTER_CONDITIONS[resolveCatchFilter(search)], parameters: [] },
     ...splitSearchWords(search.text).map(buildWordCondition),
@@ -61,9 +60,8 @@ const buildSearchClauses = (search) => {
     const { sql, parameters } = buildBiteCondition(search, search.distanceUnit);
     conditions.push({ sql: buildSubqueryCondition(sql), parameters });
   }
-  const condition = conditions.map(({ sql }) => `(${sql})`).join(' AND ');
   return {
-    sql: `INDEXED BY ${ORDERS[search.order].index} WHERE ${condition}`,
+    sql: conditions.map(({ sql }) => `(${sql})`).join(' AND '),
     parameters: conditions.flatMap(({ parameters }) => parameters),
   };
 };
@@ -78,15 +76,19 @@ const selectCatches = async (database, clauses, parameters) => {
 
 /** Returns one page of the catches that match `search`, which includes the `distanceUnit`. */
 export const listMatchingCatches = (database, search, { limit, offset }) => {
-  const { sql, parameters } = buildSearchClauses(search);
-  const clauses = `${sql} ORDER BY ${ORDERS[search.order].terms} LIMIT ? OFFSET ?`;
+  const { sql, parameters } = buildSearchCondition(search);
+  const { index, terms } = ORDERS[search.order];
+  const clauses = `INDEXED BY ${index} WHERE ${sql} ORDER BY ${terms} LIMIT ? OFFSET ?`;
   return selectCatches(database, clauses, [...parameters, limit, offset]);
 };
 
 export const countMatchingCatches = async (database, search) => {
-  const { sql, parameters } = buildSearchClauses(search);
+  const { sql, parameters } = buildSearchCondition(search);
+  const hasWords = splitSearchWords(search.text).length > 0;
+  // bites_by_species lacks `search_key`, so it is a fraction of the size.
+  const index = hasWords ? ORDERS[search.order].index : 'bites_by_species';
   const row = await database.getFirstAsync(
-    `SELECT count(*) AS matchCount FROM bites ${sql}`,
+    `SELECT count(*) AS matchCount FROM bites INDEXED BY ${index} WHERE ${sql}`,
     parameters,
   );
   return row.matchCount;

@@ -1,13 +1,15 @@
+import { countMatchingCatches } from '../../database/catches';
 import { listBiggestFishOfSessions } from '../../database/historyDetails';
 import { listPersonalBestIds } from '../../database/personalBests';
 import { prepareDatabase } from '../../database/prepareDatabase';
+import { DEFAULT_CATCH_SEARCH } from '../../domain/catches';
 import { openSqlJsDatabase } from '../fakes/openSqlJsDatabase';
 
 /** Returns SQLite's plan for the one statement that `runQuery(database)` runs. */
 const explainQuery = async (runQuery) => {
-  const getAllAsync = jest.fn(async () => []);
-  await runQuery({ getAllAsync });
-  const [sql, parameters] = getAllAsync.mock.lastCall;
+  const selectRows = jest.fn(async () => []);
+  await runQuery({ getAllAsync: selectRows, getFirstAsync: selectRows });
+  const [sql, parameters] = selectRows.mock.lastCall;
 
   const database = await openSqlJsDatabase();
   await prepareDatabase(database);
@@ -20,6 +22,14 @@ describe('the plan of a query for landed fish', () => {
     const plan = await explainQuery((database) => listBiggestFishOfSessions(database, ['1', '2']));
 
     expect(plan).toContain('COVERING INDEX bites_by_session');
+  });
+
+  it('reads bites_by_species when it counts catches without a search word', async () => {
+    const plan = await explainQuery((database) =>
+      countMatchingCatches(database, DEFAULT_CATCH_SEARCH),
+    );
+
+    expect(plan).toContain('COVERING INDEX bites_by_species');
   });
 
   it('reads bites_by_species when it finds the personal bests', async () => {

@@ -130,8 +130,13 @@ describe('listCatches with an order or a filter', () => {
 describe('listCatches with 30 equal fish', () => {
   const SESSIONS = [{ bites: Array.from({ length: 30 }, (_, index) => ({ id: `${index + 1}` })) }];
 
-  it('counts every match when the first page is full', async () => {
-    const page = await listCatches(SESSIONS, buildSearchList());
+  it.each([
+    {},
+    { text: 'carp' },
+    { text: 'carp', order: 'newest' },
+    { year: 2026, group: { dimension: 'bait', key: 'tiger nuts' } },
+  ])('counts the matches beyond the first page when the search is %j', async (search) => {
+    const page = await listCatches(SESSIONS, buildSearchList(search));
 
     expect([page.items.length, page.matchCount]).toEqual([24, 30]);
   });

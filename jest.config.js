@@ -8,12 +8,6 @@ const createPlatformProject = (platform, testMatch) => {
     displayName: platform,
     preset,
     testMatch,
-    transform: {
-      '\\.[jt]sx?$': [
-        'babel-jest',
-        { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
-      ],
-    },
     resolver: 'react-native-worklets/jest/resolver.js',
     moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
     transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>

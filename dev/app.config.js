@@ -8,7 +8,6 @@ module.exports = {
   version: expo.version,
   orientation: expo.orientation,
   userInterfaceStyle: expo.userInterfaceStyle,
-  experiments: expo.experiments,
   icon: '../assets/icon.png',
   platforms: [...expo.platforms, 'web'],
   // Expo resolves a relative favicon path from the working directory instead.

@@ -31,7 +31,7 @@ module.exports = {
     // Only these tests depend on the platform.
     createPlatformProject('android', [
       '<rootDir>/test/{acceptance,adapters}/**/*.test.{js,jsx}',
-      '<rootDir>/test/app/{keyboard,sessionForm,sheetClosing}.test.js',
+      '<rootDir>/test/app/{keyboard,leavingForms,sheetClosing}.test.js',
     ]),
   ],
 };

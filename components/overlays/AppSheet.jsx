@@ -30,7 +30,10 @@ const Phase = Object.freeze({ OPENING: 'opening', OPEN: 'open', CLOSING: 'closin
 
 // The library can omit its onChange, and omits its onClose when the sheet has not begun to open or
 // when a swipe interrupts. A timeout therefore also ends each moving phase.
-const PHASE_TIMEOUTS_MS = { [Phase.OPENING]: 1000, [Phase.CLOSING]: ANIMATION.duration };
+const PHASE_TIMEOUTS_MS = {
+  [Phase.OPENING]: 1.5 * ANIMATION.duration,
+  [Phase.CLOSING]: ANIMATION.duration,
+};
 
 /**
  * Displays a bottom sheet, which opens when it mounts. It ignores touches while it opens or closes.
@@ -104,13 +107,14 @@ const AppSheet = ({
 
   const endPhase = useEffectEvent(phase === Phase.CLOSING ? onClose : finishOpening);
 
+  // A new height restarts the animation, and so the timeout.
   useEffect(() => {
     if (phase === Phase.OPEN) {
       return undefined;
     }
     const timeoutId = setTimeout(() => endPhase(), PHASE_TIMEOUTS_MS[phase]);
     return () => clearTimeout(timeoutId);
-  }, [phase]);
+  }, [phase, contentHeight]);
 
   useImperativeHandle(ref, () => ({ close: closeSheet }));
 

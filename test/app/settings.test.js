@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { darkColors } from '../../config/colors';
+import { captureReportedErrors } from '../helpers/captureReportedErrors';
 import { parseTime } from '../helpers/factories';
 import { getControl, getRodCard, tapControl, tapControls, typeText } from '../helpers/interactions';
 import {
@@ -129,6 +130,7 @@ describe('the Settings screen', () => {
   });
 
   it('reports the failure when the system settings cannot be opened', async () => {
+    captureReportedErrors();
     const { reminders, system } = await openSettings();
     reminders.setPermission('denied');
     jest.spyOn(system, 'openSettings').mockRejectedValue(new Error('No activity found'));

@@ -5,10 +5,23 @@ export const DOUBLE_TAP_INTERVAL_MS = 400;
 const DOUBLE_TAP_RADIUS = 24;
 
 let previousTap = null;
+let intervalTimeoutId = null;
+const intervalListeners = new Set();
 
 /** Returns whether a tap now would be the second of a double tap, wherever it lands. */
-export const isWithinDoubleTapInterval = () =>
-  previousTap !== null && Math.abs(Date.now() - previousTap.handledAt) < DOUBLE_TAP_INTERVAL_MS;
+export const isWithinDoubleTapInterval = () => intervalTimeoutId !== null;
+
+/** Calls `listener` when that interval starts or ends. Returns a function that unsubscribes. */
+export const subscribeToDoubleTapInterval = (listener) => {
+  intervalListeners.add(listener);
+  return () => intervalListeners.delete(listener);
+};
+
+const setIntervalTimeoutId = (timeoutId) => {
+  clearTimeout(intervalTimeoutId);
+  intervalTimeoutId = timeoutId;
+  intervalListeners.forEach((listener) => listener());
+};
 
 const isStrayTap = ({ x, y, control, name, timestamp }) =>
   previousTap !== null &&
@@ -33,11 +46,11 @@ export const acceptTap = (event, name) => {
     control: event.currentTarget,
     name,
     timestamp,
-    handledAt: Date.now(),
   };
   if (isStrayTap(tap)) {
     return false;
   }
   previousTap = tap;
+  setIntervalTimeoutId(setTimeout(() => setIntervalTimeoutId(null), DOUBLE_TAP_INTERVAL_MS));
   return true;
 };

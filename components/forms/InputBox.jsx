@@ -1,7 +1,9 @@
+import { useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radii, sizes, spacing } from '../../config/theme';
 import { useTheme } from '../../hooks/useTheme';
 import AppIcon from '../common/AppIcon';
+import { isWithinDoubleTapInterval, subscribeToDoubleTapInterval } from '../common/doubleTapGuard';
 import Row from '../common/Row';
 
 /**
@@ -12,9 +14,11 @@ import Row from '../common/Row';
  */
 const InputBox = ({ icon, isFocused = false, hasError = false, children }) => {
   const { colors } = useTheme();
+  // A text input takes the focus natively, so the second tap of a double tap must not reach it.
+  const isInert = useSyncExternalStore(subscribeToDoubleTapInterval, isWithinDoubleTapInterval);
 
   return (
-    <Row style={styles.box}>
+    <Row style={[styles.box, isInert && styles.inert]}>
       <View
         style={[
           styles.outline,
@@ -31,6 +35,7 @@ const InputBox = ({ icon, isFocused = false, hasError = false, children }) => {
 
 const styles = StyleSheet.create({
   box: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.md },
+  inert: { pointerEvents: 'none' },
   // The outline is outside the layout, so that a wider border moves no text.
   outline: {
     ...StyleSheet.absoluteFill,

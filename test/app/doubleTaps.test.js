@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 import { flushUpdates } from '../helpers/flushUpdates';
 import { getControl, getRodCard, tapControl, tapControls } from '../helpers/interactions';
 import { moveClock, renderWithActiveSession } from '../helpers/renderApp';
@@ -12,6 +13,10 @@ const touchView = async (view, point = POINT) => {
 };
 
 const touchControl = (name, point) => touchView(getControl(name), point);
+
+const isTouchable = (view) =>
+  view === null ||
+  (StyleSheet.flatten(view.props.style)?.pointerEvents !== 'none' && isTouchable(view.parent));
 
 let testIndex = 0;
 
@@ -66,6 +71,23 @@ describe('the second tap of a double tap', () => {
     await touchView(screen.getByLabelText('Close sheet'));
 
     expect(getSheetTitle()).toBe('Rod 1');
+  });
+
+  it('does not reach a text input', async () => {
+    await tapControls(['Edit rod 1', 'Delete rod']);
+
+    await touchControl('Keep rod');
+
+    expect(isTouchable(screen.getByLabelText('Hook'))).toBe(false);
+  });
+
+  it('leaves a text input touchable once the interval has passed', async () => {
+    await tapControls(['Edit rod 1', 'Delete rod']);
+    await touchControl('Keep rod');
+
+    await flushUpdates();
+
+    expect(isTouchable(screen.getByLabelText('Hook'))).toBe(true);
   });
 
   it('is ignored when it reaches a switch', async () => {

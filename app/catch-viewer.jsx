@@ -21,19 +21,19 @@ import CatchActions from './catch-actions';
 const PRELOAD_CATCH_COUNT = 5;
 
 const CatchViewer = ({ query, initialBiteId, onClose }) => {
-  const { data, hasNextPage, nextPageError, loadNextPage } = query;
+  const { data, hasNextPage, nextPageError, requestNextPage, retry } = query;
   const { items: catches, matchCount } = data;
   const [index, setIndex] = useCatchIndex(catches, initialBiteId);
   const personalBestIds = usePersonalBestIds();
   const bite = catches[index];
   const followingCount = catches.length - 1 - index;
-  const needsNextPage = hasNextPage && !nextPageError && followingCount < PRELOAD_CATCH_COUNT;
+  const needsNextPage = hasNextPage && followingCount < PRELOAD_CATCH_COUNT;
 
   useEffect(() => {
     if (needsNextPage) {
-      loadNextPage();
+      requestNextPage();
     }
-  }, [needsNextPage, catches.length, loadNextPage]);
+  }, [needsNextPage, requestNextPage]);
 
   return (
     <>
@@ -62,7 +62,7 @@ const CatchViewer = ({ query, initialBiteId, onClose }) => {
         <View style={styles.nextPage}>
           <QueryPlaceholder
             variant="section"
-            query={{ error: nextPageError, retry: loadNextPage }}
+            query={{ error: nextPageError, retry }}
             errorTitle={t`Could not load more catches`}
             loadingLabel={t`Loading this catch`}
           />

@@ -1,4 +1,5 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
 import { useScreenQueryOptions } from './useLogQuery';
 import { useServices } from './useServices';
 
@@ -8,17 +9,18 @@ const getNextOffset = ({ items, matchCount }) => (items.length < matchCount ? it
 
 /**
  * A `useLogQuery` that loads a list in pages, and adds `hasNextPage`, `nextPageError` and
- * `loadNextPage`. Its data is the first page, with the `items` of every loaded page.
+ * `requestNextPage`. Its data is the first page, with the `items` of every loaded page.
  * @param {Array} key
  * @param {function} queryPage - Receives the services and an offset, and resolves to `{ items }`.
  *   The first page also has `matchCount`, the length of the whole list.
  */
 export const usePagedLogQuery = (key, queryPage) => {
   const services = useServices();
-  const { data, error, isFetchNextPageError, isRefetching, refetch, fetchNextPage } =
+  const screenOptions = useScreenQueryOptions(key);
+  const { data, error, isFetching, isFetchNextPageError, refetch, fetchNextPage } =
     useInfiniteQuery(
       {
-        ...useScreenQueryOptions(key),
+        ...screenOptions,
         queryFn: ({ pageParam }) => queryPage(services, pageParam),
         initialPageParam: 0,
         getNextPageParam: (_lastPage, pages) => getNextOffset(mergePages({ pages })),
@@ -27,21 +29,27 @@ export const usePagedLogQuery = (key, queryPage) => {
       services.queryClient,
     );
   const listError = isFetchNextPageError ? null : error;
+  const nextOffset = data ? getNextOffset(data) : null;
+  const hasNextPage = nextOffset !== null;
 
-  const loadNextPage = async () => {
-    // A list requests a page only once, so a request during a reload waits for that reload.
-    if (isRefetching) {
-      await refetch({ cancelRefetch: false });
+  // FlatList reports its end once for each content height. A request therefore stays in effect when
+  // a reload cancels it, or when a new key returns the list to the same length.
+  const [requestedOffset, setRequestedOffset] = useState(null);
+  const isNextPageRequested = hasNextPage && nextOffset === requestedOffset;
+  const canFetch = screenOptions.enabled && !isFetching && !error;
+
+  useEffect(() => {
+    if (isNextPageRequested && canFetch) {
+      fetchNextPage({ cancelRefetch: false });
     }
-    await fetchNextPage({ cancelRefetch: false });
-  };
+  }, [isNextPageRequested, canFetch, nextOffset, fetchNextPage]);
 
   return {
     data: listError ? undefined : data,
     error: listError,
-    retry: () => refetch(),
-    hasNextPage: data !== undefined && getNextOffset(data) !== null,
+    retry: () => (isFetchNextPageError ? fetchNextPage() : refetch()),
+    hasNextPage,
     nextPageError: isFetchNextPageError ? error : null,
-    loadNextPage,
+    requestNextPage: () => setRequestedOffset(nextOffset),
   };
 };

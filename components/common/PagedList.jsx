@@ -15,22 +15,21 @@ const Separator = () => <View style={styles.separator} />;
  * @param {string} nextPageErrorTitle - Such as "Could not load more sessions".
  */
 const PagedList = ({ query, request, nextPageTitle, nextPageErrorTitle, ...listProps }) => {
-  const { data, hasNextPage, nextPageError, loadNextPage } = query;
+  const { data, hasNextPage, nextPageError, requestNextPage, retry } = query;
   const listRef = useRef(null);
 
   useEffect(() => {
     listRef.current.scrollToOffset({ offset: 0, animated: false });
   }, [request]);
 
-  // FlatList calls onEndReached once for each content height, so the footer can also load a page.
   const footer = nextPageError ? (
     <QueryPlaceholder
       variant="section"
       errorTitle={nextPageErrorTitle}
-      query={{ error: nextPageError, retry: loadNextPage }}
+      query={{ error: nextPageError, retry }}
     />
   ) : (
-    <AppButton variant="text" size="regular" title={nextPageTitle} onPress={loadNextPage} />
+    <AppButton variant="text" size="regular" title={nextPageTitle} onPress={requestNextPage} />
   );
 
   return (
@@ -38,7 +37,7 @@ const PagedList = ({ query, request, nextPageTitle, nextPageErrorTitle, ...listP
       ref={listRef}
       role="group"
       data={data.items}
-      onEndReached={hasNextPage ? loadNextPage : null}
+      onEndReached={hasNextPage ? requestNextPage : null}
       onEndReachedThreshold={1}
       ListFooterComponent={hasNextPage ? footer : null}
       ListFooterComponentStyle={styles.footer}

@@ -102,6 +102,27 @@ describe('paging', () => {
     expect(listLoadedNames()).toHaveLength(20);
   });
 
+  it('appends the next page when a new order is as long as the list whose end was reached', async () => {
+    await openHistory(FORTY_TRIPS);
+    await scrollToEnd();
+
+    await tapControls(['Newest first', 'Oldest first']);
+
+    expect(listLoadedNames().slice(9, 11)).toEqual(['Trip 31', 'Trip 30']);
+  });
+
+  it('appends the next page when a change of the log interrupts its query', async () => {
+    await openHistory(FORTY_TRIPS);
+    const resumeQueries = suspendCalls(getServices().historyService, 'listSessions');
+    await scrollToEnd();
+    await tapControls(['Trip 2', 'Delete session', 'Delete']);
+
+    resumeQueries();
+    await flushUpdates();
+
+    expect(listLoadedNames().slice(9, 11)).toEqual(['Trip 11', 'Trip 12']);
+  });
+
   it('reports the failure below the loaded sessions when the next page fails', async () => {
     await openHistory(FORTY_TRIPS);
     failOperation('historyService.listSessions');

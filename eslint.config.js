@@ -60,6 +60,13 @@ const NON_TEXT_LITERALS = {
   ignoreFunctions: ['Error', '*.navigate', '*.replace', '*.popTo', 'formatPattern'],
 };
 
+/** Displayed text that NON_TEXT_LITERALS would take for an identifier, as in `{count} bites`. */
+const UNTRANSLATED_JSX = [
+  'JSXText[value=/[a-z]/i]:not([value=/Rodwatch/])',
+  'JSXAttribute[name.name=/(label|title|message|description|placeholder)$/i] > Literal[value=/[a-z]/i]',
+  'JSXExpressionContainer > TemplateLiteral > TemplateElement[value.raw=/ [a-z]|[a-z] /]',
+].map((selector) => ({ selector, message: 'Mark this text for translation with t or plural.' }));
+
 module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', 'android', 'ios', 'coverage', 'playwright-report']),
   expoConfig,
@@ -112,6 +119,7 @@ module.exports = defineConfig([
       'lingui/no-unlocalized-strings': ['error', NON_TEXT_LITERALS],
       'lingui/no-expression-in-message': 'error',
       'lingui/t-call-in-function': 'error',
+      'no-restricted-syntax': ['error', ...UNTRANSLATED_JSX],
     },
   },
   {

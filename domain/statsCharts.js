@@ -1,6 +1,6 @@
 import { plural, t } from '@lingui/core/macro';
 import { ClockFormat, MS_PER_HOUR } from './time';
-import { formatPattern } from './timeFormats';
+import { formatClockPattern, formatPattern } from './timeFormats';
 
 // A bar is `{ name, axisLabel, count }`.
 
@@ -21,7 +21,8 @@ export const buildMonthBars = (monthCounts) =>
 export const buildHourBars = (hourCounts, clockFormat) => {
   const [namePattern, axisPattern] =
     clockFormat === ClockFormat.HOURS_24 ? ['HH:mm', 'HH'] : ['h aaa', 'haaaaa'];
-  const formatHour = (hour, pattern) => formatUtcTime(hour * MS_PER_HOUR, pattern);
+  const formatHour = (hour, pattern) =>
+    formatClockPattern({ time: hour * MS_PER_HOUR, utcOffsetMin: 0 }, pattern);
   return hourCounts.map((count, hour) => ({
     name: `${formatHour(hour, namePattern)}–${formatHour(hour + 1, namePattern)}`,
     axisLabel: LABELED_HOURS.includes(hour) ? formatHour(hour, axisPattern) : null,

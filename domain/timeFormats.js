@@ -17,9 +17,12 @@ export const formatPattern = (zonedTime, pattern) => {
   });
 };
 
+/** Formats a time of day. "am" and "pm" stay English, because "przed poł." overflows a label. */
+export const formatClockPattern = (zonedTime, pattern) => format(getLocalDate(zonedTime), pattern);
+
 /** Formats as "16:20" or "4:20 pm". */
 export const formatClockTime = (zonedTime, clockFormat) =>
-  formatPattern(zonedTime, clockFormat === ClockFormat.HOURS_24 ? 'HH:mm' : 'h:mm aaa');
+  formatClockPattern(zonedTime, clockFormat === ClockFormat.HOURS_24 ? 'HH:mm' : 'h:mm aaa');
 
 /** Formats as "9 Oct 2026". */
 export const formatCalendarDate = (zonedTime) => formatPattern(zonedTime, 'd MMM yyyy');

@@ -2,7 +2,8 @@ import { CatchFilter, formatMatchCount } from '../../domain/catches';
 import { formatDistance } from '../../domain/distance';
 import { activateLanguage } from '../../domain/language';
 import { formatDecimal } from '../../domain/numbers';
-import { formatDateRange, formatWeekdayDate } from '../../domain/timeFormats';
+import { buildHourBars } from '../../domain/statsCharts';
+import { formatClockTime, formatDateRange, formatWeekdayDate } from '../../domain/timeFormats';
 import { createWeightSchema, formatWeightInput } from '../../domain/weight';
 import { parseZonedTime } from '../helpers/factories';
 
@@ -93,6 +94,20 @@ describe('dates', () => {
     const end = parseZonedTime('2026-10-11 09:00');
 
     expect(formatDateRange(start, end)).toBe(expected);
+  });
+});
+
+describe('the 12-hour clock', () => {
+  it.each(['de', 'fr', 'pl'])('in %s formats a time as "7:20 am"', (language) => {
+    activateLanguage(language);
+
+    expect(formatClockTime(parseZonedTime('2026-10-09 07:20'), '12h')).toBe('7:20 am');
+  });
+
+  it('labels the hours of a chart in German as in English', () => {
+    activateLanguage('de');
+
+    expect(buildHourBars([2], '12h')).toEqual([{ name: '12 am–1 am', axisLabel: '12a', count: 2 }]);
   });
 });
 

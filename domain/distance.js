@@ -104,14 +104,14 @@ const formatRangeError = (unit) => {
  * Returns the schema that casts a distance field to centimeters. Unedited text casts to
  * `storedDistanceCm`, so that rounding for display never changes a stored value.
  */
-export const createDistanceSchema = (unit, storedDistanceCm) =>
-  number()
+export const createDistanceSchema = (unit, storedDistanceCm) => {
+  const storedText = formatDistanceInput(storedDistanceCm, unit);
+  return number()
     .transform((_, text) =>
-      text === formatDistanceInput(storedDistanceCm, unit)
-        ? storedDistanceCm
-        : parseDistanceInput(text, unit),
+      text === storedText ? storedDistanceCm : parseDistanceInput(text, unit),
     )
     .typeError(getFormatError(unit))
     .required(t`Distance required`)
     .min(MIN_DISTANCE_CM, formatRangeError(unit))
     .max(MAX_DISTANCE_CM, formatRangeError(unit));
+};

@@ -1,7 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { useWatch } from 'react-hook-form';
 import { getEnteredEnd } from '../../domain/forms/sessionForm';
-import { getDefaultSessionName } from '../../domain/sessions';
 import Card from '../common/Card';
 import SplitDateTimeField from '../forms/SplitDateTimeField';
 import SuggestionField from '../forms/SuggestionField';
@@ -14,7 +13,7 @@ import TextField from '../forms/TextField';
  * @param {string[]} [swimSuggestions]
  */
 const SessionFields = ({ form, locationSuggestions, swimSuggestions }) => {
-  const { hasEnd, isEndTimeOptional } = form.definition;
+  const { hasEnd, isEndTimeOptional, getDefaultName } = form.definition;
   const [location, start, end] = useWatch({
     control: form.control,
     name: ['location', 'start', 'end'],
@@ -72,9 +71,7 @@ const SessionFields = ({ form, locationSuggestions, swimSuggestions }) => {
         name="name"
         label={t`Name`}
         isOptional
-        placeholder={
-          location.trim() ? getDefaultSessionName(location, start) : t`Location and date`
-        }
+        placeholder={location.trim() ? getDefaultName(location, start) : t`Location and date`}
       />
     </Card>
   );

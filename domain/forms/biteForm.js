@@ -120,6 +120,8 @@ export const createBiteForm = ({ bite, session }, { weightUnit, distanceUnit, cl
     return {
       ...bite,
       ...fields,
+      // An unedited field displays a translation of the stored species.
+      species: fields.species === defaultValues.species ? bite.species : fields.species,
       caughtAt: time,
       utcOffsetMin,
       hasTime: !catchTime.isDateOnly,

@@ -47,6 +47,7 @@ export const getEnteredEnd = ({ start, end }) =>
  * Returns the definition of the session form:
  * - `defaultValues`, `schema`, and `buildResult`, which converts validated values to details.
  * - `moveSchema`, which also accepts times that are right only if the whole session moves.
+ * - `getDefaultName(location, start)`, the name that a blank name field saves.
  * - `hasEnd`, which is false for a session that is active or about to start.
  * - `isEndTimeOptional`, which is true for a session that is added afterwards.
  * @param {object[]} bites - The bites and drafts that the session must include, in order.
@@ -59,6 +60,15 @@ export const createSessionForm = (details, bites, { clockFormat }) => {
   const getEnteredTimes = (values) => {
     const end = hasEnd ? getEnteredEnd(values) : null;
     return { start: { ...values.start, isDateOnly: end?.isDateOnly }, end };
+  };
+
+  // A stored default name keeps the language of its date until its location or day changes.
+  const getDefaultName = (location, start) => {
+    const hasDefaultName = details.name !== '' && !details.hasCustomName;
+    const isSameDay = getCalendarDate(start) === getCalendarDate(storedTimes.start);
+    return hasDefaultName && location === details.location && isSameDay
+      ? details.name
+      : getDefaultSessionName(location, start);
   };
 
   const createTimeFields = (findStartError, findEndError) => ({
@@ -77,6 +87,7 @@ export const createSessionForm = (details, bites, { clockFormat }) => {
   return {
     hasEnd,
     isEndTimeOptional: details.isAddedAfterwards,
+    getDefaultName,
     defaultValues: {
       location: details.location,
       swim: details.swim,
@@ -87,7 +98,7 @@ export const createSessionForm = (details, bites, { clockFormat }) => {
     schema: textSchema.shape(createTimeFields(rules.findStartError, rules.findEndError)),
     moveSchema: textSchema.shape(createTimeFields(rules.findStartRangeError, () => null)),
     buildResult: ({ name, location, swim, start, end }) => ({
-      name: name || getDefaultSessionName(location, start),
+      name: name || getDefaultName(location, start),
       hasCustomName: name !== '',
       location,
       swim,

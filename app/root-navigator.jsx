@@ -18,7 +18,7 @@ import TabNavigator from './tabs/tab-navigator';
 
 const Stack = createNativeStackNavigator();
 
-const renderScreenLayout = ({ children }) => <LanguageBoundary>{children}</LanguageBoundary>;
+const renderLanguageBoundary = ({ children }) => <LanguageBoundary>{children}</LanguageBoundary>;
 
 /** The tabs, and the screens that stack above them. Each screen draws its own header. */
 const RootNavigator = () => {
@@ -28,12 +28,21 @@ const RootNavigator = () => {
 
   return (
     <NavigationContainer theme={theme}>
-      <Stack.Navigator screenLayout={renderScreenLayout} screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Group screenLayout={renderLanguageBoundary}>
+          <Stack.Screen name="SessionDetail" component={SessionDetailScreen} />
+          <Stack.Screen name="AllSpecies" component={AllSpeciesScreen} />
+          <Stack.Screen name="AllTactics" component={AllTacticsScreen} />
+          <Stack.Screen name="Settings" component={SettingsScreen} />
+          <Stack.Screen name="Import" component={ImportScreen} />
+          <Stack.Screen name="RejectedRows" component={RejectedRowsScreen} />
+        </Stack.Group>
+        {/* These hold input in component state, which a LanguageBoundary would discard. */}
         <Stack.Screen name="NewSession" component={NewSessionScreen} />
         <Stack.Screen name="PastSession" component={PastSessionScreen} />
         <Stack.Screen name="EditSession" component={EditSessionScreen} />
-        <Stack.Screen name="SessionDetail" component={SessionDetailScreen} />
+        <Stack.Screen name="Names" component={NamesScreen} />
         <Stack.Screen name="Catches" component={CatchesScreen} />
         <Stack.Screen
           name="CatchViewer"
@@ -41,12 +50,6 @@ const RootNavigator = () => {
           // The iOS back gesture would take the swipe to the previous catch.
           options={{ animation: 'fade', gestureEnabled: false }}
         />
-        <Stack.Screen name="AllSpecies" component={AllSpeciesScreen} />
-        <Stack.Screen name="AllTactics" component={AllTacticsScreen} />
-        <Stack.Screen name="Settings" component={SettingsScreen} />
-        <Stack.Screen name="Names" component={NamesScreen} />
-        <Stack.Screen name="Import" component={ImportScreen} />
-        <Stack.Screen name="RejectedRows" component={RejectedRowsScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -14,6 +14,7 @@ import {
   setAppState,
 } from '../helpers/renderApp';
 import { seedSession } from '../helpers/seedSession';
+import { buildCsv } from '../helpers/spreadsheets';
 
 // The active language is module state, which a new process starts in English.
 const resetActiveLanguage = () => activateLanguage('en');
@@ -109,6 +110,50 @@ describe('changing the language of the phone', () => {
     await changePhoneLanguage(adapters, 'fr');
 
     expect(screen.getByDisplayValue('Margin')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['New session', ['New session'], 'Location'],
+    ['Add past session', ['History', 'Add past session'], 'Location'],
+    ['Edit session', [/Autumn weekender/, 'Edit session'], 'Location'],
+    ['Catches', ['History', 'Find a catch'], 'Search catches'],
+  ])('keeps the text that was typed in %s', async (_screenTitle, controlNames, fieldLabel) => {
+    const adapters = await renderWithSessions([{ name: 'Autumn weekender' }]);
+    await tapControls(controlNames);
+    await typeText(fieldLabel, 'Oak Pit');
+
+    await changePhoneLanguage(adapters, 'fr');
+
+    expect(screen.getByDisplayValue('Oak Pit')).toBeOnTheScreen();
+  });
+
+  it('keeps the location that was typed for an import', async () => {
+    const adapters = await renderWithSessions([]);
+    adapters.backupFiles.setPickedFile(buildCsv(['Date,Weight', '2019-04-03,9 kg']));
+    await tapControls(['Settings', 'Import bites']);
+    await typeText('Where were these fish caught?', 'Oak Pit');
+
+    await changePhoneLanguage(adapters, 'fr');
+
+    expect(screen.getByDisplayValue('Oak Pit')).toBeOnTheScreen();
+  });
+
+  it('keeps the kind that was chosen in Names', async () => {
+    const adapters = await renderWithSessions([]);
+    await tapControls(['Settings', 'Names', 'Baits']);
+
+    await changePhoneLanguage(adapters, 'fr');
+
+    expect(getControl('Baits')).toBeChecked();
+  });
+
+  it('keeps the selected tab', async () => {
+    const adapters = await renderWithSessions([]);
+    await tapControl('History');
+
+    await changePhoneLanguage(adapters, 'fr');
+
+    expect(screen.getByRole('tab', { name: 'Historique' })).toBeSelected();
   });
 
   it('translates the screen beneath a sheet when the sheet closes', async () => {

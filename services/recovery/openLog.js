@@ -1,26 +1,29 @@
 import { getSchemaVersion, prepareDatabase } from '../../database/prepareDatabase';
 import { DamagedLogError, isStorageFullError, NewerVersionError } from '../../domain/errors';
+import { hasLogMarker, writeLogMarker } from './logMarker';
 import { repairLog } from './repairLog';
 
-/** SQLite opens a missing or emptied file as a new database. Only the photos show the difference. */
-const checkIsNewInstall = async (connection, photoStorage) => {
+/** SQLite opens a missing or emptied file as a new database, so this looks for traces of a log. */
+const checkIsNewInstall = async (connection, { photoStorage, preferenceStorage }) => {
+  const hasMarker = await hasLogMarker(preferenceStorage);
   const photoCount = (await photoStorage.listPhotos()).length;
   const { tableCount } = await connection.getFirstAsync(
     "SELECT count(*) AS tableCount FROM sqlite_schema WHERE type = 'table'",
   );
-  if (photoCount > 0 || tableCount > 0) {
+  if (hasMarker || photoCount > 0 || tableCount > 0) {
     throw new DamagedLogError(
-      `user_version is 0, but photoCount is ${photoCount} and tableCount is ${tableCount}`,
+      `user_version is 0, but hasMarker is ${hasMarker}, photoCount is ${photoCount} and tableCount is ${tableCount}`,
     );
   }
 };
 
-const prepareLog = async (connection, { photoStorage }) => {
+const prepareLog = async (connection, adapters) => {
   // The check precedes the first migration, so that the next launch reaches the same result.
   if ((await getSchemaVersion(connection)) === 0) {
-    await checkIsNewInstall(connection, photoStorage);
+    await checkIsNewInstall(connection, adapters);
   }
   await prepareDatabase(connection);
+  await writeLogMarker(adapters.preferenceStorage);
 };
 
 const hasKnownCause = (error) =>

@@ -2,11 +2,18 @@ import { isStorageFullError, reportError } from '../../domain/errors';
 import { getUnusedFileName } from '../../domain/fileNames';
 import { getDamagedLogFileName, getRecoveryDirectoryName } from '../../domain/recovery';
 import { startProgress } from '../progress';
+import { clearLogMarker } from './logMarker';
 
 const isPhotoFile = ({ name }) => name.endsWith('.jpg');
 
 /** Sets the files of a damaged log aside, and saves or deletes them. It needs no database. */
-export const createSetAsideService = ({ backupFiles, logFiles, photoStorage, createId }) => {
+export const createSetAsideService = ({
+  backupFiles,
+  logFiles,
+  photoStorage,
+  preferenceStorage,
+  createId,
+}) => {
   /** Returns whether `file` was copied. One unreadable file must not block the others. */
   const copyFile = async (file, outputDirectory) => {
     try {
@@ -50,10 +57,11 @@ export const createSetAsideService = ({ backupFiles, logFiles, photoStorage, cre
     async setLogAside() {
       const usedFileNames = (await logFiles.listSetAsideFiles()).map((file) => file.name);
       const fileName = getUnusedFileName(getDamagedLogFileName(Date.now()), usedFileNames);
-      // An interruption between these steps leaves photos without a database, which the next launch
-      // recognizes as damaged. The other order could leave a log that opens without its photos.
+      // An interruption between these steps leaves photos or the marker without a database, which
+      // the next launch recognizes as damaged. Another order could leave a log without its photos.
       await logFiles.setDatabaseAside(fileName);
       await logFiles.setPhotosAside(`photos-${createId()}`);
+      await clearLogMarker(preferenceStorage);
     },
 
     /** Returns `{ logCount, photoCount }`, or null when no file is set aside. */

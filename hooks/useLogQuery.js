@@ -14,7 +14,7 @@ export const useScreenQueryOptions = (key) => ({
 const useServiceQuery = (runQuery, options) => {
   const services = useServices();
   const { data, error, refetch } = useQuery(
-    { queryFn: () => runQuery(services), ...options },
+    { queryFn: () => services.readCommitted(() => runQuery(services)), ...options },
     services.queryClient,
   );
   // After a failed reload, the earlier data would show outdated figures.

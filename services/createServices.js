@@ -59,6 +59,7 @@ export const createServices = async (adapters) => {
   return {
     store,
     queryClient: createQueryClient(store),
+    readCommitted: baseDependencies.preemptibleWriter.readCommitted,
     system,
     DateTimePicker,
     ...sharedServices,

@@ -1,4 +1,5 @@
 import { createPhotoService } from './photoService';
+import { createPreemptibleWriter } from './preemptibleWriter';
 import { readPreferences } from './preferenceService';
 import { createDatabaseMonitor } from './recovery/createDatabaseMonitor';
 import { createIntegrityService } from './recovery/integrityService';
@@ -20,6 +21,7 @@ export const createStorageServices = async (adapters, connection) => {
 
   return {
     ...dependencies,
+    preemptibleWriter: createPreemptibleWriter(writer),
     photoService: createPhotoService(dependencies),
     workspaceService: createWorkspaceService(dependencies),
   };

@@ -1,6 +1,6 @@
 const TOTAL_PERCENT = 100;
 
-/** Calls `onProgress(percent)` with 0 at once, and again at each higher whole percentage. */
+/** Calls `onProgress(percent)` with 0 at once, and again whenever the whole percentage changes. */
 export const startProgress = (onProgress) => {
   let stepCount = 1;
   let completedStepCount = 0;
@@ -21,6 +21,10 @@ export const startProgress = (onProgress) => {
     },
     completeStep() {
       completedStepCount += 1;
+      reportPercent();
+    },
+    setCompletedStepCount(newCompletedStepCount) {
+      completedStepCount = newCompletedStepCount;
       reportPercent();
     },
   };

@@ -9,16 +9,16 @@ export const createSessionEndService = ({
   database,
   store,
   writer,
+  preemptibleWriter,
   reminderService,
   photoService,
 }) => ({
   /** Returns `{ session, bites, drafts, lastActivity, isForgotten }`, the input of the End dialog. */
   async getEndSummary() {
     const { activeSession: session, rods, drafts } = store.getState();
-    const [bites, casts] = await Promise.all([
-      listBites(database, session.id),
-      listCasts(database, session.id),
-    ]);
+    const [bites, casts] = await preemptibleWriter.readCommitted(() =>
+      Promise.all([listBites(database, session.id), listCasts(database, session.id)]),
+    );
     const lastActivity = findLastActivity({ session, casts, bites: [...bites, ...drafts] });
     const isForgotten = isSessionForgotten({ session, rods, lastActivity }, Date.now());
     return { session, bites, drafts, lastActivity, isForgotten };

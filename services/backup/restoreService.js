@@ -14,8 +14,8 @@ import { stageBackup } from './stageBackup';
  */
 export const createRestoreService = ({
   database,
-  store,
   writer,
+  preemptibleWriter,
   backupFiles,
   photoStorage,
   photoService,
@@ -47,17 +47,6 @@ export const createRestoreService = ({
     };
   };
 
-  const commitRows = (writeRows) =>
-    writer.enqueue(async () => {
-      try {
-        await writer.commitInQueue(writeRows);
-      } catch (error) {
-        // Queries share the connection, so a screen may have read rows that are now rolled back.
-        store.setState(({ revision }) => ({ revision: revision + 1 }));
-        throw error;
-      }
-    });
-
   /** Writes the photo files, then commits the rows. The files are deleted when either step fails. */
   const applyPlan = async ({ backupDatabase, stagingDatabase }, plan, progress) => {
     const photoReferences = [];
@@ -68,11 +57,15 @@ export const createRestoreService = ({
         await photoStorage.writePhoto(fileName, await readBackupPhoto(backupDatabase, biteId));
         progress.completeStep();
       }
-      await commitRows(async () => {
-        const { newSessionIds, sessionMerges } = plan;
-        await copyStagedSessions(stagingDatabase, database, newSessionIds, progress.completeStep);
-        for (const merge of sessionMerges) {
+      await preemptibleWriter.commitRows(async (throwIfPreempted) => {
+        progress.setCompletedStepCount(photoReferences.length);
+        await copyStagedSessions(stagingDatabase, database, plan.newSessionIds, () => {
+          progress.completeStep();
+          throwIfPreempted();
+        });
+        for (const merge of plan.sessionMerges) {
           await writeSessionMerge(database, merge);
+          throwIfPreempted();
         }
         await updatePhotoFileNames(database, photoReferences);
       });

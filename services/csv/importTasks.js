@@ -7,7 +7,6 @@ import { parseTable } from '../../domain/csv/parseTable';
 import { planImport } from '../../domain/csv/planImport';
 import { profileRows } from '../../domain/csv/profileRows';
 import { startProgress } from '../progress';
-import { createPreemptibleWriter } from './createPreemptibleWriter';
 import { stagePlan } from './stagePlan';
 
 const EMPTY_LOG = { sessions: [], bites: [] };
@@ -16,13 +15,13 @@ const EMPTY_LOG = { sessions: [], bites: [] };
 export const createImportTasks = ({
   database,
   store,
-  writer,
+  preemptibleWriter,
   backupFiles,
   workspaceService,
   preferenceService,
   createId,
 }) => {
-  const { commitRows, getLogVersion } = createPreemptibleWriter({ store, writer });
+  const { commitRows, readCommitted } = preemptibleWriter;
 
   const addProfile = async (table, scheduler) => ({
     ...table,
@@ -41,22 +40,22 @@ export const createImportTasks = ({
     return addProfile({ ...(await parseTable(bytes, scheduler)), fileName }, scheduler);
   };
 
-  /** Returns the result of `planImport`, with the `logVersion` that it is valid for. */
+  /** Returns the result of `planImport`, with the `revision` that it is valid for. */
   const createPlan = async ({ table, answers }, scheduler) => {
     const now = Date.now();
     const parsedRows = await parseBites({ table, answers, now }, scheduler);
-    const logVersion = getLogVersion();
+    const { revision } = store.getState();
     const storedLog =
       parsedRows.bites.length === 0
         ? EMPTY_LOG
-        : await readStoredLog(database, getDayRange(parsedRows.bites), now);
-    return { ...(await planImport(parsedRows, storedLog, scheduler)), logVersion };
+        : await readCommitted(() => readStoredLog(database, getDayRange(parsedRows.bites), now));
+    return { ...(await planImport(parsedRows, storedLog, scheduler)), revision };
   };
 
-  /** Resolves to false, and inserts nothing, when the log is no longer at `logVersion`. */
-  const commitBatches = ({ batches, logVersion }, scheduler, onProgress) =>
+  /** Resolves to false, and inserts nothing, when the log is no longer at `revision`. */
+  const commitBatches = ({ batches, revision }, scheduler, onProgress) =>
     commitRows(async (throwIfPreempted) => {
-      if (logVersion !== getLogVersion()) {
+      if (revision !== store.getState().revision) {
         return false;
       }
       const progress = startProgress(onProgress);
@@ -79,10 +78,10 @@ export const createImportTasks = ({
     // Staging and inserting each fill half of the progress.
     const reportStaging = (percent) => onProgress(Math.floor(percent / 2));
     const reportInserting = (percent) => onProgress(50 + Math.floor(percent / 2));
-    const { logVersion } = plan;
-    if (logVersion === getLogVersion()) {
+    const { revision } = plan;
+    if (revision === store.getState().revision) {
       const batches = await stagePlan({ plan, importId }, scheduler, reportStaging);
-      if (await commitBatches({ batches, logVersion }, scheduler, reportInserting)) {
+      if (await commitBatches({ batches, revision }, scheduler, reportInserting)) {
         return { plan, importId };
       }
     }

@@ -5,6 +5,7 @@ import { flushUpdates } from '../helpers/flushUpdates';
 import { getControl, tapControl, tapControls, typeText } from '../helpers/interactions';
 import { pressSystemBack, renderWithSessions } from '../helpers/renderApp';
 import { buildCsv, readSample } from '../helpers/spreadsheets';
+import { suspendAfterWrite } from '../helpers/suspendAfterWrite';
 import { suspendCalls } from '../helpers/suspendCalls';
 
 /** Launches an empty app, picks `bytes` for an import, and returns the database. */
@@ -140,6 +141,19 @@ describe('importing', () => {
     await flushUpdates();
 
     expect(screen.getByText('5 bites imported')).toBeOnTheScreen();
+  });
+
+  it('suggests none of its locations in a form that opened before it failed', async () => {
+    captureReportedErrors();
+    const database = await openFile(readSample('notebook.csv'));
+    await failTableWrites(database, 'INSERT', 'bites');
+    const resumeWrite = suspendAfterWrite(database);
+    await tapControls(['Continue', 'Import 5 bites', 'Back', 'Back', 'New session']);
+
+    resumeWrite();
+    await flushUpdates();
+
+    expect(screen.queryByText('Lock Cut')).not.toBeOnTheScreen();
   });
 
   it('says that the log is unchanged when a write fails', async () => {

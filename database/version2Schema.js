@@ -20,6 +20,7 @@ export const VERSION_2_TABLES = `
     status TEXT NOT NULL CHECK (status IN ('active', 'completed')),
     created_at INTEGER NOT NULL,
     notes TEXT NOT NULL DEFAULT '' CHECK (length(notes) <= 2000),
+    original_location TEXT CHECK (length(original_location) <= 80),
     local_start_at INTEGER AS (start_at + start_offset_min * 60000),
     local_end_at INTEGER AS (end_at + end_offset_min * 60000),
     CHECK ((status = 'active') = (end_at IS NULL)),
@@ -89,6 +90,7 @@ export const VERSION_2_TABLES = `
     swim_key TEXT NOT NULL DEFAULT '',
     comment TEXT NOT NULL CHECK (length(comment) <= 280),
     comment_key TEXT NOT NULL,
+    original_species TEXT CHECK (length(original_species) <= 80),
     local_caught_at INTEGER AS (caught_at + utc_offset_min * 60000),
     search_key TEXT AS (
       concat_ws(' ', species_key, bait_key, hook_key, spot_key, swim_key, comment_key)
@@ -118,6 +120,19 @@ export const VERSION_2_TABLES = `
     has_paused_rod INTEGER NOT NULL DEFAULT 0 CHECK (has_paused_rod IN (0, 1)),
     FOREIGN KEY (rod_id, session_id) REFERENCES rods (id, session_id)
   ) STRICT;
+
+  -- An original_* column is null until the first rename. An import finds its duplicates by it.
+  CREATE TRIGGER store_original_location AFTER UPDATE OF location ON sessions
+  WHEN old.original_location IS NULL AND new.location_key <> old.location_key
+  BEGIN
+    UPDATE sessions SET original_location = old.location WHERE rowid = old.rowid;
+  END;
+
+  CREATE TRIGGER store_original_species AFTER UPDATE OF species ON bites
+  WHEN old.original_species IS NULL AND new.species_key <> old.species_key
+  BEGIN
+    UPDATE bites SET original_species = old.species WHERE rowid = old.rowid;
+  END;
 `;
 
 export const VERSION_2_INDEXES = `

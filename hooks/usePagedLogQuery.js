@@ -21,7 +21,7 @@ export const usePagedLogQuery = (key, queryPage) => {
     useInfiniteQuery(
       {
         ...screenOptions,
-        queryFn: ({ pageParam }) => queryPage(services, pageParam),
+        queryFn: ({ pageParam }) => services.readCommitted(() => queryPage(services, pageParam)),
         initialPageParam: 0,
         getNextPageParam: (_lastPage, pages) => getNextOffset(mergePages({ pages })),
         select: mergePages,

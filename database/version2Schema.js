@@ -145,7 +145,10 @@ export const VERSION_2_INDEXES = `
   CREATE INDEX sessions_completed ON sessions (id) WHERE status = 'completed';
 
   CREATE UNIQUE INDEX casts_single_open ON casts (rod_id) WHERE end_at IS NULL;
-  CREATE INDEX casts_by_rod ON casts (rod_id, start_at, end_at, utc_offset_min);
+  -- Covers the queries of Stats, so that they never read the table, which is twice its size.
+  CREATE INDEX casts_by_rod ON casts (
+    rod_id, start_at, end_at, utc_offset_min, bait, hook, distance_cm, spot, swim
+  );
 
   -- These two also have the leading columns of bites_by_weight. Without them, SQLite answers
   -- "lost = 0" from that index, which reads every landed fish.

@@ -9,7 +9,7 @@ import CardHeading from './CardHeading';
 
 /**
  * Displays a bar chart, or nothing when every count is 0. The subtitle names the peaks, or the
- * count of the bar that was tapped.
+ * count of the selected bar.
  * @param {string} title
  * @param {object[]} bars - The bars of `BarChart`.
  * @param {?string} [footnote]
@@ -17,9 +17,6 @@ import CardHeading from './CardHeading';
  */
 const ChartCard = ({ title, bars, footnote, isOutdated }) => {
   const [selectedIndex, setSelectedIndex] = useState(null);
-
-  const toggleBar = (index) =>
-    setSelectedIndex((previousIndex) => (previousIndex === index ? null : index));
 
   if (getPeakCount(bars) === 0) {
     return null;
@@ -31,7 +28,7 @@ const ChartCard = ({ title, bars, footnote, isOutdated }) => {
         subtitle={selectedIndex === null ? formatPeaks(bars) : formatBar(bars[selectedIndex])}
         isOutdated={isOutdated}
       />
-      <BarChart bars={bars} selectedIndex={selectedIndex} onPressBar={toggleBar} />
+      <BarChart bars={bars} selectedIndex={selectedIndex} onSelect={setSelectedIndex} />
       {footnote && (
         <AppText variant="caption" color="textMuted">
           {footnote}

@@ -30,7 +30,7 @@ export const scenarios = [
       await inspectState('what-worked');
       await scrollToHeading(app, 'When to recast');
       await inspectState('when-to-recast');
-      await app.page.getByTestId('May').click();
+      await app.page.getByRole('img', { name: /May: / }).click();
       await scrollToHeading(app, 'Bites by month');
       await inspectState('charts');
       await tapAndLoad(app, [/^Show all/]);

@@ -67,8 +67,6 @@ const BiteFormSheet = ({ kind, bite, session, rods, onClose }) => {
     canStoreDraft,
   });
   const sheetRef = useRef(null);
-  // Saving adds the missing rod while the sheet is still closing.
-  const [hasRods] = useState(rods.length > 0);
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
 
   const showSavedToast = (savedBite, { isNewPersonalBest }) => {
@@ -82,7 +80,7 @@ const BiteFormSheet = ({ kind, bite, session, rods, onClose }) => {
 
   const handleSaveBite = () =>
     form.submitForm(async (editedBite) => {
-      if (!hasRods) {
+      if (rods.length === 0) {
         await rodService.addBlankRod(session.id, bite.rodId);
       }
       const result = await biteService.saveBite(editedBite);
@@ -152,7 +150,7 @@ const BiteFormSheet = ({ kind, bite, session, rods, onClose }) => {
         onDiscard={handleDiscardChanges}
         onClose={onClose}
       >
-        {hasRods && <RodField form={form} rods={rods} />}
+        {rods.length > 1 && <RodField form={form} rods={rods} />}
         <BiteSetup form={form} storedBite={isNew ? null : bite} session={session} rods={rods} />
         <GrowOnlyColumn>
           <BiteFields form={form} />

@@ -8,7 +8,7 @@ import AppIcon from '../common/AppIcon';
 import AppPressable from '../common/AppPressable';
 import AppText from '../common/AppText';
 
-// At 100% text size.
+// At 100% text size two lines fit the touch target, so a long setup moves no field.
 const MAX_LINE_COUNT = 2;
 
 /**

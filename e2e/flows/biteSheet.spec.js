@@ -25,3 +25,18 @@ test('"Fish lost" stays in position when it hides the photo and the weight error
   await app.getText('Saving as a lost fish removes the photo.').waitFor();
   expect(await getSettledSwitchBox(app)).toEqual(expectedBox);
 });
+
+test('"Fish lost" stays in position when a rod with a longer setup is chosen', async ({ app }) => {
+  await app.launchApp('fixture=active');
+  await app.tapControl('Edit rod 3');
+  await app.typeText('Bait', 'Corn');
+  await app.closeOverlay('Save');
+  await app.tapControl('Log bite on rod 3');
+  await expect(app.getLabel('Weight')).toBeFocused();
+  const expectedBox = await getSettledSwitchBox(app);
+
+  await app.tapControl('Rod 2');
+
+  await expect(app.getControl('Change setup')).toContainText('Gravel bar · The Point');
+  expect(await getSettledSwitchBox(app)).toEqual(expectedBox);
+});

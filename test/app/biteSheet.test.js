@@ -115,3 +115,13 @@ describe('editing a bite', () => {
     expect(screen.getByLabelText('1 landed · 0 lost: 1 bite')).toBeOnTheScreen();
   });
 });
+
+describe('the choice of rods', () => {
+  it('is left out when the session has one rod', async () => {
+    await renderWithActiveSession({ rods: [{}] });
+
+    await tapControl('Log bite on rod 1');
+
+    expect(screen.queryByRole('radio', { name: 'Rod 1' })).toBeNull();
+  });
+});

@@ -6,12 +6,11 @@ import { useScrollIntoView } from '../../hooks/useScrollIntoView';
 import RodDashboard from './rod-dashboard';
 
 /**
- * The scrolling part of the active session: its rods above its bite log.
- * @param {string} notes
+ * The scrolling part of the active session: its children, the rods and the bite log.
  * @param {object} logQuery - The result of `useSessionLog`.
  * @param {object} sheetActions - From `useSessionSheet`.
  */
-const ActiveSessionList = ({ notes, logQuery, sheetActions }) => {
+const ActiveSessionList = ({ logQuery, sheetActions, children }) => {
   const hasRods = useAppStore((state) => state.rods.length > 0);
   const { viewPhoto } = useNavigationActions();
   const { listProps, headerRef, scrollIntoView } = useScrollIntoView();
@@ -23,12 +22,9 @@ const ActiveSessionList = ({ notes, logQuery, sheetActions }) => {
       onViewPhoto={viewPhoto}
       ListHeaderComponent={
         <>
-          <RodDashboard
-            ref={headerRef}
-            notes={notes}
-            sheetActions={sheetActions}
-            onOfferAppear={scrollIntoView}
-          />
+          <RodDashboard ref={headerRef} sheetActions={sheetActions} onOfferAppear={scrollIntoView}>
+            {children}
+          </RodDashboard>
           {hasRods && <ActiveLogSummary logQuery={logQuery} />}
         </>
       }

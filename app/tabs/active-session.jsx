@@ -5,6 +5,7 @@ import ActiveSessionHeader from '../../components/sessions/ActiveSessionHeader';
 import EndSessionDialog from '../../components/sessions/EndSessionDialog';
 import SessionButtons from '../../components/sessions/SessionButtons';
 import { runCommand } from '../../feedback/runCommand';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useNavigationActions } from '../../hooks/useNavigationActions';
 import { useServices } from '../../hooks/useServices';
 import { useSessionLog } from '../../hooks/useSessionLog';
@@ -12,6 +13,9 @@ import { useSessionSheet } from '../../hooks/useSessionSheet';
 import { useTimerActions } from '../../hooks/useTimerActions';
 import ActiveSessionSheet from '../sheets/active-session-sheet';
 import ActiveSessionList from './active-session-list';
+
+// Below this width the session buttons wrap, and a header with them would hide much of the list.
+const MIN_HEADER_BUTTONS_WIDTH = 280;
 
 /**
  * The Session tab while a session is active.
@@ -25,6 +29,7 @@ const ActiveSessionScreen = ({ session }) => {
   const [sheet, sheetActions] = useSessionSheet(session);
   const timerActions = useTimerActions();
   const [endSummary, setEndSummary] = useState(null);
+  const areButtonsInList = useIsNarrowWindow(MIN_HEADER_BUTTONS_WIDTH);
 
   const handleAskToEnd = () =>
     runCommand(async () => setEndSummary(await sessionEndService.getEndSummary()));
@@ -41,22 +46,30 @@ const ActiveSessionScreen = ({ session }) => {
     sheetActions.finishDraft(draft);
   };
 
+  const sessionButtons = (
+    <SessionButtons
+      variant={areButtonsInList ? 'surface' : 'header'}
+      onPauseAll={timerActions.pauseAllRods}
+      onResumeAll={timerActions.resumeAllRods}
+      onAddRod={sheetActions.addRod}
+      onEndSession={handleAskToEnd}
+    />
+  );
+
   return (
     <Screen hasDarkHeader>
       <ActiveSessionHeader
         session={session}
         onEdit={() => navigation.navigate('EditSession', { sessionId: session.id })}
+        onEditNotes={sheetActions.editNotes}
         onRemindLater={() => sheetActions.remindLater(null)}
         onOpenSettings={() => navigation.navigate('Settings')}
       >
-        <SessionButtons
-          onPauseAll={timerActions.pauseAllRods}
-          onResumeAll={timerActions.resumeAllRods}
-          onAddRod={sheetActions.addRod}
-          onEndSession={handleAskToEnd}
-        />
+        {!areButtonsInList && sessionButtons}
       </ActiveSessionHeader>
-      <ActiveSessionList notes={session.notes} logQuery={logQuery} sheetActions={sheetActions} />
+      <ActiveSessionList logQuery={logQuery} sheetActions={sheetActions}>
+        {areButtonsInList && sessionButtons}
+      </ActiveSessionList>
       {sheet && (
         <ActiveSessionSheet
           sheet={sheet}

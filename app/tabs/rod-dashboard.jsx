@@ -2,7 +2,6 @@ import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import NoRodsCard from '../../components/rods/NoRodsCard';
 import ReminderBanner from '../../components/rods/ReminderBanner';
-import NotesCard from '../../components/sessions/NotesCard';
 import { spacing } from '../../config/theme';
 import { useAppStore } from '../../hooks/useAppStore';
 import ActiveRod from './active-rod';
@@ -10,17 +9,17 @@ import ActiveRod from './active-rod';
 const selectRodIds = (state) => state.rods.map((rod) => rod.id);
 
 /**
- * The reminder banner, the rod cards and the notes of the active session.
+ * The reminder banner and the rod cards of the active session, below its children.
  * @param {object} ref - Receives the root view.
- * @param {string} notes
  * @param {object} sheetActions - From `useSessionSheet`.
  * @param {function} onOfferAppear - Receives the view of a new restart offer.
  */
-const RodDashboard = ({ ref, notes, sheetActions, onOfferAppear }) => {
+const RodDashboard = ({ ref, sheetActions, onOfferAppear, children }) => {
   const rodIds = useAppStore(useShallow(selectRodIds));
 
   return (
     <View ref={ref} collapsable={false} style={styles.dashboard}>
+      {children}
       <ReminderBanner />
       {rodIds.length === 0 && <NoRodsCard onAddRod={sheetActions.addRod} />}
       {rodIds.map((rodId) => (
@@ -31,7 +30,6 @@ const RodDashboard = ({ ref, notes, sheetActions, onOfferAppear }) => {
           onOfferAppear={onOfferAppear}
         />
       ))}
-      <NotesCard notes={notes} onEdit={sheetActions.editNotes} />
     </View>
   );
 };

@@ -27,7 +27,7 @@ const NoRodsCard = ({ onAddRod }) => (
 
 const styles = StyleSheet.create({
   card: { padding: 0, gap: spacing.xs, overflow: 'hidden' },
-  scene: { aspectRatio: 1.7 },
+  scene: { aspectRatio: 1.5 },
   body: { padding: spacing.lg, gap: spacing.lg },
 });
 

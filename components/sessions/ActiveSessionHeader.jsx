@@ -14,6 +14,9 @@ import IconButton from '../common/IconButton';
 import IconLabel from '../common/IconLabel';
 import Row from '../common/Row';
 
+// A longer name gets a smaller font, so that a default name fits beside the three icons.
+const MAX_TITLE_LENGTH = 18;
+
 const ElapsedTime = ({ startAt }) => {
   const text = useCurrentTime((now) => formatMinutes(getElapsedMinutes(startAt, now)));
 
@@ -24,12 +27,35 @@ const ElapsedTime = ({ startAt }) => {
  * Displays the name, location and elapsed time of the active session above its children.
  * @param {object} session
  * @param {function} onEdit - Called by a tap on the name.
+ * @param {function} onEditNotes
  * @param {function} onRemindLater
  * @param {function} onOpenSettings
  */
-const ActiveSessionHeader = ({ session, onEdit, onRemindLater, onOpenSettings, children }) => {
+const ActiveSessionHeader = ({
+  session,
+  onEdit,
+  onEditNotes,
+  onRemindLater,
+  onOpenSettings,
+  children,
+}) => {
   const { top } = useSafeAreaInsets();
   const isNarrow = useIsNarrowWindow();
+  const hasRoomForTitle = !isNarrow && session.name.length <= MAX_TITLE_LENGTH;
+
+  const details = (
+    <Row variant={isNarrow ? 'wrap' : 'line'} gap="md" style={styles.details}>
+      <IconLabel
+        icon="location-outline"
+        text={session.location}
+        variant="bodySmall"
+        color="onHeaderMuted"
+      />
+      <View style={styles.elapsedTime}>
+        <ElapsedTime startAt={session.startAt} />
+      </View>
+    </Row>
+  );
 
   return (
     <HeaderBackground style={[styles.header, { paddingTop: top + spacing.xs }]}>
@@ -39,10 +65,10 @@ const ActiveSessionHeader = ({ session, onEdit, onRemindLater, onOpenSettings, c
             aria-label={t`Edit session`}
             accessibilityValue={{ text: session.name }}
             onPress={onEdit}
-            style={styles.nameButton}
+            style={[styles.nameButton, !isNarrow && styles.nameAboveDetails]}
           >
             <AppText
-              variant={isNarrow ? 'heading' : 'title'}
+              variant={hasRoomForTitle ? 'title' : 'subheading'}
               color="onHeader"
               role="heading"
               numberOfLines={isNarrow ? 2 : 1}
@@ -52,18 +78,14 @@ const ActiveSessionHeader = ({ session, onEdit, onRemindLater, onOpenSettings, c
             </AppText>
             <AppIcon name="create-outline" size={16} color="onHeaderMuted" />
           </AppPressable>
-          <Row variant={isNarrow ? 'wrap' : 'line'} gap="md" style={styles.details}>
-            <IconLabel
-              icon="location-outline"
-              text={session.location}
-              variant="bodySmall"
-              color="onHeaderMuted"
-            />
-            <View style={styles.elapsedTime}>
-              <ElapsedTime startAt={session.startAt} />
-            </View>
-          </Row>
+          {!isNarrow && details}
         </View>
+        <IconButton
+          icon={session.notes === '' ? 'document-text-outline' : 'document-text'}
+          label={t`Session notes`}
+          color="onHeader"
+          onPress={onEditNotes}
+        />
         <IconButton
           icon="moon-outline"
           label={t`Remind me later`}
@@ -76,6 +98,7 @@ const ActiveSessionHeader = ({ session, onEdit, onRemindLater, onOpenSettings, c
           color="onHeader"
           onPress={onOpenSettings}
         />
+        {isNarrow && <View style={styles.fullWidth}>{details}</View>}
       </View>
       {children}
     </HeaderBackground>
@@ -86,19 +109,16 @@ const styles = StyleSheet.create({
   header: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingBottom: spacing.md },
   titleRow: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     marginLeft: spacing.xs,
     marginRight: -spacing.sm,
   },
   texts: { flex: 1 },
+  fullWidth: { width: '100%', paddingRight: spacing.sm },
+  nameButton: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   // The touch target reaches down behind the details, so the header keeps its height.
-  nameButton: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingBottom: spacing.xl,
-    marginBottom: -spacing.xl,
-  },
+  nameAboveDetails: { paddingBottom: spacing.xl, marginBottom: -spacing.xl },
   name: { flexShrink: 1 },
   details: { pointerEvents: 'none' },
   elapsedTime: { flexShrink: 0, maxWidth: '100%' },

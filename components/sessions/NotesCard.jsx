@@ -6,15 +6,12 @@ import AppPressable from '../common/AppPressable';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
 
-const COMPACT_LINE_COUNT = 2;
-
 /**
- * Displays the notes of a session, or invites the first.
+ * Displays the notes of a completed session, or invites the first.
  * @param {string} notes
- * @param {'compact'|'full'} [variant] - A compact card shows only the first lines.
  * @param {function} onEdit
  */
-const NotesCard = ({ notes, variant = 'compact', onEdit }) => {
+const NotesCard = ({ notes, onEdit }) => {
   const hasNotes = notes !== '';
   const title = hasNotes ? t`Notes` : t`Add notes`;
 
@@ -23,13 +20,7 @@ const NotesCard = ({ notes, variant = 'compact', onEdit }) => {
       <Card style={styles.card}>
         <View style={styles.texts}>
           <AppText variant="subheading">{title}</AppText>
-          <AppText
-            variant="bodySmall"
-            color={hasNotes ? 'text' : 'textMuted'}
-            numberOfLines={variant === 'compact' ? COMPACT_LINE_COUNT : undefined}
-          >
-            {hasNotes ? notes : t`Wind, water, where fish showed…`}
-          </AppText>
+          {hasNotes && <AppText variant="bodySmall">{notes}</AppText>}
         </View>
         <AppIcon name="create-outline" size={20} color="primaryText" />
       </Card>

@@ -12,24 +12,19 @@ import AppButton from '../common/AppButton';
 // The padding of the header and the gaps.
 const RESERVED_WIDTH = 2 * spacing.md + 2 * spacing.sm;
 
-const HeaderButton = ({ icon, hasIcon, ...buttonProps }) => (
-  <AppButton
-    variant="header"
-    size="compact"
-    icon={hasIcon ? icon : null}
-    style={styles.button}
-    {...buttonProps}
-  />
+const SessionButton = ({ icon, hasIcon, ...buttonProps }) => (
+  <AppButton size="compact" icon={hasIcon ? icon : null} style={styles.button} {...buttonProps} />
 );
 
 /**
- * Displays the buttons in the header of the active session.
+ * Displays the buttons that act on the whole active session.
+ * @param {string} variant - That of `AppButton`.
  * @param {function} onPauseAll
  * @param {function} onResumeAll
  * @param {function} onAddRod
  * @param {function} onEndSession
  */
-const SessionButtons = ({ onPauseAll, onResumeAll, onAddRod, onEndSession }) => {
+const SessionButtons = ({ variant, onPauseAll, onResumeAll, onAddRod, onEndSession }) => {
   const rods = useAppStore((state) => state.rods);
   const drafts = useAppStore((state) => state.drafts);
   const hasRunningRod = useCurrentTime(
@@ -45,21 +40,29 @@ const SessionButtons = ({ onPauseAll, onResumeAll, onAddRod, onEndSession }) => 
 
   return (
     <View style={styles.row}>
-      <HeaderButton
+      <SessionButton
+        variant={variant}
         title={firstTitle}
         icon={canResume ? 'play' : 'pause'}
         hasIcon={hasIcon}
         disabled={!canResume && !hasRunningRod}
         onPress={canResume ? onResumeAll : onPauseAll}
       />
-      <HeaderButton
+      <SessionButton
+        variant={variant}
         title={addTitle}
         icon="add"
         hasIcon={hasIcon}
         disabled={rods.length >= MAX_ROD_COUNT}
         onPress={onAddRod}
       />
-      <HeaderButton title={endTitle} icon="flag-outline" hasIcon={hasIcon} onPress={onEndSession} />
+      <SessionButton
+        variant={variant}
+        title={endTitle}
+        icon="flag-outline"
+        hasIcon={hasIcon}
+        onPress={onEndSession}
+      />
     </View>
   );
 };

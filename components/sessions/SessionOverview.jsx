@@ -26,7 +26,7 @@ const SessionOverview = ({ log, onAddBite, onEditNotes }) => {
       <SessionSummary session={session} totals={log.totals} />
       <View style={styles.content}>
         {hasTimeline(log) && <TimelineCard log={log} />}
-        <NotesCard notes={session.notes} variant="full" onEdit={onEditNotes} />
+        <NotesCard notes={session.notes} onEdit={onEditNotes} />
         <SectionHeading title={t`Bite log`}>
           <AppButton
             title={t`Add bite`}

@@ -111,7 +111,7 @@ describe('the tap budget', () => {
   it('is 1 tap when the notes are opened during a session', async () => {
     await renderWithActiveSession();
 
-    const tapCount = await countTaps(() => tapControl('Add notes'));
+    const tapCount = await countTaps(() => tapControl('Session notes'));
 
     expect(getSheetTitle()).toBe('Session notes');
     expect(tapCount).toBe(1);

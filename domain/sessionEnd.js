@@ -63,5 +63,5 @@ export const formatEndMessage = (summary, now, clockFormat) => {
   ].filter(Boolean);
   return paragraphs.length > 0
     ? paragraphs.join('\n\n')
-    : t`All timers stop and their reminders are cancelled. You can still edit bites afterwards.`;
+    : t`Timers and reminders stop. You can still edit bites.`;
 };

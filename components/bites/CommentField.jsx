@@ -14,7 +14,6 @@ const CommentField = ({ form }) => (
     form={form}
     name="comment"
     label={t`Comment`}
-    placeholder={t`Rig, how it fought…`}
     multiline
     submitBehavior="blurAndSubmit"
     style={styles.input}

@@ -2,6 +2,7 @@ import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import IconButton from '../common/IconButton';
 import AppTextInput from './AppTextInput';
 import InputBox from './InputBox';
@@ -10,10 +11,12 @@ const MAX_SEARCH_LENGTH = 280;
 
 /**
  * Displays a search box with a button that clears it. Other props go to `AppTextInput`.
+ * @param {string} placeholder - A narrow window has a shorter one, because it cannot wrap.
  * @param {string} value
  * @param {function} onChangeText
  */
-const SearchField = ({ value, onChangeText, ...inputProps }) => {
+const SearchField = ({ placeholder, value, onChangeText, ...inputProps }) => {
+  const isNarrow = useIsNarrowWindow();
   const [isFocused, setIsFocused] = useState(false);
 
   return (
@@ -23,6 +26,7 @@ const SearchField = ({ value, onChangeText, ...inputProps }) => {
         autoCorrect={false}
         returnKeyType="search"
         maxLength={MAX_SEARCH_LENGTH}
+        placeholder={isNarrow ? t`Search` : placeholder}
         value={value}
         onChangeText={onChangeText}
         onFocus={() => setIsFocused(true)}

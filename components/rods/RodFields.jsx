@@ -20,7 +20,6 @@ const RodFields = ({ form, suggestions, isSessionActive, isTimerStarted }) => (
       form={form}
       name="bait"
       label={t`Bait`}
-      placeholder={t`Boilie, corn, nuts…`}
       isOptional
       suggestions={suggestions?.baits}
       onNext={() => form.setFocus('hook')}
@@ -29,7 +28,6 @@ const RodFields = ({ form, suggestions, isSessionActive, isTimerStarted }) => (
       form={form}
       name="hook"
       label={t`Hook`}
-      placeholder={t`Pattern and size`}
       isOptional
       suggestions={suggestions?.hooks}
       onNext={() => form.setFocus('distance')}

@@ -61,7 +61,6 @@ const SessionFields = ({ form, locationSuggestions, swimSuggestions }) => {
         form={form}
         name="swim"
         label={t({ message: 'Swim', context: 'place on the bank that an angler fishes from' })}
-        placeholder={t`Name or peg number`}
         isOptional
         suggestions={swimSuggestions}
         onNext={() => form.setFocus('name')}
@@ -71,7 +70,7 @@ const SessionFields = ({ form, locationSuggestions, swimSuggestions }) => {
         name="name"
         label={t`Name`}
         isOptional
-        placeholder={location.trim() ? getDefaultName(location, start) : t`Location and date`}
+        placeholder={location.trim() ? getDefaultName(location, start) : undefined}
       />
     </Card>
   );

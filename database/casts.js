@@ -2,14 +2,16 @@ import { addKeys } from './keys';
 import { buildSetupRow, SETUP_COLUMNS } from './setupRows';
 import { insertRow } from './statements';
 
+/** The condition on `bites` and `casts` that a bite is in a cast. At a recast, it is in two. */
+export const BITE_IN_CAST = `bites.rod_id = casts.rod_id AND bites.has_time = 1
+  AND bites.caught_at >= casts.start_at
+  AND bites.caught_at <= coalesce(casts.end_at, ${Number.MAX_SAFE_INTEGER})`;
+
 /**
  * Follows "FROM" in a subquery over `bites`, and yields the cast that covers the bite, if any. It
  * is the SQL form of `findCoveringCast`.
  */
-export const COVERING_CAST = `casts
-  WHERE casts.rod_id = bites.rod_id AND bites.has_time AND casts.start_at <= bites.caught_at
-    AND (casts.end_at IS NULL OR casts.end_at >= bites.caught_at)
-  ORDER BY casts.start_at LIMIT 1`;
+export const COVERING_CAST = `casts WHERE ${BITE_IN_CAST} ORDER BY casts.start_at LIMIT 1`;
 
 const buildCastRow = (cast) =>
   addKeys('casts', {

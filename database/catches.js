@@ -8,6 +8,7 @@ import {
 import { findBuiltInSpeciesKeys } from '../domain/species';
 import { BITE_COLUMNS, LOCATION_COLUMN, parseBiteRow } from './biteRows';
 import { COVERING_CAST } from './casts';
+import { PAGE_CLAUSE } from './statements';
 import { buildBiteCondition } from './statsScope';
 
 // A catch is a bite with the `location` of its session and `castAt`, the start of the cast that
@@ -78,7 +79,7 @@ const selectCatches = async (database, clauses, parameters) => {
 export const listMatchingCatches = (database, search, { limit, offset }) => {
   const { sql, parameters } = buildSearchCondition(search);
   const { index, terms } = ORDERS[search.order];
-  const clauses = `INDEXED BY ${index} WHERE ${sql} ORDER BY ${terms} LIMIT ? OFFSET ?`;
+  const clauses = `INDEXED BY ${index} WHERE ${sql} ORDER BY ${terms} ${PAGE_CLAUSE}`;
   return selectCatches(database, clauses, [...parameters, limit, offset]);
 };
 

@@ -1,7 +1,7 @@
 import { SortDirection, SortField } from '../domain/history';
 import { HEAVIEST_FIRST } from './bites';
 import { SESSION_TIME_COLUMNS } from './sessions';
-import { createPlaceholders } from './statements';
+import { createPlaceholders, PAGE_CLAUSE } from './statements';
 
 // Correlated subqueries read only the bites_by_session index, and only for the sessions that the
 // query visits. JOIN with GROUP BY would aggregate every session for each page.
@@ -83,7 +83,7 @@ export const listCompletedSessions = (database, { criteria, sort, limit, offset 
             ${BITE_COUNT} AS biteCount, ${TOTAL_WEIGHT} AS totalWeightGrams,
             ${BIGGEST_WEIGHT} AS biggestWeightGrams, ${COVER_PHOTO} AS coverPhotoFileName
      FROM sessions WHERE ${condition.sql} ORDER BY ${buildOrder(sort)}
-     LIMIT ? OFFSET ?`,
+     ${PAGE_CLAUSE}`,
     [...condition.parameters, limit, offset],
   );
 };

@@ -26,6 +26,10 @@ const buildUsageQuery = (kind, table) => {
   switch (table) {
     case 'sessions':
       return `SELECT id, ${kind}, 0 FROM sessions`;
+    case 'casts':
+      // Through its rod, a cast's names come from casts_by_rod, which is half the size of the table.
+      return `SELECT DISTINCT rods.session_id, casts.${kind}, 0
+              FROM rods CROSS JOIN casts ON casts.rod_id = rods.id`;
     case 'bites':
       return `SELECT session_id, ${kind}, 1 FROM bites`;
     default:

@@ -4,9 +4,9 @@ import { runTransaction } from './runTransaction';
 
 // A scan needs a quarter of the reads that the default needs. It applies only to a new database.
 const PAGE_SIZE_BYTES = 16_384;
-// Holds the indexes that Stats reads in random order in a log of 200,000 casts and 50,000 bites.
+// Holds the pages that the queries of Stats share in a log of 200,000 casts and 50,000 bites.
 // SQLite allocates a page only when it reads one, so a smaller log uses less.
-const PAGE_CACHE_KIB = 40_000;
+const PAGE_CACHE_KIB = 60_000;
 
 export const getSchemaVersion = async (database) => {
   const row = await database.getFirstAsync('PRAGMA user_version');

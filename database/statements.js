@@ -3,6 +3,12 @@
 /** Returns one "?" for each of `values`, separated by commas. */
 export const createPlaceholders = (values) => values.map(() => '?').join(', ');
 
+/**
+ * Takes a limit and an offset. Without the CAST, SQLite compiles the statement a second time once the
+ * limit is bound.
+ */
+export const PAGE_CLAUSE = 'LIMIT CAST(? AS INTEGER) OFFSET ?';
+
 /** Inserts `row`, an object keyed by column name. */
 export const insertRow = (database, table, row) => {
   const columns = Object.keys(row);

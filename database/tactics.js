@@ -1,6 +1,6 @@
 import { TacticDimension } from '../domain/tactics';
 import { TOTAL_COLUMNS } from './bites';
-import { COVERING_CAST } from './casts';
+import { BITE_IN_CAST } from './casts';
 import {
   buildBiteCondition,
   buildDistanceBand,
@@ -25,8 +25,13 @@ const buildTackleGrouping = (table, column) => ({
 const buildPositionGrouping = (table, column) => ({
   columns: `${table}.${column}_key AS key, ${table}.${column} AS name,
     iif(${table}.${column}_key = '', NULL, sessions.location_key) AS locationKey`,
-  terms: `locationKey, ${table}.${column}`,
+  terms: `sessions.location_key, ${table}.${column}`,
 });
+
+const buildDistanceGrouping = (table, distanceUnit) => {
+  const band = buildDistanceBand(table, distanceUnit);
+  return { columns: `${band} AS key, NULL AS locationKey, '' AS name`, terms: band };
+};
 
 /** Returns the `key`, `locationKey` and `name` columns and the GROUP BY terms for `table`. */
 const buildGrouping = (table, { dimension, distanceUnit }) => {
@@ -38,10 +43,7 @@ const buildGrouping = (table, { dimension, distanceUnit }) => {
     case TacticDimension.SPOT:
       return buildPositionGrouping(table, dimension);
     case TacticDimension.DISTANCE:
-      return {
-        columns: `${buildDistanceBand(table, distanceUnit)} AS key, NULL AS locationKey, '' AS name`,
-        terms: 'key',
-      };
+      return buildDistanceGrouping(table, distanceUnit);
     default:
       return {
         columns: 'location_key AS key, location_key AS locationKey, location AS name',
@@ -54,13 +56,23 @@ const buildGrouping = (table, { dimension, distanceUnit }) => {
 export const listCastGroups = (database, request, now) => {
   const { columns, terms } = buildGrouping('casts', request);
   const { sql, parameters } = buildSessionCondition(request.scope, now);
+  // The totals read only casts_by_rod, which lacks the keys. Any one cast of a group has those.
   return database.getAllAsync(
-    `SELECT ${columns}, max(casts.start_at) AS lastUsedAt,
-            total(max(0, ${COUNTED_CAST_END} - ${COUNTED_CAST_START})) AS rodMs
-     FROM ${SESSION_CASTS} WHERE ${sql} GROUP BY ${terms} HAVING rodMs > 0`,
+    `WITH totals AS (
+       SELECT casts.rowid AS cast_rowid, max(casts.start_at) AS lastUsedAt,
+              total(max(0, ${COUNTED_CAST_END} - ${COUNTED_CAST_START})) AS rodMs
+       FROM ${SESSION_CASTS} WHERE ${sql} GROUP BY ${terms} HAVING rodMs > 0
+     )
+     SELECT ${columns}, lastUsedAt, rodMs FROM totals
+     CROSS JOIN casts ON casts.rowid = cast_rowid
+     CROSS JOIN sessions ON sessions.id = casts.session_id`,
     parameters,
   );
 };
+
+// In descending order, the first cast that SQLite tests is usually the one with the bite.
+const IS_TIMED = `sessions.has_known_length
+  AND (SELECT TRUE FROM casts WHERE ${BITE_IN_CAST} ORDER BY casts.start_at DESC LIMIT 1)`;
 
 /** Returns the bite totals of each group. `timedBiteCount` counts the bites that a cast covers. */
 export const listBiteGroups = (database, request) => {
@@ -68,9 +80,7 @@ export const listBiteGroups = (database, request) => {
   const { sql, parameters } = buildBiteCondition(request.scope);
   return database.getAllAsync(
     `SELECT ${columns}, max(bites.caught_at) AS lastUsedAt, ${TOTAL_COLUMNS},
-            count(*) FILTER (
-              WHERE sessions.has_known_length AND EXISTS (SELECT 1 FROM ${COVERING_CAST})
-            ) AS timedBiteCount
+            count(*) FILTER (WHERE ${IS_TIMED}) AS timedBiteCount
      FROM bites CROSS JOIN sessions ON sessions.id = bites.session_id
      WHERE ${sql} GROUP BY ${terms}`,
     parameters,

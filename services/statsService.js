@@ -12,6 +12,7 @@ import { listBiteGroups, listCastGroups } from '../database/tactics';
 import { HOURS_PER_DAY, MONTHS_PER_YEAR } from '../domain/periods';
 import { compareGroupIds, mergeGroups } from '../domain/statsGroups';
 import { getRoundingRange } from '../domain/weight';
+import { createTaskQueue } from './createTaskQueue';
 
 const compareByBiggestFish = (first, second) =>
   second.biggestWeightGrams - first.biggestWeightGrams || compareGroupIds(first, second);
@@ -21,6 +22,10 @@ const compareByBiggestFish = (first, second) =>
  * ALL_TIME, and an entry of `listLocations` or null for all.
  */
 export const createStatsService = ({ database }) => {
+  // expo-sqlite interleaves the calls of concurrent queries, so each resolves only when all have run.
+  // The queries that read casts are the slow ones, and in a queue the first resolves on its own.
+  const castQueryQueue = createTaskQueue();
+
   /** Weights compare as displayed and a tie goes to the earliest, as for a personal best. */
   const findBiggestFish = (scope, { biggestWeightGrams }, weightUnit) =>
     biggestWeightGrams === null
@@ -70,11 +75,13 @@ export const createStatsService = ({ database }) => {
      */
     async listTactics(scope, dimension, distanceUnit) {
       const request = { scope, dimension, distanceUnit };
-      const [castGroups, biteGroups, locations] = await Promise.all([
-        listCastGroups(database, request, Date.now()),
-        listBiteGroups(database, request),
-        listLocations(database),
-      ]);
+      const [castGroups, biteGroups, locations] = await castQueryQueue.enqueue(() =>
+        Promise.all([
+          listCastGroups(database, request, Date.now()),
+          listBiteGroups(database, request),
+          listLocations(database),
+        ]),
+      );
       const locationsByKey = new Map(locations.map((location) => [location.key, location]));
       return mergeGroups([...castGroups, ...biteGroups]).map(({ locationKey, ...tactic }) => ({
         ...tactic,
@@ -82,7 +89,8 @@ export const createStatsService = ({ database }) => {
       }));
     },
 
-    listRecastBands: (scope) => listRecastBandTotals(database, scope, Date.now()),
+    listRecastBands: (scope) =>
+      castQueryQueue.enqueue(() => listRecastBandTotals(database, scope, Date.now())),
 
     /**
      * Returns bite counts by local time: 12 `monthCounts`, 24 `hourCounts`, and `unknownHourCount`

@@ -1,5 +1,6 @@
 import { replaceEqualDeep } from '@tanstack/query-core';
 import { runTransaction } from '../database/runTransaction';
+import { createTaskQueue } from './createTaskQueue';
 import { readActiveSessionState } from './store';
 
 /**
@@ -10,24 +11,7 @@ import { readActiveSessionState } from './store';
  * own task, so a task that awaits one waits for itself forever.
  */
 export const createWriter = ({ database, store }) => {
-  let queueTail = Promise.resolve();
-  let waitingTaskCount = 0;
-
-  /** Runs `task` after all earlier tasks. */
-  const enqueue = (task) => {
-    waitingTaskCount += 1;
-    const result = queueTail.then(() => {
-      waitingTaskCount -= 1;
-      return task();
-    });
-    queueTail = result.catch(() => {
-      // The caller receives the rejection through `result`; later tasks still run.
-    });
-    return result;
-  };
-
-  /** Returns whether a task waits for the running one, which may then yield to it. */
-  const hasWaitingTask = () => waitingTaskCount > 0;
+  const { enqueue, hasWaitingTask } = createTaskQueue();
 
   const commitWithRevisionInQueue = async (writeRows, revision, getStateChanges) => {
     const { result, activeSessionState } = await runTransaction(database, async () => ({

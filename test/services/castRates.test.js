@@ -2,6 +2,8 @@ import { ALL_TIME } from '../../domain/periods';
 import { MS_PER_HOUR, MS_PER_MINUTE } from '../../domain/time';
 import { parseTime } from '../helpers/factories';
 import { installFakeClock, launchWithSessions } from '../helpers/launchServices';
+import { recordStatements } from '../helpers/recordStatements';
+import { suspendCalls } from '../helpers/suspendCalls';
 
 const parseJuneTime = (clockTime) => parseTime(`2026-06-20 ${clockTime}`);
 
@@ -159,6 +161,16 @@ describe('listRecastBands', () => {
     expect(await getBandTotals([session])).toMatchObject({ biteCounts });
   });
 
+  it('counts a bite in the cast that ends when it is at the instant of a recast', async () => {
+    const recastAt = parseJuneTime('08:00');
+    const session = buildDaySession({
+      casts: [{ endAt: recastAt }, { startAt: recastAt }],
+      bites: [{ caughtAt: recastAt }],
+    });
+
+    expect(await getBandTotals([session])).toMatchObject({ biteCounts: [0, 0, 1, 0, 0] });
+  });
+
   it('counts a cast until now when it is open', async () => {
     expect(await getBandTotals([ACTIVE_SESSION])).toMatchObject({
       rodMinutes: [30, 30, 60, 60, 0],
@@ -198,5 +210,18 @@ describe('listRecastBands', () => {
       rodMinutes: [30, 30, 60, 120, 480],
       biteCounts: [0, 0, 0, 0, 0],
     });
+  });
+
+  it('runs no statement while the tactics are loading', async () => {
+    const { adapters, statsService } = await launchWithSessions([TWO_ROD_SESSION]);
+    suspendCalls(await adapters.openDatabase(), 'getAllAsync');
+    statsService.listTactics({ year: 2026 }, 'bait');
+    await jest.advanceTimersByTimeAsync(0);
+    const statements = await recordStatements(adapters);
+
+    statsService.listRecastBands({ year: 2026 });
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(statements).toEqual([]);
   });
 });

@@ -8,13 +8,13 @@ const HEADER_NAMES = {
     Caught, Caught at, Datum, Fangdatum, Datum Uhrzeit, Date de capture, Date et heure, Data,
     Data połowu, Data i godzina, When, Day, Jour, Dzień`,
   [Field.TIME]: `Time, Catch time, Time caught, Time of day, Uhrzeit, Fangzeit, Zeit, Heure,
-    Godzina, Czas`,
+    Godzina, Godz, Czas`,
   [Field.LOCATION]: `Venue, Lake, Location, Fishery, Body of water, Water body, Gewässer, Gewaesser,
     Lieu, Plan d'eau, Łowisko, Water, River, See, Fangort, Ort, Lac, Étang, Jezioro, Woda, Miejsce,
     Place, Where`,
   [Field.SWIM]: 'Swim, Peg, Angelplatz, Angelstelle, Platz, Stelle, Poste, Stanowisko',
-  [Field.SPECIES]: `Species, Fish species, Fischart, Espèce, Gatunek, Fish, Fisch, Art, Poisson,
-    Ryba`,
+  [Field.SPECIES]: `Species, Fish species, Fischart, Espèce, Espèces, Gatunek, Gatunek ryby, Fish,
+    Fisch, Art, Poisson, Ryba`,
   [Field.WEIGHT]: 'Weight, Fish weight, Wt, Gewicht, Poids, Waga, Masa',
   [Field.LOST]: 'Lost, Fish lost, Verloren, Perdu, Décroché, Spinka, Stracona, Utracona',
   [Field.BAIT]: 'Bait, Hookbait, Köder, Koeder, Appât, Esche, Przynęta',
@@ -31,8 +31,11 @@ const HEADER_NAMES = {
 };
 
 // These can also mean something else, so they match only when no other column holds their field.
-const VAGUE_NAMES =
-  'Caught, When, Day, Jour, Dzień, Water, Woda, Ort, Place, Miejsce, Fish, Fisch, Art, Poisson, Ryba';
+const VAGUE_NAMES = `Timestamp, Caught, When, Day, Jour, Dzień, Water, Woda, Ort, Place, Miejsce,
+  Fish, Fisch, Art, Poisson, Ryba`;
+
+// As in "Gewicht in kg", "Poids en kg" and "Waga w kg".
+const UNIT_PREPOSITIONS = ['in', 'en', 'w'];
 
 // Brackets hold a unit or a format. A temperature stays in the name: "Water (°C)" is no location.
 const BRACKETED_TEXT = /[([][^()[\]°]*[)\]]/g;
@@ -40,10 +43,13 @@ const BRACKETED_TEXT = /[([][^()[\]°]*[)\]]/g;
 const listWords = (header) =>
   getTextKey(header.replace(/([a-z])([A-Z])/g, '$1 $2')).match(/[a-z0-9]+/g) ?? [];
 
+const isPartOfUnit = (word, nextWord) =>
+  findUnit(word) !== null || (UNIT_PREPOSITIONS.includes(word) && findUnit(nextWord) !== null);
+
 /** Returns a key that ignores case, accents, punctuation and a unit. */
 const getHeaderKey = (header) =>
   listWords(header.replace(BRACKETED_TEXT, ' '))
-    .filter((word) => findUnit(word) === null)
+    .filter((word, index, words) => !isPartOfUnit(word, words[index + 1]))
     .join('');
 
 const listKeys = (names) => names.split(',').map(getHeaderKey);
@@ -65,9 +71,14 @@ const FIELDS_BY_UNIT = {
   [Unit.WRAPS]: Field.DISTANCE,
 };
 
+export const listHeaderUnits = (header) => listWords(header).map(findUnit).filter(Boolean);
+
+/** Returns whether `cell` holds a unit and nothing else, as "lb" and "(kg)" do. */
+export const isUnitLabel = (cell) => getHeaderKey(cell) === '' && listHeaderUnits(cell).length > 0;
+
 /** Returns the one Unit that `header` states, or null. "lb/oz" states pounds, and "kg/lb" none. */
 export const findHeaderUnit = (header) => {
-  const units = new Set(listWords(header).map(findUnit).filter(Boolean));
+  const units = new Set(listHeaderUnits(header));
   if (units.has(Unit.POUNDS)) {
     units.delete(Unit.OUNCES);
   }

@@ -16,9 +16,22 @@ const isDataRow = (cells) =>
 
 const listKnownFields = (cells) => matchFields(cells).filter(Boolean);
 
-const isKnownHeader = (cells) => {
+export const isKnownHeader = (cells) => {
   const fields = listKnownFields(cells);
   return fields.length > 1 && fields.includes(Field.DATE) && !isDataRow(cells);
+};
+
+/**
+ * Returns the index of the header with the most known names above the data, or -1. A title such as
+ * "Venue:, Date:" also has some.
+ */
+const findKnownHeaderIndex = (rows) => {
+  const firstHeaderIndex = rows.findIndex(isKnownHeader);
+  const dataIndex = rows.findIndex((cells, index) => index > firstHeaderIndex && isDataRow(cells));
+  const [header] = (dataIndex < 0 ? rows : rows.slice(0, dataIndex))
+    .filter(isKnownHeader)
+    .sort((first, second) => listKnownFields(second).length - listKnownFields(first).length);
+  return rows.indexOf(header);
 };
 
 /**
@@ -26,7 +39,7 @@ const isKnownHeader = (cells) => {
  * of its full rows, unlike a title. A row with a date is never taken for a title or a header.
  */
 const findTableStart = (rows) => {
-  const knownHeaderIndex = rows.findIndex(isKnownHeader);
+  const knownHeaderIndex = findKnownHeaderIndex(rows);
   if (knownHeaderIndex >= 0) {
     return { startIndex: knownHeaderIndex, hasHeader: true };
   }

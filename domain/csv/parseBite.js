@@ -12,7 +12,7 @@ import { collapseWhitespace, countCodePoints, getTextKey, normalizeText } from '
 import { parseAmount } from './cells/amounts';
 import { parseDistance } from './cells/distances';
 import { parsePoundsAndOunces, parseWeight } from './cells/weights';
-import { isPlaceholder, parseLost } from './cells/words';
+import { isPlaceholder, isTotalLabel, parseLost } from './cells/words';
 import { parseCatchTime } from './parseCatchTime';
 import { InvalidRowError, RowProblem } from './rowProblems';
 
@@ -91,6 +91,14 @@ const checkQuantity = (cell) => {
   }
 };
 
+/** The total of a day has a date and a weight, as a fish does. */
+const checkIsNoTotal = ({ location, swim, species }) => {
+  const totalLabel = [location, swim, species].find(isTotalLabel);
+  if (totalLabel !== undefined) {
+    throw new InvalidRowError(RowProblem.TOTAL, totalLabel);
+  }
+};
+
 /** A combined cell without brackets is the location, unless the record has one already. */
 const splitSwimAndLocation = ({ swimAndLocation: cell, location }) => {
   const match = SWIM_AND_LOCATION_PATTERN.exec(cell);
@@ -107,6 +115,7 @@ const splitSwimAndLocation = ({ swimAndLocation: cell, location }) => {
  */
 export const parseBite = (record, format, now) => {
   const { localMs, hasTime, utcOffsetMin } = parseCatchTime(record, format, now);
+  checkIsNoTotal(record);
   checkQuantity(record.quantity);
   const lost = readLost(record.lost);
   const weightGrams = readWeight(record, format);

@@ -1,4 +1,6 @@
+import { isSameText } from '../text';
 import { createRecordReader, Field, findColumn } from './fields';
+import { isKnownHeader } from './layout';
 import { parseBite } from './parseBite';
 import { resolveFormat } from './questions';
 import { InvalidRowError, RowProblem } from './rowProblems';
@@ -19,6 +21,12 @@ const checkCellCount = (cells, { columns, cellCount, delimiter }) => {
   }
 };
 
+/** Returns whether `cells` has the header of each imported column, as the top of a printed page does. */
+const repeatsHeader = (cells, columns) =>
+  columns.every(
+    ({ field, header, index }) => field === null || isSameText(header, cells[index] ?? ''),
+  );
+
 /**
  * Returns `{ bites, rejections }`, in which each row of `table` occurs once, with its `rowNumber`.
  * A rejection also has the `problem` and the `cell` of its InvalidRowError.
@@ -28,9 +36,13 @@ export const parseBites = async ({ table, answers, now }, scheduler) => {
   const readRecord = createRecordReader(table.columns);
   const bites = [];
   const rejections = [];
+  let isInOtherTable = false;
   await scheduler.forEachItem(table.rows, (row) => {
     const { rowNumber, cells } = row;
     try {
+      if (isInOtherTable) {
+        throw new InvalidRowError(RowProblem.OTHER_TABLE);
+      }
       checkCellCount(cells, table);
       bites.push(parseBite(readRecord(row), format, now));
     } catch (error) {
@@ -38,6 +50,9 @@ export const parseBites = async ({ table, answers, now }, scheduler) => {
         throw error;
       }
       rejections.push({ ...error.rejection, rowNumber });
+      if (isKnownHeader(cells)) {
+        isInOtherTable = !repeatsHeader(cells, table.columns);
+      }
     }
   });
   return { bites, rejections };

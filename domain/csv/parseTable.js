@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 import { FileProblem, InvalidCsvError, MAX_COLUMN_COUNT, MAX_ROW_COUNT } from './fileProblems';
 import { unescapeFormula } from './formulaEscaping';
-import { matchFields } from './headers';
+import { isUnitLabel, matchFields } from './headers';
 import { findLayout } from './layout';
 
 const CHUNK_LENGTH = 131_072;
@@ -9,6 +9,9 @@ const SAMPLE_COUNT = 2;
 
 // papaparse takes a quotation mark for text when a space precedes it.
 const PADDED_QUOTES_PATTERN = /^ +"([^"]*)" *$/;
+
+// Excel hides this first line, so it has no row number.
+const SEPARATOR_LINE_PATTERN = /^"?sep=."?\n/;
 
 const decodeText = (bytes) => {
   try {
@@ -66,6 +69,18 @@ const parseRows = async (text, { delimiter, startIndex }, scheduler) => {
   return rows;
 };
 
+/** Removes the header from `rows` and returns its cells. A row of units below it is part of it. */
+const extractHeaders = (rows) => {
+  const { cells: headers } = rows.shift();
+  const hasUnitRow = rows[0]?.cells.filter(Boolean).every(isUnitLabel);
+  if (hasUnitRow) {
+    rows.shift().cells.forEach((unit, index) => {
+      headers[index] = `${headers[index] ?? ''} ${unit}`.trim();
+    });
+  }
+  return headers;
+};
+
 /** Returns the columns that have a header or a value, each with its first distinct values. */
 const listColumns = async (headers, rows, scheduler) => {
   const fields = matchFields(headers);
@@ -91,7 +106,7 @@ const listColumns = async (headers, rows, scheduler) => {
  */
 export const parseTable = async (bytes, scheduler) => {
   // papaparse accepts one kind of line ending in a file.
-  const text = decodeText(bytes).replace(/\r\n?/g, '\n');
+  const text = decodeText(bytes).replace(/\r\n?/g, '\n').replace(SEPARATOR_LINE_PATTERN, '');
   if (text.includes('\0')) {
     throw new InvalidCsvError(FileProblem.NOT_UTF8_TEXT);
   }
@@ -101,7 +116,7 @@ export const parseTable = async (bytes, scheduler) => {
   }
 
   const rows = await parseRows(text, layout, scheduler);
-  const headers = layout.hasHeader ? rows.shift().cells : rows[0].cells.map(() => '');
+  const headers = layout.hasHeader ? extractHeaders(rows) : rows[0].cells.map(() => '');
   if (rows.length === 0) {
     throw new InvalidCsvError(FileProblem.NO_ROWS);
   }

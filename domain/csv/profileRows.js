@@ -5,15 +5,16 @@ import { createRecordReader } from './fields';
 // Three digits show whether a fraction can be ounces.
 const FRACTION_KEY_LENGTH = 3;
 
-const profileDate = (profile, date, cell) => {
-  if (date.monthFirst === null) {
-    profile.hasDayFirstDate = true;
-  } else if (date.dayFirst === null) {
-    profile.hasMonthFirstDate = true;
-  } else if (date.dayFirst !== date.monthFirst) {
+const profileDate = (profile, { dayFirst, monthFirst, yearFirst, minuteOfDay }, cell) => {
+  profile.hasDayFirstDate ||= dayFirst !== null && monthFirst === null;
+  profile.hasMonthFirstDate ||= dayFirst === null && monthFirst !== null;
+  if (dayFirst !== null && monthFirst !== null && dayFirst !== monthFirst) {
     profile.ambiguousDateCell ??= cell;
   }
-  profile.hasTimeInDate ||= date.minuteOfDay > 0;
+  if (yearFirst !== null && yearFirst !== dayFirst) {
+    profile.yearFirstDateCell ??= cell;
+  }
+  profile.hasTimeInDate ||= minuteOfDay > 0;
 };
 
 const profileWeight = ({ weightSamples }, cell) => {
@@ -43,6 +44,7 @@ export const profileRows = async ({ columns, rows }, scheduler) => {
     hasDayFirstDate: false,
     hasMonthFirstDate: false,
     ambiguousDateCell: null,
+    yearFirstDateCell: null,
     // A spreadsheet appends 00:00 to dates that have no time, so midnight alone does not count.
     hasTimeInDate: false,
     // The first amount with each unit and fraction.

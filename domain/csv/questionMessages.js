@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { getActiveLanguage } from '../language';
 import { formatNumber } from '../numbers';
-import { formatPattern } from '../timeFormats';
+import { formatCalendarDate, formatPattern } from '../timeFormats';
 import { formatWeight } from '../weight';
 import { parseAmount } from './cells/amounts';
 import { DateOrder, parseDate } from './cells/dates';
@@ -9,31 +9,40 @@ import { Unit } from './cells/units';
 import { parseWeight, PoundNotation } from './cells/weights';
 import { Question } from './questions';
 
-const describeDateOrder = (cell) => {
+const DATE_ORDER_LABELS = {
+  [DateOrder.DAY_FIRST]: () => t`Day first`,
+  [DateOrder.MONTH_FIRST]: () => t`Month first`,
+  [DateOrder.YEAR_FIRST]: () => t`Year first`,
+};
+
+/** Formats `date` as `dateOrder` reads it, with the year only if that differs among `dateOrders`. */
+const formatReading = (date, dateOrder, dateOrders) => {
+  const zonedTime = { time: date[dateOrder], utcOffsetMin: 0 };
+  if (dateOrders.includes(DateOrder.YEAR_FIRST)) {
+    return formatCalendarDate(zonedTime);
+  }
+  const startsWithMonth = dateOrder === DateOrder.MONTH_FIRST && getActiveLanguage() === 'en';
+  return formatPattern(zonedTime, startsWithMonth ? 'MMMM d' : 'd MMMM');
+};
+
+const describeDateOrder = ({ cell, dateOrders }) => {
   if (cell === null) {
     return {
-      label: t`Some dates start with the day and some with the month. Which are right?`,
-      options: [
-        { value: DateOrder.DAY_FIRST, label: t`Day first` },
-        { value: DateOrder.MONTH_FIRST, label: t`Month first` },
-      ],
+      label: t`The dates can be read in more than one order. Which is right?`,
+      options: dateOrders.map((value) => ({ value, label: DATE_ORDER_LABELS[value]() })),
     };
   }
   const date = parseDate(cell);
-  const buildOption = (order, pattern) => ({
-    value: order,
-    label: formatPattern({ time: date[order], utcOffsetMin: 0 }, pattern),
-  });
   return {
     label: t`What date is ${cell}?`,
-    options: [
-      buildOption(DateOrder.DAY_FIRST, 'd MMMM'),
-      buildOption(DateOrder.MONTH_FIRST, getActiveLanguage() === 'en' ? 'MMMM d' : 'd MMMM'),
-    ],
+    options: dateOrders.map((value) => ({
+      value,
+      label: formatReading(date, value, dateOrders),
+    })),
   };
 };
 
-const describeWeightUnit = (cell) => ({
+const describeWeightUnit = ({ cell }) => ({
   label: t`What unit is the weight ${cell} in?`,
   options: [
     { value: Unit.KILOGRAMS, label: t`Kilograms` },
@@ -42,7 +51,7 @@ const describeWeightUnit = (cell) => ({
   ],
 });
 
-const describePoundNotation = (cell) => {
+const describePoundNotation = ({ cell }) => {
   const grams = parseWeight(cell, { weightUnit: Unit.POUNDS, poundNotation: PoundNotation.OUNCES });
   const pounds = formatNumber(parseAmount(cell).value);
   return {
@@ -54,7 +63,7 @@ const describePoundNotation = (cell) => {
   };
 };
 
-const describeDistanceUnit = (cell) => ({
+const describeDistanceUnit = ({ cell }) => ({
   label: t`What unit is the distance ${cell} in?`,
   options: [
     { value: Unit.METERS, label: t`Meters` },
@@ -71,4 +80,4 @@ const DESCRIBERS = {
 };
 
 /** Returns the `label` and `options` of a question from `listQuestions`, other than the location. */
-export const describeQuestion = ({ name, cell }) => DESCRIBERS[name](cell);
+export const describeQuestion = (question) => DESCRIBERS[question.name](question);

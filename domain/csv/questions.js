@@ -1,8 +1,8 @@
-import { DateOrder } from './cells/dates';
 import { Unit } from './cells/units';
 import { canBeOunces, PoundNotation } from './cells/weights';
+import { findExampleDateCell, listDateOrders } from './dateOrders';
 import { Field, findColumn } from './fields';
-import { findHeaderUnit } from './headers';
+import { findHeaderUnit, listHeaderUnits } from './headers';
 
 /** What a file can leave open. Each value is also a key of `answers` and of a format. */
 export const Question = Object.freeze({
@@ -31,38 +31,42 @@ const QUESTIONS_BY_FIELD = {
 export const getEmptyAnswers = (field) =>
   Object.fromEntries((QUESTIONS_BY_FIELD[field] ?? []).map((name) => [name, null]));
 
-const findColumnUnit = (columns, field) => findHeaderUnit(findColumn(columns, field)?.header ?? '');
+const getHeader = (columns, field) => findColumn(columns, field)?.header ?? '';
+
+const findColumnUnit = (columns, field) => findHeaderUnit(getHeader(columns, field));
 
 const findStatedWeightUnit = (columns) =>
   findColumnUnit(columns, Field.WEIGHT) ?? (findColumn(columns, Field.OUNCES) ? Unit.POUNDS : null);
 
-const isDateOrderOpen = ({ hasDayFirstDate, hasMonthFirstDate, ambiguousDateCell }) => {
-  const hasConflict = hasDayFirstDate && hasMonthFirstDate;
-  const fitsBothOrders = !hasDayFirstDate && !hasMonthFirstDate && ambiguousDateCell !== null;
-  return hasConflict || fitsBothOrders;
-};
-
-/** Returns a cell such as "22.04" when every fraction of a pound can also be a number of ounces. */
-const findAmbiguousPoundCell = (weights, defaultUnit) => {
+/**
+ * Returns a cell such as "22.04" when every fraction of a pound can also be a number of ounces, or
+ * when `header` names ounces.
+ */
+const findAmbiguousPoundCell = (weights, defaultUnit, header) => {
   const pounds = weights.filter(({ unit }) => (unit ?? defaultUnit) === Unit.POUNDS);
-  return pounds.every(({ fraction }) => canBeOunces(fraction))
-    ? pounds.find(({ fraction }) => Number(fraction) > 0)?.cell
+  const ambiguousPounds = pounds.filter(({ fraction }) => canBeOunces(fraction));
+  return ambiguousPounds.length === pounds.length || listHeaderUnits(header).includes(Unit.OUNCES)
+    ? ambiguousPounds.find(({ fraction }) => Number(fraction) > 0)?.cell
     : undefined;
 };
 
 /**
- * Returns what the user has to decide, as `{ name, cell }`: a Question, and an example of it. An
- * answered question stays in the list, and an answer can add another question.
+ * Returns what the user has to decide, as `{ name, cell }`: a Question, and an example of it. That of
+ * the date order also has its `dateOrders`. An answered question stays in the list, and an answer
+ * can add another question.
  */
 export const listQuestions = ({ columns, profile }, answers) => {
+  const dateOrders = listDateOrders(profile);
+  const dateCell = findExampleDateCell(profile, dateOrders);
   const weights = [...profile.weightSamples.values()];
   const statedWeightUnit = findStatedWeightUnit(columns);
   const bareWeightCell = !statedWeightUnit && weights.find(({ unit }) => unit === null)?.cell;
-  const poundCell = findAmbiguousPoundCell(weights, statedWeightUnit ?? answers.weightUnit);
+  const weightUnit = statedWeightUnit ?? answers.weightUnit;
+  const poundCell = findAmbiguousPoundCell(weights, weightUnit, getHeader(columns, Field.WEIGHT));
   const bareDistanceCell = !findColumnUnit(columns, Field.DISTANCE) && profile.bareDistanceCell;
 
   return [
-    isDateOrderOpen(profile) && { name: Question.DATE_ORDER, cell: profile.ambiguousDateCell },
+    dateOrders.length > 1 && { name: Question.DATE_ORDER, cell: dateCell, dateOrders },
     bareWeightCell && { name: Question.WEIGHT_UNIT, cell: bareWeightCell },
     poundCell && { name: Question.POUND_NOTATION, cell: poundCell },
     bareDistanceCell && { name: Question.DISTANCE_UNIT, cell: bareDistanceCell },
@@ -77,7 +81,7 @@ export const resolveFormat = (table, answers) => {
   return {
     hasTimeInDate: profile.hasTimeInDate,
     hasPaddedOunces: weights.some(({ fraction }) => /^0[1-9]$/.test(fraction)),
-    dateOrder: profile.hasMonthFirstDate ? DateOrder.MONTH_FIRST : DateOrder.DAY_FIRST,
+    dateOrder: listDateOrders(profile)[0],
     weightUnit: findStatedWeightUnit(columns),
     poundNotation: PoundNotation.DECIMAL,
     distanceUnit: findColumnUnit(columns, Field.DISTANCE),

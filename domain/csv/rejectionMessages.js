@@ -19,6 +19,8 @@ const describeDistanceRange = ({ cell, distanceUnit }) => {
 };
 
 const DESCRIBERS = {
+  [RowProblem.OTHER_TABLE]: () => t`This table has other columns. Import it as a separate file`,
+  [RowProblem.TOTAL]: ({ cell }) => t`“${cell}” marks a total, not one fish`,
   [RowProblem.EXTRA_CELL]: ({ cell }) =>
     t`“${cell}” is beyond the last column. A comma may have split a cell`,
   [RowProblem.SPLIT_WEIGHT]: ({ cell }) =>
@@ -28,7 +30,7 @@ const DESCRIBERS = {
   [RowProblem.SERIAL_DATE]: ({ cell }) =>
     t`“${cell}” is a number. Format it as a date in your spreadsheet`,
   [RowProblem.OTHER_DATE_ORDER]: ({ cell }) =>
-    t`“${cell}” has the day and month the other way round`,
+    t`“${cell}” doesn’t fit the date order that you chose`,
   [RowProblem.FUTURE_DATE]: ({ cell }) => t`“${cell}” is in the future`,
   [RowProblem.INVALID_TIME]: ({ cell }) => t`“${cell}” isn’t a time of day`,
   [RowProblem.INVALID_OFFSET]: ({ cell }) => t`“${cell}” isn’t a UTC offset, like +02:00`,

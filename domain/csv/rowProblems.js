@@ -1,4 +1,6 @@
 export const RowProblem = Object.freeze({
+  OTHER_TABLE: 'otherTable',
+  TOTAL: 'total',
   EXTRA_CELL: 'extraCell',
   SPLIT_WEIGHT: 'splitWeight',
   NO_DATE: 'noDate',

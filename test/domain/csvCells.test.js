@@ -13,6 +13,7 @@ describe('a date cell', () => {
     '03 Apr 19',
     '03-APR-2019',
     'Apr 3, 2019',
+    'Apr-03-19',
     'Wednesday, April 3rd, 2019',
     '3. April 2019',
     'mer. 3 avr. 2019',
@@ -119,6 +120,10 @@ describe('an accepted row', () => {
     [{ Lost: '0' }, { lost: false }],
     [{ Distance: '90 yds' }, { distanceCm: 8230 }],
     [{ 'Distance (wraps)': '16,25' }, { distanceCm: 5944 }],
+    [
+      { Species: 'Sum', Lake: 'Somme' },
+      { species: 'Sum', location: 'Somme' },
+    ],
     [{ Rod: 'Rod 3' }, { rodNumber: 3 }],
     [{ 'UTC offset': '-03:30' }, { utcOffsetMin: -210 }],
     [{ Date: '2019-04-03T05:56:00+01:00' }, { utcOffsetMin: 60 }],
@@ -139,6 +144,9 @@ describe('a rejected row', () => {
   it.each([
     ['noDate', { Date: '' }],
     ['invalidDate', { Date: '31.02.2019' }],
+    ['invalidDate', { Date: 'Apr 13-14' }],
+    ['total', { Species: 'Day total' }],
+    ['total', { Lake: 'Summe:' }],
     ['serialDate', { Date: '43558' }],
     ['futureDate', { Date: '2026-10-11' }],
     ['futureDate', { Date: '2026-10-10', Time: '06:01' }],

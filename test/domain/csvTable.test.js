@@ -1,5 +1,5 @@
 import { matchFields } from '../../domain/csv/headers';
-import { parseCsv } from '../helpers/parseCsv';
+import { parseCsv, parseRows } from '../helpers/parseCsv';
 
 const CELLS = ['2019-04-03', 'Lock Cut', '12,4'];
 
@@ -15,6 +15,8 @@ describe('parseTable', () => {
       5,
     ],
     ['a title on two lines', '"My\nfish"\nDate;Lake;Weight\n2019-04-03;Lock Cut;12,4', 3],
+    ['known names in the title', 'Venue:;;Date:\nDate;Lake;Weight\n2019-04-03;Lock Cut;12,4', 3],
+    ['the separator line of Excel', 'sep=;\r\nDate;Lake;Weight\r\n2019-04-03;Lock Cut;12,4', 2],
     ['padded cells', ' Date ; Lake ; Weight\n 2019-04-03 ; "Lock Cut" ; 12,4 ', 2],
     ['unknown headers', 'Capturas\nFecha;Lago;Peso\n2019-04-03;Lock Cut;12,4', 3],
     ['no header', '2019-04-03;Lock Cut;12,4', 1],
@@ -22,6 +24,16 @@ describe('parseTable', () => {
     const { rows } = await parseCsv(text);
 
     expect(rows).toEqual([{ rowNumber, cells: CELLS }]);
+  });
+
+  it('adds a row of units to the header above it', async () => {
+    const { columns } = await parseCsv('Date,Weight,\n,lb,oz\n2019-04-03,22,4');
+
+    expect(columns).toMatchObject([
+      { header: 'Date', field: 'date' },
+      { header: 'Weight lb', field: 'weight' },
+      { header: 'oz', field: 'ounces' },
+    ]);
   });
 
   it('keeps every row when quoted line breaks span several chunks', async () => {
@@ -52,6 +64,33 @@ describe('parseTable', () => {
   });
 });
 
+describe('a row below a second header', () => {
+  const parseTables = async (secondHeader) => {
+    const lines = [
+      'Date,Lake,Weight (kg),Length',
+      '2019-04-03,Lock Cut,9,60',
+      secondHeader,
+      '2020-04-03,Lock Cut,22,55',
+    ];
+    return parseRows(await parseCsv(lines.join('\n')));
+  };
+
+  it('is accepted when that header repeats the first', async () => {
+    const { bites } = await parseTables('DATE,LAKE,WEIGHT (KG),');
+
+    expect(bites).toMatchObject([{ rowNumber: 2 }, { rowNumber: 4 }]);
+  });
+
+  it.each(['Date,Lake,Weight (lb),Length', 'Date,Lake,Length,Weight (kg)'])(
+    'is rejected when that header is %j',
+    async (secondHeader) => {
+      const { rejections } = await parseTables(secondHeader);
+
+      expect(rejections.at(-1)).toMatchObject({ rowNumber: 4, problem: 'otherTable' });
+    },
+  );
+});
+
 describe('matchFields', () => {
   it.each([
     [
@@ -65,6 +104,14 @@ describe('matchFields', () => {
     [
       ['Łowisko', 'przyneta', 'catchDate'],
       ['location', 'bait', 'date'],
+    ],
+    [
+      ['Gewicht in kg', 'Distance en m', 'Time in'],
+      ['weight', 'distance', null],
+    ],
+    [
+      ['Timestamp', 'Date'],
+      [null, 'date'],
     ],
     [
       ['Water', 'Venue'],

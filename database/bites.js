@@ -26,13 +26,19 @@ export const findBite = async (database, biteId) => {
 /** Returns the bites of a session in chronological order. */
 export const listBites = async (database, sessionId) => {
   const rows = await database.getAllAsync(
-    `SELECT ${BITE_COLUMNS} FROM bites WHERE session_id = ? ORDER BY caught_at, rowid`,
+    `SELECT ${BITE_COLUMNS}, original_species AS originalSpecies
+     FROM bites WHERE session_id = ? ORDER BY caught_at, rowid`,
     [sessionId],
   );
   return rows.map(parseBiteRow);
 };
 
-export const insertBite = (database, bite) => insertRow(database, 'bites', buildKeyedBiteRow(bite));
+/** Only a restored `bite` has an `originalSpecies`. */
+export const insertBite = (database, bite) =>
+  insertRow(database, 'bites', {
+    ...buildKeyedBiteRow(bite),
+    original_species: bite.originalSpecies ?? null,
+  });
 
 export const updateBite = (database, bite) => updateRow(database, 'bites', buildKeyedBiteRow(bite));
 

@@ -1,3 +1,5 @@
+import { getSpeciesKey } from '../../domain/species';
+import { getTextKey } from '../../domain/text';
 import { getPhoneTime } from '../../domain/zonedTime';
 import { forEachBatch } from '../batches';
 
@@ -10,6 +12,12 @@ const listObjects = async (database, { table, expression, condition }, parseObje
   return objects;
 };
 
+const getOriginalLocationKey = ({ originalLocation, locationKey }) =>
+  originalLocation === null ? locationKey : getTextKey(originalLocation);
+
+const getOriginalSpeciesKey = ({ originalSpecies, speciesKey }) =>
+  originalSpecies === null ? speciesKey : getSpeciesKey(originalSpecies);
+
 const listSessions = (database, { startMs, endMs }, now) =>
   listObjects(
     database,
@@ -17,7 +25,7 @@ const listSessions = (database, { startMs, endMs }, now) =>
       table: 'sessions',
       expression: `json_object(
         'id', id, 'nameKey', name_key, 'locationKey', location_key,
-        'hasKnownLength', has_known_length,
+        'originalLocation', original_location, 'hasKnownLength', has_known_length,
         'start', json_object('time', start_at, 'utcOffsetMin', start_offset_min),
         'end', json_object('time', end_at, 'utcOffsetMin', end_offset_min),
         'rodIds', json((
@@ -29,7 +37,13 @@ const listSessions = (database, { startMs, endMs }, now) =>
     (session) => {
       const isActive = session.end.time === null;
       const end = isActive ? getPhoneTime(now) : session.end;
-      return { ...session, isActive, end, hasKnownLength: session.hasKnownLength === 1 };
+      return {
+        ...session,
+        isActive,
+        end,
+        hasKnownLength: session.hasKnownLength === 1,
+        originalLocationKey: getOriginalLocationKey(session),
+      };
     },
   );
 
@@ -40,17 +54,25 @@ const listBites = (database, { startMs, endMs }) =>
       table: 'bites',
       expression: `json_object(
         'locationKey', (SELECT location_key FROM sessions WHERE id = session_id),
+        'originalLocation', (SELECT original_location FROM sessions WHERE id = session_id),
         'localMs', local_caught_at, 'hasTime', has_time, 'speciesKey', species_key,
-        'lost', lost, 'weightGrams', weight_grams
+        'originalSpecies', original_species, 'lost', lost, 'weightGrams', weight_grams
       )`,
       // The unary plus keeps the scan in rowid order; an index would sort again for each batch.
       condition: `+local_caught_at BETWEEN ${startMs} AND ${endMs - 1}`,
     },
-    (bite) => ({ ...bite, hasTime: bite.hasTime === 1, lost: bite.lost === 1 }),
+    (bite) => ({
+      ...bite,
+      hasTime: bite.hasTime === 1,
+      lost: bite.lost === 1,
+      originalLocationKey: getOriginalLocationKey(bite),
+      originalSpeciesKey: getOriginalSpeciesKey(bite),
+    }),
   );
 
 /**
- * Returns the `sessions` and `bites` that an import compares its rows with.
+ * Returns the `sessions` and `bites` that an import compares its rows with. An `original*Key` is
+ * that of the name before its first rename.
  * @param {{startMs: number, endMs: number}} range - A half-open range of clock readings.
  */
 export const readStoredLog = async (database, range, now) => ({

@@ -2,9 +2,9 @@ import { getEpochMinute } from '../time';
 import { GRAMS_PER_STEP, WeightUnit } from '../weight';
 import { getLocalDay } from './localDays';
 
-const getCatchKey = ({ locationKey, speciesKey, lost, weightGrams, localMs }, weightUnit) => {
+const getCatchKey = ({ lost, weightGrams, localMs }, nameKeys, weightUnit) => {
   const weight = weightGrams && Math.round(weightGrams / GRAMS_PER_STEP[weightUnit]);
-  return `${locationKey}\n${speciesKey}\n${lost} ${weight} ${getLocalDay(localMs)}`;
+  return `${nameKeys.join('\n')}\n${lost} ${weight} ${getLocalDay(localMs)}`;
 };
 
 const getMinuteKey = ({ hasTime, localMs }) => (hasTime ? getEpochMinute(localMs) : 'no time');
@@ -22,15 +22,29 @@ const MATCH_RULES = [
   },
 ];
 
+const listNameKeys = (bite) => [bite.locationKey, bite.speciesKey];
+
+// A file can have the location, the species or both as they were before a rename.
+const STORED_NAME_VARIANTS = [
+  (bite) => [bite.originalLocationKey, bite.originalSpeciesKey],
+  (bite) => [bite.originalLocationKey, bite.speciesKey],
+  (bite) => [bite.locationKey, bite.originalSpeciesKey],
+  listNameKeys,
+];
+
+const isRenamed = (bite) =>
+  bite.originalLocationKey !== bite.locationKey || bite.originalSpeciesKey !== bite.speciesKey;
+
 /** Returns the `bites` and `storedBites` that remain after pairing them by one rule. */
-const removeMatches = async ({ bites, storedBites }, rule, scheduler) => {
+const removeMatches = async ({ bites, storedBites }, { rule, listStoredNameKeys }, scheduler) => {
   const storedBitesByKey = await scheduler.groupItems(
     storedBites,
-    (bite) => `${getCatchKey(bite, rule.weightUnit)} ${rule.getStoredKey(bite)}`,
+    (bite) =>
+      `${getCatchKey(bite, listStoredNameKeys(bite), rule.weightUnit)} ${rule.getStoredKey(bite)}`,
   );
   const unmatchedBites = [];
   await scheduler.forEachItem(bites, (bite) => {
-    const key = `${getCatchKey(bite, rule.weightUnit)} ${rule.getRowKey(bite)}`;
+    const key = `${getCatchKey(bite, listNameKeys(bite), rule.weightUnit)} ${rule.getRowKey(bite)}`;
     if (storedBitesByKey.get(key)?.pop() === undefined) {
       unmatchedBites.push(bite);
     }
@@ -40,10 +54,13 @@ const removeMatches = async ({ bites, storedBites }, rule, scheduler) => {
 
 /** Returns the `bites` that are not in the log. Each of `storedBites` matches at most one. */
 export const removeDuplicates = async (bites, storedBites, scheduler) => {
+  const nameVariants = storedBites.some(isRenamed) ? STORED_NAME_VARIANTS : [listNameKeys];
   let unmatched = { bites, storedBites };
   for (const rule of MATCH_RULES) {
-    if (unmatched.storedBites.length > 0) {
-      unmatched = await removeMatches(unmatched, rule, scheduler);
+    for (const listStoredNameKeys of nameVariants) {
+      if (unmatched.storedBites.length > 0) {
+        unmatched = await removeMatches(unmatched, { rule, listStoredNameKeys }, scheduler);
+      }
     }
   }
   return unmatched.bites;

@@ -25,15 +25,21 @@ export const createSessionFinder = async (sessions, scheduler) => {
   await scheduler.forEachItem(sessions, (session) => {
     const lastDay = getLocalDay(getLocalMs(session.end));
     for (let day = getLocalDay(getLocalMs(session.start)); day <= lastDay; day += 1) {
-      const key = `${day} ${session.locationKey}`;
-      sessionsByKey.set(key, [...(sessionsByKey.get(key) ?? []), session]);
+      for (const locationKey of new Set([session.locationKey, session.originalLocationKey])) {
+        const key = `${day} ${locationKey}`;
+        sessionsByKey.set(key, [...(sessionsByKey.get(key) ?? []), session]);
+      }
     }
   });
 
   return (bite) => {
     const daySessions = sessionsByKey.get(`${getLocalDay(bite.localMs)} ${bite.locationKey}`) ?? [];
     const matches = daySessions.filter((session) => isInsideHours(bite, session));
-    return matches.find(({ nameKey }) => nameKey === getTextKey(bite.sessionName)) ?? matches[0];
+    return (
+      matches.find(({ nameKey }) => nameKey === getTextKey(bite.sessionName)) ??
+      matches.find(({ locationKey }) => locationKey === bite.locationKey) ??
+      matches[0]
+    );
   };
 };
 

@@ -15,7 +15,7 @@ const CATCHES_FILE = buildFile([
 ]);
 const UNCLEAR_FILE = buildFile([
   'Date,Size,Distance',
-  '2019-04-03,22.04,85',
+  '03-04-19,22.04,85',
   ...Array(40).fill('last spring,17,'),
 ]);
 const LATIN1_FILE = buildFile(['Datum;Gewässer;Gewicht'], 'latin1');
@@ -63,6 +63,7 @@ export const scenarios = [
       await app.tapControl('Pounds');
       await app.tapControl('Continue');
       await inspectState('unanswered');
+      await app.tapControl('3 Apr 2019');
       await app.tapControl('22 lb 4 oz');
       await app.tapControl('Yards');
       await app.typeText('Where were these fish caught?', 'Lock Cut');

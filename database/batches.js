@@ -1,7 +1,7 @@
 // Each expo-sqlite call is several native round trips, so bulk operations move rows in batches. A
 // batch is one JSON text, an array of arrays of column values, that SQLite writes and parses.
 
-const BATCH_ROW_COUNT = 1000;
+export const BATCH_ROW_COUNT = 1000;
 
 export const countBatches = (rowCount) => Math.ceil(rowCount / BATCH_ROW_COUNT);
 

@@ -2,7 +2,7 @@ import { DamagedLogError, getErrorMessage } from '../domain/errors';
 import { prepareTemporaryDatabase } from './backup/prepareTemporaryDatabase';
 import { forEachBatch, insertBatch, listColumns } from './batches';
 import { findRowUnlessCorrupt, isCorruptionError } from './integrity';
-import { listTables } from './log';
+import { countRows, listTables } from './log';
 import { MIGRATIONS } from './migrations';
 import { getSchemaVersion } from './prepareDatabase';
 import { runTransaction } from './runTransaction';
@@ -12,8 +12,8 @@ const INVALID_CONTENT_PATTERN = /constraint failed|cannot store|cannot hold|no s
 
 /** A damaged table can omit rows without an error. An index or a full scan still counts them. */
 const checkRowCount = async (source, target, table) => {
+  const rowCount = await countRows(target, table);
   const countSql = `SELECT count(*) AS rowCount FROM ${table}`;
-  const { rowCount } = await target.getFirstAsync(countSql);
   const scanResult = await source.getFirstAsync(`${countSql} NOT INDEXED`);
   const indexResult = await findRowUnlessCorrupt(source, countSql);
   const expectedRowCount = Math.max(scanResult.rowCount, indexResult?.rowCount ?? 0);

@@ -1,15 +1,6 @@
 import { reportError, StorageFullError } from '../domain/errors';
 
-const runCleanup = async (deleteFiles) => {
-  try {
-    await deleteFiles();
-  } catch (error) {
-    // Temporary files only occupy space, and the next launch tries again.
-    reportError(error);
-  }
-};
-
-/** Manages workspaces. A workspace is the temporary directory of one backup, restore or export. */
+/** A workspace is the temporary directory of one backup, restore, import or export. */
 export const createWorkspaceService = ({
   database,
   writer,
@@ -27,8 +18,8 @@ export const createWorkspaceService = ({
     return backupFiles.createWorkspace(createId());
   };
 
-  /** Closes the databases of `workspace` and deletes its files. Never rejects. */
-  const releaseWorkspace = (workspace) => runCleanup(() => workspace.deleteFiles());
+  /** Closes and deletes the files of `workspace`. Never rejects: the next launch tries again. */
+  const releaseWorkspace = (workspace) => workspace.deleteFiles().catch(reportError);
 
   return {
     createWorkspace,
@@ -49,7 +40,7 @@ export const createWorkspaceService = ({
     },
 
     /** At launch, deletes the workspaces that a killed process left. Never rejects. */
-    deleteStaleWorkspaces: () => runCleanup(() => backupFiles.deleteWorkspaces()),
+    deleteStaleWorkspaces: () => backupFiles.deleteWorkspaces().catch(reportError),
 
     /** Returns a consistent copy of the database. Writes wait only for SQLite's page copy. */
     async createSnapshot(workspace) {

@@ -1,10 +1,9 @@
-import { insertBatch } from '../batches';
+import { BATCH_ROW_COUNT } from '../batches';
 import { buildBiteRow } from '../biteRows';
 import { addKeys } from '../keys';
 import { buildRodRow } from '../rods';
 import { buildSessionRow } from '../sessions';
 
-const BATCH_ROW_COUNT = 1000;
 const ID_DIGIT_COUNT = 6;
 
 /**
@@ -26,7 +25,7 @@ const createTableStage = (table, buildRow) => {
   const closeBatch = () => {
     if (rows.length > 0) {
       const json = JSON.stringify(rows.map(Object.values));
-      batches.push({ table, columns: Object.keys(rows[0]), json });
+      batches.push({ selection: { table, columns: Object.keys(rows[0]) }, json });
       rows = [];
     }
   };
@@ -55,13 +54,10 @@ export const createImportStage = () => {
     addSession: sessions.addRecord,
     addRod: rods.addRecord,
     addBite: bites.addRecord,
-    /** Returns the arguments for `insertStagedBatch`, in the order that foreign keys need. */
+    /** Returns each `{ selection, json }` for `insertBatch`, in the order that foreign keys need. */
     listBatches: () => [sessions, rods, bites].flatMap((stage) => stage.listBatches()),
   };
 };
-
-export const insertStagedBatch = (database, { table, columns, json }) =>
-  insertBatch(database, { table, columns }, json);
 
 // In the order that foreign keys need. An import adds no photos or notes, so those are the user's.
 const DELETIONS = [

@@ -47,6 +47,21 @@ export const createRestoreService = ({
     };
   };
 
+  const commitPlan = ({ stagingDatabase, plan, photoReferences }, progress) =>
+    preemptibleWriter.commitRows(async (throwIfPreempted) => {
+      // A preempted transaction starts again, and its progress with it.
+      progress.setCompletedStepCount(photoReferences.length);
+      await copyStagedSessions(stagingDatabase, database, plan.newSessionIds, () => {
+        progress.completeStep();
+        throwIfPreempted();
+      });
+      for (const merge of plan.sessionMerges) {
+        await writeSessionMerge(database, merge);
+        throwIfPreempted();
+      }
+      await updatePhotoFileNames(database, photoReferences);
+    });
+
   /** Writes the photo files, then commits the rows. The files are deleted when either step fails. */
   const applyPlan = async ({ backupDatabase, stagingDatabase }, plan, progress) => {
     const photoReferences = [];
@@ -57,18 +72,7 @@ export const createRestoreService = ({
         await photoStorage.writePhoto(fileName, await readBackupPhoto(backupDatabase, biteId));
         progress.completeStep();
       }
-      await preemptibleWriter.commitRows(async (throwIfPreempted) => {
-        progress.setCompletedStepCount(photoReferences.length);
-        await copyStagedSessions(stagingDatabase, database, plan.newSessionIds, () => {
-          progress.completeStep();
-          throwIfPreempted();
-        });
-        for (const merge of plan.sessionMerges) {
-          await writeSessionMerge(database, merge);
-          throwIfPreempted();
-        }
-        await updatePhotoFileNames(database, photoReferences);
-      });
+      await commitPlan({ stagingDatabase, plan, photoReferences }, progress);
     } catch (error) {
       await photoService.deletePhotos(photoReferences.map(({ fileName }) => fileName));
       throw error;

@@ -1,4 +1,5 @@
-import { deleteImportedRows, insertStagedBatch } from '../../database/csv/importedRows';
+import { insertBatch } from '../../database/batches';
+import { deleteImportedRows } from '../../database/csv/importedRows';
 import { readStoredLog } from '../../database/csv/storedLog';
 import { checkFileSize } from '../../domain/csv/fileProblems';
 import { getDayRange } from '../../domain/csv/localDays';
@@ -60,9 +61,9 @@ export const createImportTasks = ({
       }
       const progress = startProgress(onProgress);
       progress.setStepCount(batches.length);
-      for (const batch of batches) {
+      for (const { selection, json } of batches) {
         throwIfPreempted();
-        await insertStagedBatch(database, batch);
+        await insertBatch(database, selection, json);
         progress.completeStep();
         scheduler.throwIfAborted();
       }

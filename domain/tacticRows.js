@@ -7,7 +7,7 @@ import {
   getRateFigure,
 } from './rateFormats';
 import { getRate, rankTactics } from './rates';
-import { joinDetails, preventLineBreaks } from './text';
+import { joinDetails } from './text';
 import { formatWeight } from './weight';
 
 /** RATE rows are followed by TOO_EARLY rows. When no tactic has a rate, every row is COUNT. */
@@ -74,7 +74,7 @@ const formatBestFish = ({ biteCount, biggestWeightGrams }, weightUnit) => {
   if (biggestWeightGrams === null) {
     return biteCount === 0 ? '' : t`none landed`;
   }
-  const weight = preventLineBreaks(formatWeight(biggestWeightGrams, weightUnit));
+  const weight = formatWeight(biggestWeightGrams, weightUnit);
   return t`best ${weight}`;
 };
 

@@ -14,6 +14,7 @@ const ASCII_EQUIVALENTS = {
 };
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
 const NON_ASCII_CHARACTERS = /[^ -~]/g;
+const NUMBER_WITH_UNIT = /\d (lb \d+ oz|kg|lb|oz|mm|m|yd|min|h|MB)\b/g;
 const SORT_KEY_DIGIT_COUNT = 12;
 
 /** Trims `text` and replaces each run of whitespace with one space. */
@@ -46,8 +47,9 @@ export const containsText = (text, searchText) => getTextKey(text).includes(getT
 export const formatQuantity = (parts) =>
   parts.map(({ value, unit }) => (unit ? `${value} ${unit}` : value)).join(' ');
 
-/** Replaces each space in `text` with a no-break space. */
-export const preventLineBreaks = (text) => text.replace(/ /g, '\u00a0');
+/** Puts no-break spaces into each quantity in `text`, such as "12.40 kg" or "27 lb 5 oz". */
+export const preventUnitBreaks = (text) =>
+  text.replace(NUMBER_WITH_UNIT, (quantity) => quantity.replace(/ /g, '\u00a0'));
 
 /** Joins the non-empty `details` with a middle dot. */
 export const joinDetails = (details) => details.filter(Boolean).join(' · ');

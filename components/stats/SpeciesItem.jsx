@@ -4,7 +4,7 @@ import { sizes, spacing } from '../../config/theme';
 import { formatLandedCount } from '../../domain/rateFormats';
 import { formatSpecies } from '../../domain/species';
 import { SPECIES_DIMENSION } from '../../domain/statsGroups';
-import { joinDetails, preventLineBreaks } from '../../domain/text';
+import { joinDetails } from '../../domain/text';
 import { formatWeight } from '../../domain/weight';
 import { useDisplayFormats } from '../../hooks/useDisplayFormats';
 import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
@@ -38,7 +38,7 @@ const SpeciesItem = ({ species, scope, isPersonalBest }) => {
   const isNarrow = useIsNarrowWindow();
   const { key, landedCount, totalWeightGrams, biggestFish } = species;
   const name = formatSpecies(species.name);
-  const averageWeight = preventLineBreaks(formatWeight(totalWeightGrams / landedCount, weightUnit));
+  const averageWeight = formatWeight(totalWeightGrams / landedCount, weightUnit);
   const detail = joinDetails([formatLandedCount(landedCount), t`average ${averageWeight}`]);
 
   return (

@@ -52,8 +52,8 @@ describe('Stats', () => {
     await tapControls(['Back', 'Stats']);
 
     expect(listRowLabels()).toEqual([
-      'Maize · 2 bites · 1 bite in 13 rod-hours · best 5.00\u00a0kg',
-      'Worm · 2 bites · 2 bites in 6 rod-hours · best 5.00\u00a0kg',
+      'Maize · 2 bites · 1 bite in 13 rod-hours · best 5.00 kg',
+      'Worm · 2 bites · 2 bites in 6 rod-hours · best 5.00 kg',
       'First 30 min · Too early to tell · 0 bites in 2 rod-hours',
       '30 to 60 min · Too early to tell · 1 bite in 1.7 rod-hours',
       '1 to 2 h · Too early to tell · 0 bites in 3 rod-hours',

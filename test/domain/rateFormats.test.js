@@ -38,9 +38,9 @@ describe('formatBitesInRodHours', () => {
 
 describe('formatTacticDetail', () => {
   it.each([
-    ['2 bites in 30 rod-hours · best 9.00\u00a0kg', { biteCount: 2, biggestWeightGrams: 9000 }],
+    ['2 bites in 30 rod-hours · best 9.00 kg', { biteCount: 2, biggestWeightGrams: 9000 }],
     [
-      '2 bites in 30 rod-hours · 5 bites in all · best 9.00\u00a0kg',
+      '2 bites in 30 rod-hours · 5 bites in all · best 9.00 kg',
       { biteCount: 5, biggestWeightGrams: 9000 },
     ],
     ['2 bites in 30 rod-hours · none landed', { biteCount: 2, biggestWeightGrams: null }],

@@ -1,4 +1,10 @@
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  getDefaultNormalizer,
+  screen,
+  within,
+} from '@testing-library/react-native';
 import { TextInput } from 'react-native';
 import { parseTime } from './factories';
 import { flushUpdates } from './flushUpdates';
@@ -94,6 +100,9 @@ export const pickTime = async (label, timeText) => {
 /** Returns queries within the card of a rod. */
 export const getRodCard = (rodNumber) => within(screen.getByLabelText(`Rod ${rodNumber} card`));
 
-/** Returns the visible texts that match `pattern`, from top to bottom. */
+const getTextContent = (node) =>
+  typeof node === 'string' ? node : node.children.map(getTextContent).join('');
+
+/** Returns the visible texts that match `pattern`, from top to bottom, with plain spaces. */
 export const listTexts = (pattern) =>
-  screen.queryAllByText(pattern).map((text) => text.props.children);
+  screen.queryAllByText(pattern).map(getTextContent).map(getDefaultNormalizer());

@@ -15,18 +15,19 @@ const VARIANT_COLORS = {
 
 /**
  * Displays totals side by side, each above its label.
- * @param {{label: string, parts: object[]}[]} items - `parts` are those of `Quantity`.
+ * @param {{label: string, caption: ?string, parts: object[]}[]} items - `parts` are those of
+ *   `Quantity`. A count has a `caption` in its plural form, which is displayed instead of `label`.
  * @param {'card'|'header'} [variant] - The background that the row is on.
  * @param {boolean} [hasColumns] - Aligns the items with those of another row, while they fit.
  */
 const SummaryRow = ({ items, variant = 'card', hasColumns = false }) => {
-  const { value, caption } = VARIANT_COLORS[variant];
+  const colors = VARIANT_COLORS[variant];
   const numberVariant = useIsNarrowWindow() ? 'numberSmall' : 'number';
   const columnStyle = useIsNarrowWindow(MIN_THREE_COLUMN_WIDTH) ? styles.wideColumn : styles.column;
 
   return (
     <Row variant={hasColumns ? 'wrap' : 'spread'} gap="md" style={styles.row}>
-      {items.map(({ label, parts }) => (
+      {items.map(({ label, caption = label, parts }) => (
         <View
           key={label}
           accessible
@@ -34,9 +35,14 @@ const SummaryRow = ({ items, variant = 'card', hasColumns = false }) => {
           aria-label={`${label}: ${formatQuantity(parts)}`}
           style={hasColumns && columnStyle}
         >
-          <Quantity parts={parts} variant={numberVariant} color={value} unitColor={caption} />
-          <AppText variant="caption" color={caption}>
-            {label}
+          <Quantity
+            parts={parts}
+            variant={numberVariant}
+            color={colors.value}
+            unitColor={colors.caption}
+          />
+          <AppText variant="caption" color={colors.caption}>
+            {caption}
           </AppText>
         </View>
       ))}

@@ -1,4 +1,4 @@
-import { t } from '@lingui/core/macro';
+import { plural, t } from '@lingui/core/macro';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../config/theme';
 import { describeSummary } from '../../domain/csv/importMessages';
@@ -23,8 +23,16 @@ const ImportSummaryCard = ({ summary }) => {
     <Card style={styles.card}>
       <SummaryRow
         items={[
-          { label: t`Bites`, parts: [{ value: formatInteger(biteCount) }] },
-          { label: t`Sessions`, parts: [{ value: formatInteger(sessionCount) }] },
+          {
+            label: t`Bites`,
+            caption: plural(biteCount, { one: 'Bite', other: 'Bites' }),
+            parts: [{ value: formatInteger(biteCount) }],
+          },
+          {
+            label: t`Sessions`,
+            caption: plural(sessionCount, { one: 'Session', other: 'Sessions' }),
+            parts: [{ value: formatInteger(sessionCount) }],
+          },
           { label: t`Biggest fish`, parts: biggestParts },
         ]}
       />

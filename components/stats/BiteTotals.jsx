@@ -1,4 +1,4 @@
-import { t } from '@lingui/core/macro';
+import { plural, t } from '@lingui/core/macro';
 import { formatInteger } from '../../domain/numbers';
 import { getWeightParts } from '../../domain/weight';
 import { useDisplayFormats } from '../../hooks/useDisplayFormats';
@@ -10,15 +10,21 @@ import SummaryRow from '../common/SummaryRow';
  */
 const BiteTotals = ({ totals: { biteCount, landedCount, totalWeightGrams } }) => {
   const { weightUnit } = useDisplayFormats();
+  const lostCount = biteCount - landedCount;
 
   return (
     <SummaryRow
       hasColumns
       items={[
-        { label: t`Total bites`, parts: [{ value: formatInteger(biteCount) }] },
+        {
+          label: t`Total bites`,
+          caption: plural(biteCount, { one: 'Total bite', other: 'Total bites' }),
+          parts: [{ value: formatInteger(biteCount) }],
+        },
         {
           label: t({ message: 'Fish lost', context: 'number of lost fish' }),
-          parts: [{ value: formatInteger(biteCount - landedCount) }],
+          caption: plural(lostCount, { one: 'Fish lost', other: 'Fish lost' }),
+          parts: [{ value: formatInteger(lostCount) }],
         },
         { label: t`Total weight`, parts: getWeightParts(totalWeightGrams, weightUnit) },
       ]}

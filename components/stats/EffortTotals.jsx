@@ -1,4 +1,4 @@
-import { t } from '@lingui/core/macro';
+import { plural, t } from '@lingui/core/macro';
 import { formatInteger, formatNumber } from '../../domain/numbers';
 import { roundHours } from '../../domain/rateFormats';
 import SummaryRow from '../common/SummaryRow';
@@ -11,9 +11,14 @@ const EffortTotals = ({ effort: { sessionCount, blankCount, sessionMs } }) => (
   <SummaryRow
     hasColumns
     items={[
-      { label: t`Sessions`, parts: [{ value: formatInteger(sessionCount) }] },
+      {
+        label: t`Sessions`,
+        caption: plural(sessionCount, { one: 'Session', other: 'Sessions' }),
+        parts: [{ value: formatInteger(sessionCount) }],
+      },
       {
         label: t({ message: 'Blanks', context: 'sessions without a bite' }),
+        caption: plural(blankCount, { one: 'Blank', other: 'Blanks' }),
         parts: [{ value: formatInteger(blankCount) }],
       },
       { label: t`On the bank`, parts: [{ value: formatNumber(roundHours(sessionMs)), unit: 'h' }] },

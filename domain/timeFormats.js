@@ -9,9 +9,9 @@ import { getLocalDate } from './zonedTime';
 
 const MINUTES_PER_HOUR = 60;
 
-/** Formats `zonedTime` with a date-fns `pattern`, in the active language. */
-export const formatPattern = (zonedTime, pattern) => {
-  const { dateLocale, dayPattern } = LANGUAGES[getActiveLanguage()];
+/** Formats `zonedTime` with a date-fns `pattern`, by default in the active language. */
+export const formatPattern = (zonedTime, pattern, language = getActiveLanguage()) => {
+  const { dateLocale, dayPattern } = LANGUAGES[language];
   return format(getLocalDate(zonedTime), pattern.replace(/\bd\b/, dayPattern), {
     locale: dateLocale,
   });
@@ -25,7 +25,8 @@ export const formatClockTime = (zonedTime, clockFormat) =>
   formatClockPattern(zonedTime, clockFormat === ClockFormat.HOURS_24 ? 'HH:mm' : 'h:mm aaa');
 
 /** Formats as "9 Oct 2026". */
-export const formatCalendarDate = (zonedTime) => formatPattern(zonedTime, 'd MMM yyyy');
+export const formatCalendarDate = (zonedTime, language) =>
+  formatPattern(zonedTime, 'd MMM yyyy', language);
 
 /** Formats as "Fri". */
 export const formatWeekday = (zonedTime) => formatPattern(zonedTime, 'EEE');

@@ -1,4 +1,4 @@
-import { getDefaultSessionName, SessionStatus } from '../sessions';
+import { getDefaultSessionName, isDefaultSessionName, SessionStatus } from '../sessions';
 import { getTextKey } from '../text';
 import { getCatchTime } from '../zonedTime';
 import { getLocalDay } from './localDays';
@@ -10,12 +10,12 @@ const getDayKey = ({ locationKey, sessionName }, day) =>
 export const buildImportedSession = (bites, now) => {
   const [firstBite] = bites;
   const lastBite = bites.at(-1);
-  const defaultName = getDefaultSessionName(firstBite.location, getCatchTime(firstBite));
-  const name = firstBite.sessionName || defaultName;
+  const { sessionName, location } = firstBite;
+  const start = getCatchTime(firstBite);
   return {
-    name,
-    hasCustomName: name !== defaultName,
-    location: firstBite.location,
+    name: sessionName || getDefaultSessionName(location, start),
+    hasCustomName: sessionName !== '' && !isDefaultSessionName(sessionName, location, start),
+    location,
     swim: bites.findLast((bite) => bite.swim !== '')?.swim ?? '',
     notes: '',
     // A bite of today without a time is stored at noon, which can be later than `now`.

@@ -8,7 +8,7 @@ import {
   launchWithCompletedSession,
   launchWithRunningRod,
 } from '../helpers/launchServices';
-import { exportText, readBites } from '../helpers/spreadsheets';
+import { buildCsv, exportText, importCsv, previewCsv, readBites } from '../helpers/spreadsheets';
 
 beforeEach(installFakeClock);
 
@@ -108,6 +108,31 @@ describe('chooseLanguage', () => {
     await app.languageService.chooseLanguage(language);
 
     expect(await exportText(app)).toBe(englishText);
+  });
+});
+
+describe('an import in Polish', () => {
+  it('recognizes an English default session name', async () => {
+    const app = await launchWithPhoneLanguages(['pl']);
+    const lines = ['Date,Session,Location,Weight', '2026-10-09,Oak Pit 9 Oct 2026,Oak Pit,9 kg'];
+
+    await importCsv(app, buildCsv(lines));
+
+    expect(await app.database.getAllAsync('SELECT name, has_custom_name FROM sessions')).toEqual([
+      { name: 'Oak Pit 9 Oct 2026', has_custom_name: 0 },
+    ]);
+  });
+
+  it('recognizes a bite that was stored with the English name of its species', async () => {
+    const app = await launchWithPhoneLanguages(['pl']);
+    const buildFile = (species) =>
+      buildCsv(['Date,Location,Weight,Species', `2026-10-09,Oak Pit,9 kg,${species}`]);
+    await importCsv(app, buildFile('Common carp'));
+    await app.importService.closeImport();
+
+    const plan = await previewCsv(app, buildFile('Karp pełnołuski'));
+
+    expect(plan.summary).toMatchObject({ biteCount: 0, duplicateCount: 1 });
   });
 });
 

@@ -95,6 +95,13 @@ export const countMatchingCatches = async (database, search) => {
   return row.matchCount;
 };
 
+/** Reads every page that a search in `order` scans, which leaves them in SQLite's cache. */
+export const scanSearchKeys = (database, order) =>
+  database.getAllAsync(
+    `SELECT count(search_key) FROM bites INDEXED BY ${ORDERS[order].index}
+     UNION ALL SELECT count(name_key) FROM sessions`,
+  );
+
 /** Returns the catches that pass `filter` in the session of `biteId`, in chronological order. */
 export const listSessionCatches = (database, biteId, filter) =>
   selectCatches(

@@ -3,6 +3,7 @@ import {
   listMatchingCatches,
   listSessionCatches,
   listSingleCatch,
+  scanSearchKeys,
 } from '../database/catches';
 import { CATCH_PAGE_SIZE, CatchFilter, CatchListType } from '../domain/catches';
 
@@ -40,5 +41,7 @@ export const createCatchService = ({ database }) => {
           return buildOnlyPage(await listSingleCatch(database, biteId));
       }
     },
+
+    preloadSearch: (order) => scanSearchKeys(database, order),
   };
 };

@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../config/theme';
 import { usePersonalBestIds } from '../../hooks/usePersonalBestIds';
+import { useSearchPreload } from '../../hooks/useSearchPreload';
 import AppButton from '../common/AppButton';
 import MessageBlock from '../common/MessageBlock';
 import PagedList from '../common/PagedList';
@@ -26,6 +27,7 @@ const NoMatchesMessage = ({ onShowAll }) => (
  */
 const CatchGrid = ({ query, onOpenCatch, onShowAll }) => {
   const personalBestIds = usePersonalBestIds();
+  useSearchPreload(query.data.list.search.order);
   const { width: windowWidth, fontScale } = useWindowDimensions();
   const { left, right, bottom } = useSafeAreaInsets();
   const width = windowWidth - left - right;

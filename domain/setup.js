@@ -35,3 +35,13 @@ export const isAmendment = ({ previousValue, value }) =>
 /** Formats the known fields as "Maize · Curve 4 · 85 m · Gravel bar · The Point". */
 export const formatSetup = ({ bait, hook, distanceCm, spot, swim }, distanceUnit) =>
   joinDetails([bait, hook, formatDistance(distanceCm, distanceUnit), spot, swim]);
+
+/** Formats as `formatSetup`, with the spot and swim on a second line when it exceeds `maxLength`. */
+export const formatSetupLines = (setup, distanceUnit, maxLength) => {
+  const parts = [
+    formatSetup({ ...setup, spot: '', swim: '' }, distanceUnit),
+    joinDetails([setup.spot, setup.swim]),
+  ].filter(Boolean);
+  const singleLine = joinDetails(parts);
+  return singleLine.length > maxLength ? parts.join('\n') : singleLine;
+};

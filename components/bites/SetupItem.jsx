@@ -1,8 +1,9 @@
 import { t } from '@lingui/core/macro';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { radii, spacing } from '../../config/theme';
-import { formatSetup } from '../../domain/setup';
+import { formatSetup, formatSetupLines } from '../../domain/setup';
 import { useDisplayFormats } from '../../hooks/useDisplayFormats';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useTheme } from '../../hooks/useTheme';
 import AppIcon from '../common/AppIcon';
 import AppPressable from '../common/AppPressable';
@@ -10,6 +11,7 @@ import AppText from '../common/AppText';
 
 // At 100% text size two lines fit the touch target, so a long setup moves no field.
 const MAX_LINE_COUNT = 2;
+const MAX_LINE_LENGTH = 43;
 
 /**
  * Displays the setup of a bite as one row.
@@ -20,7 +22,10 @@ const SetupItem = ({ setup, onEdit }) => {
   const { colors } = useTheme();
   const { distanceUnit } = useDisplayFormats();
   const { fontScale } = useWindowDimensions();
-  const text = formatSetup(setup, distanceUnit);
+  // In a narrow window the first line wraps too, so a forced break would hide the spot.
+  const text = useIsNarrowWindow()
+    ? formatSetup(setup, distanceUnit)
+    : formatSetupLines(setup, distanceUnit, MAX_LINE_LENGTH);
 
   return (
     <AppPressable

@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, StyleSheet } from 'react-native';
 import CatchChips from '../components/catches/CatchChips';
 import CatchGrid from '../components/catches/CatchGrid';
 import AppText from '../components/common/AppText';
@@ -70,17 +70,23 @@ const CatchesScreen = ({ navigation, route }) => {
         />
         <CatchChips search={search} onChange={changeSearch} />
       </BackHeader>
-      {query.data ? (
-        <CatchResults query={query} onShowAll={showAllCatches} />
-      ) : (
-        <QueryPlaceholder
-          query={query}
-          errorTitle={t`Could not load your catches`}
-          loadingLabel={t`Loading your catches`}
-        />
-      )}
+      <KeyboardAvoidingView behavior="padding" testID="catch-results" style={styles.results}>
+        {query.data ? (
+          <CatchResults query={query} onShowAll={showAllCatches} />
+        ) : (
+          <QueryPlaceholder
+            query={query}
+            errorTitle={t`Could not load your catches`}
+            loadingLabel={t`Loading your catches`}
+          />
+        )}
+      </KeyboardAvoidingView>
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({
+  results: { flex: 1 },
+});
 
 export default CatchesScreen;

@@ -47,7 +47,6 @@ const CatchGrid = ({ query, onOpenCatch, onShowAll }) => {
       columnWrapperStyle={columnCount > 1 ? styles.row : undefined}
       initialNumToRender={4}
       windowSize={3}
-      automaticallyAdjustKeyboardInsets
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       ListEmptyComponent={<NoMatchesMessage onShowAll={onShowAll} />}

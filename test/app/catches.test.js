@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 import { parseTime } from '../helpers/factories';
 import { flushUpdates } from '../helpers/flushUpdates';
 import { getControl, listTexts, tapControl, tapControls, typeText } from '../helpers/interactions';
@@ -83,6 +84,19 @@ describe('Catches', () => {
     await openCatches([{}]);
 
     expect(screen.getByText('No catches yet')).toBeOnTheScreen();
+  });
+
+  it('keeps its results above the keyboard when that opens', async () => {
+    await openCatches([{}]);
+    const results = screen.getByTestId('catch-results');
+    const layout = { x: 0, y: 200, width: 390, height: 644 };
+    fireEvent(results, 'layout', { persist: jest.fn(), nativeEvent: { layout } });
+
+    await act(async () =>
+      DeviceEventEmitter.emit('keyboardWillShow', { endCoordinates: { screenY: 544 } }),
+    );
+
+    expect(results).toHaveStyle({ paddingBottom: 300 });
   });
 
   it('shows a spinner when the first page is loading', async () => {

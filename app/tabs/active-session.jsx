@@ -5,7 +5,7 @@ import ActiveSessionHeader from '../../components/sessions/ActiveSessionHeader';
 import EndSessionDialog from '../../components/sessions/EndSessionDialog';
 import SessionButtons from '../../components/sessions/SessionButtons';
 import { runCommand } from '../../feedback/runCommand';
-import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useNavigationActions } from '../../hooks/useNavigationActions';
 import { useServices } from '../../hooks/useServices';
 import { useSessionLog } from '../../hooks/useSessionLog';
@@ -13,9 +13,6 @@ import { useSessionSheet } from '../../hooks/useSessionSheet';
 import { useTimerActions } from '../../hooks/useTimerActions';
 import ActiveSessionSheet from '../sheets/active-session-sheet';
 import ActiveSessionList from './active-session-list';
-
-// Below this width the session buttons wrap, and a header with them would hide much of the list.
-const MIN_HEADER_BUTTONS_WIDTH = 280;
 
 /**
  * The Session tab while a session is active.
@@ -29,7 +26,8 @@ const ActiveSessionScreen = ({ session }) => {
   const [sheet, sheetActions] = useSessionSheet(session);
   const timerActions = useTimerActions();
   const [endSummary, setEndSummary] = useState(null);
-  const areButtonsInList = useIsNarrowWindow(MIN_HEADER_BUTTONS_WIDTH);
+  // Large buttons wrap, and a fixed header with them would hide much of the list.
+  const areButtonsInList = useHasLargeText();
 
   const handleAskToEnd = () =>
     runCommand(async () => setEndSummary(await sessionEndService.getEndSummary()));

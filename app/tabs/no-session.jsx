@@ -12,6 +12,7 @@ import LakeHeader from '../../components/sessions/LakeHeader';
 import SessionCard from '../../components/sessions/SessionCard';
 import QueryPlaceholder from '../../components/states/QueryPlaceholder';
 import { radii, spacing } from '../../config/theme';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useLogQuery } from '../../hooks/useLogQuery';
 import { useNavigationActions } from '../../hooks/useNavigationActions';
 
@@ -21,13 +22,14 @@ const queryLastSession = ({ historyService }) => historyService.getLastSession()
 const NoSessionScreen = () => {
   const navigation = useNavigation();
   const { openSession } = useNavigationActions();
+  const hasLargeText = useHasLargeText();
   const lastSessionQuery = useLogQuery(['lastSession'], queryLastSession);
 
   return (
     <Screen hasDarkHeader>
       <LakeHeader onOpenSettings={() => navigation.navigate('Settings')} />
       <ScrollView bounces={false}>
-        <View style={styles.scene}>
+        <View style={[styles.scene, hasLargeText && styles.croppedScene]}>
           <LakeScene anchor="top" />
         </View>
         <View style={styles.content}>
@@ -69,6 +71,7 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: radii.sheet,
     borderBottomRightRadius: radii.sheet,
   },
+  croppedScene: { aspectRatio: 2 },
   content: { gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.xl },
   lastSession: { gap: spacing.md, marginTop: spacing.md },
 });

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { sizes } from '../../config/theme';
 import { countActiveFilters, HistoryView } from '../../domain/history';
 import { formatInteger } from '../../domain/numbers';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import AppText from '../common/AppText';
 import Chip from '../common/Chip';
@@ -41,6 +42,7 @@ const HistoryHeader = ({
   onOpenSort,
 }) => {
   const isNarrow = useIsNarrowWindow();
+  const hasLargeText = useHasLargeText();
   const hasSessions = counts?.totalCount > 0;
   const activeFilterCount = countActiveFilters(filters);
 
@@ -56,7 +58,7 @@ const HistoryHeader = ({
             options={listViewOptions()}
             value={view}
             onChange={onChangeView}
-            style={styles.views}
+            style={[styles.views, hasLargeText && styles.wideViews]}
           />
         )}
       </Row>
@@ -87,6 +89,7 @@ const HistoryHeader = ({
 const styles = StyleSheet.create({
   titleRow: { minHeight: sizes.touchTarget, alignContent: 'center' },
   views: { minWidth: 168 },
+  wideViews: { width: '100%' },
   count: { marginLeft: 'auto' },
 });
 

@@ -1,6 +1,7 @@
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radii, shadows, spacing } from '../../config/theme';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useTheme } from '../../hooks/useTheme';
 import AppButton from '../common/AppButton';
 import Card from '../common/Card';
@@ -11,7 +12,7 @@ import MessageBlock from '../common/MessageBlock';
  * Displays a modal dialog while it is mounted. Its children go between the message and the buttons.
  * @param {string} title
  * @param {string} [message]
- * @param {string} [icon] - An Ionicons name.
+ * @param {string} [icon] - An Ionicons name. In a narrow window, children replace the icon.
  * @param {string} [variant] - The `IconTile` variant.
  * @param {object[]} actions - `AppButton` props, top to bottom.
  * @param {function} onDismiss - Called by Android's Back button.
@@ -19,6 +20,7 @@ import MessageBlock from '../common/MessageBlock';
 const AppDialog = ({ title, message, icon, variant, actions, onDismiss, children }) => {
   const { colors } = useTheme();
   const { top, bottom } = useSafeAreaInsets();
+  const isCompact = useIsNarrowWindow() && Boolean(children);
 
   return (
     <Modal
@@ -35,8 +37,8 @@ const AppDialog = ({ title, message, icon, variant, actions, onDismiss, children
         style={{ backgroundColor: colors.backdrop }}
         contentContainerStyle={[styles.backdrop, { paddingTop: top, paddingBottom: bottom }]}
       >
-        <Card style={styles.dialog}>
-          {icon && <IconTile icon={icon} variant={variant} />}
+        <Card style={[styles.dialog, isCompact && styles.compactDialog]}>
+          {icon && !isCompact && <IconTile icon={icon} variant={variant} />}
           <MessageBlock title={title} message={message} />
           {children}
           {actions.length > 0 && (
@@ -68,6 +70,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.sheet,
     boxShadow: shadows.raised,
   },
+  compactDialog: { padding: spacing.lg },
   actions: { gap: spacing.sm },
 });
 

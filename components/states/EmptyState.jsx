@@ -1,5 +1,7 @@
 import { ScrollView, StyleSheet } from 'react-native';
 import { spacing } from '../../config/theme';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import CarpEmblem from '../artwork/CarpEmblem';
 import AppButton from '../common/AppButton';
 import MessageBlock from '../common/MessageBlock';
@@ -11,13 +13,21 @@ import MessageBlock from '../common/MessageBlock';
  * @param {object} [action] - `AppButton` props.
  * @param {boolean} [isError] - Marks the illustration with an alert icon.
  */
-const EmptyState = ({ title, message, action, isError = false }) => (
-  <ScrollView contentContainerStyle={styles.content}>
-    <CarpEmblem hasAlert={isError} />
-    <MessageBlock title={title} message={message} />
-    {action && <AppButton style={styles.action} {...action} />}
-  </ScrollView>
-);
+const EmptyState = ({ title, message, action, isError = false }) => {
+  const isNarrow = useIsNarrowWindow();
+  const isEmblemHidden = useHasLargeText() && Boolean(action);
+
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, isNarrow && styles.compact]}
+    >
+      {!isEmblemHidden && <CarpEmblem hasAlert={isError} />}
+      <MessageBlock title={title} message={message} />
+      {action && <AppButton style={styles.action} {...action} />}
+    </ScrollView>
+  );
+};
 
 const styles = StyleSheet.create({
   content: {
@@ -27,6 +37,7 @@ const styles = StyleSheet.create({
     gap: spacing.xl,
     padding: spacing.xl,
   },
+  compact: { gap: spacing.lg, paddingVertical: spacing.md },
   action: { minWidth: 200 },
 });
 

@@ -51,7 +51,7 @@ const CatchCard = ({ bite, isPersonalBest, width, onOpen }) => {
             {species}
           </AppText>
           <AppText variant="caption" color="textMuted" numberOfLines={isNarrow ? 2 : 1}>
-            {joinDetails([date, bite.location])}
+            {isNarrow ? `${date}\n${bite.location}` : joinDetails([date, bite.location])}
           </AppText>
         </View>
         {isPersonalBest && <PersonalBestBadge variant="corner" />}

@@ -17,12 +17,14 @@ const SEGMENT_INSET = 3;
 const SegmentedControl = ({ label, options, value, onChange, style }) => {
   const { colors } = useTheme();
   const isNarrow = useIsNarrowWindow();
+  // A track without a selection reads as plain text, so its options become separate buttons.
+  const hasSelection = options.some((option) => option.value === value);
 
   return (
     <View
       role="radiogroup"
       aria-label={label}
-      style={[styles.track, { backgroundColor: colors.surfaceMuted }, style]}
+      style={[styles.track, hasSelection && { backgroundColor: colors.surfaceMuted }, style]}
     >
       {options.map((option) => {
         const isSelected = option.value === value;
@@ -35,7 +37,13 @@ const SegmentedControl = ({ label, options, value, onChange, style }) => {
             onPress={() => onChange(option.value)}
             style={[styles.target, !isNarrow && styles.equalWidth]}
           >
-            <View style={[styles.segment, isSelected && { backgroundColor: colors.primary }]}>
+            <View
+              style={[
+                styles.segment,
+                !hasSelection && { backgroundColor: colors.surfaceMuted },
+                isSelected && { backgroundColor: colors.primary },
+              ]}
+            >
               <AppText variant="label" color={isSelected ? 'onPrimary' : 'textMuted'}>
                 {option.label}
               </AppText>

@@ -18,7 +18,7 @@ const InputBox = ({ icon, isFocused = false, hasError = false, children }) => {
   const isInert = useSyncExternalStore(subscribeToDoubleTapInterval, isWithinDoubleTapInterval);
 
   return (
-    <Row style={[styles.box, isInert && styles.inert]}>
+    <Row style={[styles.box, { backgroundColor: colors.surface }, isInert && styles.inert]}>
       <View
         style={[
           styles.outline,
@@ -34,7 +34,7 @@ const InputBox = ({ icon, isFocused = false, hasError = false, children }) => {
 };
 
 const styles = StyleSheet.create({
-  box: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.md },
+  box: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.md, borderRadius: radii.control },
   inert: { pointerEvents: 'none' },
   // The outline is outside the layout, so that a wider border moves no text.
   outline: {

@@ -6,11 +6,12 @@ import Badge from '../common/Badge';
 import Row from '../common/Row';
 
 /**
- * Displays a rod on one line.
+ * Displays the number and bait of a rod.
  * @param {{number: number, bait: string}} rod
- * @param {string} detail - Text at the end of the line.
+ * @param {string} detail
+ * @param {'inline'|'stacked'} [variant] - Whether `detail` is beside the bait or below it.
  */
-const RodSummaryItem = ({ rod, detail }) => {
+const RodSummaryItem = ({ rod, detail, variant = 'inline' }) => {
   const rodNumber = rod.number;
 
   return (
@@ -20,7 +21,11 @@ const RodSummaryItem = ({ rod, detail }) => {
         <AppText variant="bodySmall" numberOfLines={1} style={styles.bait}>
           {formatBait(rod)}
         </AppText>
-        <AppText variant="caption" color="textMuted">
+        <AppText
+          variant="caption"
+          color="textMuted"
+          style={variant === 'stacked' && styles.fullWidth}
+        >
           {detail}
         </AppText>
       </Row>
@@ -31,6 +36,7 @@ const RodSummaryItem = ({ rod, detail }) => {
 const styles = StyleSheet.create({
   texts: { flex: 1 },
   bait: { flexShrink: 1 },
+  fullWidth: { width: '100%' },
 });
 
 export default RodSummaryItem;

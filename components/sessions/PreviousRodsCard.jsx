@@ -24,6 +24,7 @@ const PreviousRodsCard = ({ rods, value, onChange }) => {
         <RodSummaryItem
           key={rod.id}
           rod={rod}
+          variant="stacked"
           detail={joinDetails([rod.spot, formatDistanceAndInterval(rod, distanceUnit)])}
         />
       ))}

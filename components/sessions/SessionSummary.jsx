@@ -5,6 +5,7 @@ import { formatSessionDates } from '../../domain/sessions';
 import { joinDetails } from '../../domain/text';
 import { getElapsedMinutes } from '../../domain/time';
 import { formatMinutes } from '../../domain/timeFormats';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import HeaderBackground from '../artwork/HeaderBackground';
 import AppText from '../common/AppText';
 import SessionTotals from './SessionTotals';
@@ -16,7 +17,15 @@ import SessionTotals from './SessionTotals';
  */
 const SessionSummary = ({ session, totals }) => {
   const { top } = useSafeAreaInsets();
+  const isNarrow = useIsNarrowWindow();
   const { name, location, swim, startAt, endAt, hasKnownLength } = session;
+  const details = [
+    joinDetails([location, swim]),
+    joinDetails([
+      formatSessionDates(session),
+      hasKnownLength && formatMinutes(getElapsedMinutes(startAt, endAt)),
+    ]),
+  ];
 
   return (
     <HeaderBackground contourOffset={top + sizes.touchTarget} style={styles.summary}>
@@ -25,12 +34,7 @@ const SessionSummary = ({ session, totals }) => {
           {name}
         </AppText>
         <AppText variant="bodySmall" color="onHeaderMuted">
-          {joinDetails([
-            location,
-            swim,
-            formatSessionDates(session),
-            hasKnownLength && formatMinutes(getElapsedMinutes(startAt, endAt)),
-          ])}
+          {isNarrow ? details.join('\n') : joinDetails(details)}
         </AppText>
       </View>
       <SessionTotals totals={totals} variant="header" />

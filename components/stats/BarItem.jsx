@@ -11,7 +11,7 @@ const Figure = ({ text, emphasis }) => {
   const [before, after] = emphasis ? text.split(emphasis) : [text];
 
   return (
-    <AppText variant="bodySmall" color="textMuted">
+    <AppText variant="bodySmall" color="textMuted" style={styles.figure}>
       {before}
       {emphasis && <AppText variant="label">{emphasis}</AppText>}
       {after}
@@ -55,6 +55,7 @@ const BarItem = ({ name, figure, emphasis, fraction, detail, hasClearLead, hasCh
 const styles = StyleSheet.create({
   item: { gap: spacing.xs, paddingVertical: spacing.sm },
   name: { flexShrink: 1 },
+  figure: { marginLeft: 'auto' },
   detail: { flex: 1 },
 });
 

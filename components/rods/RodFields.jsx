@@ -61,7 +61,7 @@ const RodFields = ({ form, suggestions, isSessionActive, isTimerStarted }) => (
       form={form}
       name="spot"
       label={t({ message: 'Spot', context: 'place in the water that a rod is cast to' })}
-      placeholder={t`Gravel bar, far margin…`}
+      placeholder={t`Gravel bar, reeds…`}
       isOptional
       suggestions={suggestions?.spots}
     />

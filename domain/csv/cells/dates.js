@@ -29,10 +29,7 @@ const defineLayout = (source, parts, overrides) => ({
 const LAYOUTS = [
   defineLayout('(\\d{4})[-/.](\\d{1,2}|[a-z]+)[-/.](\\d{1,2})', 'ymd'),
   defineLayout(`(\\d{1,2})\\. ?(\\d{1,2})\\. ?${YEAR}`, 'dmy'),
-  defineLayout('(\\d\\d)[-/ ](\\d{1,2})[-/ ](\\d\\d)', 'dmy', {
-    monthFirst: 'mdy',
-    yearFirst: 'ymd',
-  }),
+  defineLayout('(\\d\\d)-(\\d{1,2})-(\\d\\d)', 'dmy', { monthFirst: 'mdy', yearFirst: 'ymd' }),
   defineLayout(`(\\d{1,2})[-/ ](\\d{1,2})[-/ ]${YEAR}`, 'dmy', {
     monthFirst: 'mdy',
     yearFirst: null,

@@ -8,11 +8,15 @@ import { PhotoPermissionError } from '../domain/errors';
 import { runCommand } from '../feedback/runCommand';
 import { showToast } from '../feedback/showToast';
 import { useAppStore } from '../hooks/useAppStore';
+import { useFormQuery } from '../hooks/useLogQuery';
 import { useServices } from '../hooks/useServices';
 import { openSessionTab } from './navigation';
 
 const SavePhotoButton = ({ fileName }) => {
   const { photoService } = useServices();
+  const { data: hasFile } = useFormQuery(['hasPhotoFile', fileName], () =>
+    photoService.hasPhotoFile(fileName),
+  );
   const [isSaving, setIsSaving] = useState(false);
   const [isSaved, setIsSaved] = useState(false);
 
@@ -39,6 +43,9 @@ const SavePhotoButton = ({ fileName }) => {
     setIsSaving(false);
   };
 
+  if (hasFile === false) {
+    return null;
+  }
   return (
     <AppButton
       variant="neutral"

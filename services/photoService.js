@@ -121,6 +121,7 @@ export const createPhotoService = ({
     pickPhoto,
     /** Adds a stored photo to the photo library. A denial rejects with PhotoPermissionError. */
     saveToLibrary: (fileName) => photoLibrary.addPhoto(photoStorage.getPhotoUri(fileName)),
+    hasPhotoFile: async (fileName) => (await photoStorage.getPhotoSize(fileName)) !== null,
     getPhotoUri: (fileName) => photoStorage.getPhotoUri(fileName),
   };
 };

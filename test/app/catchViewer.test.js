@@ -213,6 +213,15 @@ describe('"Save photo"', () => {
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
+  it('is absent when the file of the photo is missing', async () => {
+    const { photoStorage } = await openFromCatches(SESSION, /^Mirror carp/);
+    await photoStorage.deletePhoto('tench.jpg');
+
+    await tapControl('Next catch');
+
+    expect(queryControl('Save photo')).toBeNull();
+  });
+
   it('is absent when the fish has no photo', async () => {
     await openFromCatches({ bites: [{}] }, /^Common carp/);
 

@@ -18,7 +18,7 @@ const BiteTotals = ({ totals: { biteCount, landedCount, totalWeightGrams } }) =>
       items={[
         {
           label: t`Total bites`,
-          caption: plural(biteCount, { one: 'Total bite', other: 'Total bites' }),
+          caption: plural(biteCount, { one: 'Bite in total', other: 'Total bites' }),
           parts: [{ value: formatInteger(biteCount) }],
         },
         {

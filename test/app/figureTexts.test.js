@@ -10,7 +10,7 @@ describe('the caption of a count', () => {
     await tapControls(['Stats']);
 
     expect(screen.getByLabelText('Sessions: 1')).toHaveTextContent('1Session');
-    expect(screen.getByLabelText('Total bites: 1')).toHaveTextContent('1Total bite');
+    expect(screen.getByLabelText('Total bites: 1')).toHaveTextContent('1Bite in total');
   });
 
   it('is singular in the import preview when the count is 1', async () => {

@@ -1,35 +1,17 @@
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../config/theme';
-import AppButton from './AppButton';
-import AppText from './AppText';
 import Card from './Card';
-import IconTile from './IconTile';
-import SplitRow from './SplitRow';
+import NoticeItem from './NoticeItem';
 
-/**
- * Stands in for a section of a screen that has no content.
- * @param {string} icon - An Ionicons name.
- * @param {string} title
- * @param {string} message
- * @param {object} [action] - `AppButton` props.
- */
-const NoticeCard = ({ icon, title, message, action }) => (
+/** Stands in for a section of a screen that has no content. Its props go to `NoticeItem`. */
+const NoticeCard = (noticeProps) => (
   <Card style={styles.card}>
-    <IconTile icon={icon} size="small" />
-    <SplitRow
-      minContentWidth={160}
-      trailing={action && <AppButton variant="tonal" size="regular" {...action} />}
-    >
-      <AppText variant="subheading">{title}</AppText>
-      <AppText variant="detail" color="textMuted">
-        {message}
-      </AppText>
-    </SplitRow>
+    <NoticeItem {...noticeProps} />
   </Card>
 );
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', padding: spacing.md },
+  card: { padding: spacing.md },
 });
 
 export default NoticeCard;

@@ -3,6 +3,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { spacing } from '../../config/theme';
 import { useTheme } from '../../hooks/useTheme';
 import NoticeCard from '../common/NoticeCard';
+import NoticeItem from '../common/NoticeItem';
 import EmptyState from './EmptyState';
 
 /**
@@ -10,7 +11,7 @@ import EmptyState from './EmptyState';
  * @param {object} query - The result of `useLogQuery`.
  * @param {string} errorTitle - Such as "Could not load your history".
  * @param {string} [loadingLabel] - The accessible name of the spinner.
- * @param {'screen'|'section'} [variant] - How much of the screen the content occupies.
+ * @param {'screen'|'section'|'cardBody'} [variant] - What the content occupies.
  */
 const QueryPlaceholder = ({ query, errorTitle, loadingLabel, variant = 'screen' }) => {
   const { colors } = useTheme();
@@ -21,11 +22,11 @@ const QueryPlaceholder = ({ query, errorTitle, loadingLabel, variant = 'screen' 
       message: t`Nothing in your log has changed.`,
       action: { title: t`Try again`, onPress: query.retry },
     };
-    return variant === 'screen' ? (
-      <EmptyState isError {...content} />
-    ) : (
-      <NoticeCard icon="alert" {...content} />
-    );
+    return {
+      screen: <EmptyState isError {...content} />,
+      section: <NoticeCard icon="alert" {...content} />,
+      cardBody: <NoticeItem icon="alert" {...content} style={styles.cardBody} />,
+    }[variant];
   }
   return (
     <ActivityIndicator
@@ -39,6 +40,7 @@ const QueryPlaceholder = ({ query, errorTitle, loadingLabel, variant = 'screen' 
 
 const styles = StyleSheet.create({
   spinner: { flexGrow: 1, padding: spacing.xl },
+  cardBody: { paddingVertical: spacing.sm },
 });
 
 export default QueryPlaceholder;

@@ -47,7 +47,7 @@ const RecastCard = ({ scope }) => {
         <BandList bands={query.data.bands} />
       ) : (
         <QueryPlaceholder
-          variant="section"
+          variant="cardBody"
           query={query}
           errorTitle={t`Could not load when to recast`}
           loadingLabel={t`Loading when to recast`}

@@ -72,7 +72,7 @@ const TacticsCard = ({ scope }) => {
         <TopTactics request={query.data.request} tactics={query.data.tactics} />
       ) : (
         <QueryPlaceholder
-          variant="section"
+          variant="cardBody"
           query={query}
           errorTitle={t`Could not load what worked`}
           loadingLabel={t`Loading what worked`}

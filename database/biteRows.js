@@ -2,11 +2,13 @@ import { buildSetupRow, SETUP_COLUMNS } from './setupRows';
 
 // The mapping between bite objects and the columns that `bites` and `bite_drafts` share.
 
-export const BITE_COLUMNS = `
+export const STORED_BITE_COLUMNS = `
   id, session_id AS sessionId, rod_id AS rodId, caught_at AS caughtAt,
   utc_offset_min AS utcOffsetMin, has_time AS hasTime, species, weight_grams AS weightGrams, lost,
-  photo_file_name AS photoFileName, comment, ${SETUP_COLUMNS},
-  (SELECT number FROM rods WHERE rods.id = rod_id) AS rodNumber`;
+  photo_file_name AS photoFileName, comment, ${SETUP_COLUMNS}`;
+
+export const BITE_COLUMNS = `
+  ${STORED_BITE_COLUMNS}, (SELECT number FROM rods WHERE rods.id = rod_id) AS rodNumber`;
 
 export const LOCATION_COLUMN = '(SELECT location FROM sessions WHERE id = session_id) AS location';
 

@@ -6,15 +6,15 @@ import {
   splitSearchWords,
 } from '../domain/catches';
 import { findBuiltInSpeciesKeys } from '../domain/species';
-import { BITE_COLUMNS, LOCATION_COLUMN, parseBiteRow } from './biteRows';
+import { LOCATION_COLUMN, parseBiteRow, STORED_BITE_COLUMNS } from './biteRows';
 import { COVERING_CAST } from './casts';
 import { PAGE_CLAUSE } from './statements';
 import { buildBiteCondition } from './statsScope';
 
 // A catch is a bite with the `location` of its session and `castAt`, the start of the cast that
-// covers it, or null.
+// covers it, or null. It has no `rodNumber`, which would cost two page reads for each row.
 const CATCH_COLUMNS = `
-  ${BITE_COLUMNS}, ${LOCATION_COLUMN}, (SELECT start_at FROM ${COVERING_CAST}) AS castAt`;
+  ${STORED_BITE_COLUMNS}, ${LOCATION_COLUMN}, (SELECT start_at FROM ${COVERING_CAST}) AS castAt`;
 
 // A search scans one index. Testing any other column would read the table for each entry, whereas a
 // subquery runs once and can use another index.

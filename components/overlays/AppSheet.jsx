@@ -35,6 +35,10 @@ const PHASE_TIMEOUTS_MS = {
   [Phase.CLOSING]: ANIMATION.duration,
 };
 
+// The library animates a change of height by laying out the content on every frame. A sheet therefore
+// starts at the height that it last had, and not at 0, until it has been measured.
+const lastHeightsByTitle = new Map();
+
 /**
  * Displays a bottom sheet, which opens when it mounts. It ignores touches while it opens or closes.
  * @param {object} ref - Receives `close()`, which closes the sheet without asking.
@@ -63,7 +67,8 @@ const AppSheet = ({
   const sheetRef = useRef(null);
   const sheetIndex = useSharedValue(CLOSED_INDEX);
   const [phase, setPhase] = useState(Phase.OPENING);
-  const [contentHeight, setContentHeight] = useState(0);
+  const [initialHeight] = useState(() => lastHeightsByTitle.get(title) ?? 0);
+  const [measuredHeight, setMeasuredHeight] = useState(null);
   const isInteractive = phase === Phase.OPEN;
   const needsConfirmation = hasChanges && phase !== Phase.CLOSING;
 
@@ -90,10 +95,13 @@ const AppSheet = ({
   const requestClose = needsConfirmation ? askToDiscard : closeSheet;
   useLeaveListener(requestClose);
 
-  const handleMeasureContent = (height) =>
-    setContentHeight((currentHeight) =>
-      hasFixedHeight && phase !== Phase.OPENING && currentHeight > 0 ? currentHeight : height,
-    );
+  const handleMeasureContent = (height) => {
+    const isHeightFixed = hasFixedHeight && phase !== Phase.OPENING && measuredHeight !== null;
+    if (!isHeightFixed) {
+      lastHeightsByTitle.set(title, height);
+      setMeasuredHeight(height);
+    }
+  };
 
   // A swipe cannot be intercepted, so a sheet with changes returns afterwards.
   const handleSheetOffScreen = () => {
@@ -114,7 +122,7 @@ const AppSheet = ({
     }
     const timeoutId = setTimeout(() => endPhase(), PHASE_TIMEOUTS_MS[phase]);
     return () => clearTimeout(timeoutId);
-  }, [phase, contentHeight]);
+  }, [phase, measuredHeight]);
 
   useImperativeHandle(ref, () => ({ close: closeSheet }));
 
@@ -131,7 +139,7 @@ const AppSheet = ({
       <BottomSheet
         animatedIndex={sheetIndex}
         ref={sheetRef}
-        snapPoints={[SHEET_HANDLE_HEIGHT + contentHeight]}
+        snapPoints={[SHEET_HANDLE_HEIGHT + (measuredHeight ?? initialHeight)]}
         enableDynamicSizing={false}
         enablePanDownToClose={isInteractive}
         // The padding for an over-drag follows the position, which lays out the content on each frame.

@@ -57,7 +57,7 @@ const SheetLayout = ({ title, footer, onRequestClose, onMeasure, children }) => 
 };
 
 const styles = StyleSheet.create({
-  // The sheet opens from a height of 0, at which Yoga would measure the header and footer too short.
+  // A sheet can open from a height of 0, at which Yoga would measure the header and footer too short.
   layout: { flex: 1, minHeight: 200 },
   title: { flex: 1 },
   header: { paddingLeft: spacing.lg, paddingRight: spacing.xs },
